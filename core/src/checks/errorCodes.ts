@@ -1,0 +1,1 @@
+export const CHECK_ERROR_CODES = [] as const;

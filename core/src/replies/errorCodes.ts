@@ -1,0 +1,1 @@
+export const REPLY_ERROR_CODES = [] as const;

@@ -1,0 +1,1 @@
+export const SELLER_ERROR_CODES = [] as const;

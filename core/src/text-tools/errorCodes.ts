@@ -1,0 +1,1 @@
+export const TEXT_TOOL_ERROR_CODES = [] as const;
