@@ -1,0 +1,34 @@
+import {
+  DAILY_AI_REQUEST_LIMITS,
+  mergeSettings,
+  settingsUpdateSchema,
+  type Entitlements,
+} from '@shelfgrade/core/account';
+import { getUsageReference, parseDailyUsage } from '../api/quotas';
+import { procedure } from '../api/trpc';
+import { getUserReference, runUserTransaction } from './userStore';
+
+export const accountProcedures = {
+  getAccount: procedure.query(({ ctx: { user } }) => ({
+    settings: user.settings,
+    hasStoredSettings: user.hasStoredSettings,
+  })),
+
+  updateSettings: procedure.input(settingsUpdateSchema).mutation(({ ctx, input }) =>
+    runUserTransaction(ctx, (transaction, user) => {
+      const account = { settings: mergeSettings(user.settings, input), hasStoredSettings: true };
+      transaction.update(getUserReference(ctx), account);
+      return account;
+    }),
+  ),
+
+  getEntitlements: procedure.query(async ({ ctx }): Promise<Entitlements> => {
+    const usage = parseDailyUsage(await getUsageReference(ctx, 'ai').get(), ctx.getNowMs());
+    const { planId } = ctx.user;
+    return {
+      planId,
+      dailyAiRequestLimit: DAILY_AI_REQUEST_LIMITS[planId],
+      aiRequestCount: usage.count,
+    };
+  }),
+};

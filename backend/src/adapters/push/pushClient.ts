@@ -1,0 +1,5 @@
+export type PushClient = object;
+
+export function createPushClient(options: { accessToken?: string }): PushClient {
+  return options;
+}

@@ -1,0 +1,5 @@
+export type Segmenter = object;
+
+export function createSegmenter(modelPath: string): Segmenter {
+  return { modelPath };
+}

@@ -1,0 +1,8 @@
+import type { FunctionEnvironment } from '../functionEnvironment';
+
+export function createNotificationFunctions(
+  environment: FunctionEnvironment,
+): Record<string, unknown> {
+  void environment;
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { JobHandler } from '../jobs/defineJobHandler';
+
+export const reviewJobHandlers: JobHandler[] = [];

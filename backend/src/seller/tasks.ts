@@ -1,0 +1,3 @@
+import type { Tasks } from '../adapters/taskQueue';
+
+export const SELLER_TASKS: Tasks = {};
