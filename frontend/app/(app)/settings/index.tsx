@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AssistantSettings } from '../../../src/components/assistant/AssistantSettings';
+import { Screen } from '../../../src/components/layout';
+import { NotificationSettings } from '../../../src/components/notifications/NotificationSettings';
+import { SellerLinkSettings } from '../../../src/components/seller/SellerLinkSettings';
+import { AccountSettings } from '../../../src/components/settings/AccountSettings';
+import { AppearanceSettings } from '../../../src/components/settings/AppearanceSettings';
+
+export default function SettingsRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')}>
+      <AppearanceSettings />
+      <SellerLinkSettings />
+      <AssistantSettings />
+      <NotificationSettings />
+      <AccountSettings />
+    </Screen>
+  );
+}

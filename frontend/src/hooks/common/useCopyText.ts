@@ -1,0 +1,12 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../store/toastStore';
+
+/** Returns the function that copies text to the clipboard and confirms it. */
+export function useCopyText(): (text: string) => Promise<void> {
+  const { t } = useTranslation();
+  return async (text) => {
+    await setStringAsync(text);
+    showToast(t('common.copied'));
+  };
+}

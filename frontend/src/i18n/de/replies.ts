@@ -1,0 +1,3 @@
+import type { replies as english } from '../en/replies';
+
+export const replies: typeof english = { errors: {} };

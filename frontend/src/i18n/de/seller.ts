@@ -1,0 +1,3 @@
+import type { seller as english } from '../en/seller';
+
+export const seller: typeof english = { errors: {} };

@@ -1,0 +1,32 @@
+export const auth = {
+  tagline: 'Find what costs you sales, and fix it',
+  email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
+  emailInvalid: 'Enter a valid e-mail address.',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  or: 'or',
+  continueWith: { apple: 'Continue with Apple', google: 'Continue with Google' },
+  signIn: {
+    submit: 'Sign in',
+    passwordRule: 'Enter your password.',
+    alternativeQuestion: 'New here?',
+    alternative: 'Create an account',
+  },
+  signUp: {
+    title: 'Create your account',
+    submit: 'Create account',
+    passwordRule: 'Use at least {{count}} characters.',
+    alternativeQuestion: 'Have an account?',
+    alternative: 'Sign in',
+  },
+  reset: {
+    link: 'Forgot password?',
+    title: 'Reset your password',
+    explanation: "We'll e-mail you a link to choose a new one.",
+    submit: 'Send link',
+    sent: 'If this address has an account, the link is on its way. Check your spam folder too.',
+    back: 'Back to sign-in',
+  },
+};

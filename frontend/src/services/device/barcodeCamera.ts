@@ -1,0 +1,3 @@
+import type { BarcodeCameraService } from '../barcodeCamera';
+
+export const deviceBarcodeCamera: BarcodeCameraService = {};

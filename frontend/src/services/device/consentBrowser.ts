@@ -1,0 +1,3 @@
+import type { ConsentBrowserService } from '../consentBrowser';
+
+export const deviceConsentBrowser: ConsentBrowserService = {};

@@ -1,0 +1,3 @@
+import type { DocumentPickerService } from '../documentPicker';
+
+export const deviceDocumentPicker: DocumentPickerService = {};

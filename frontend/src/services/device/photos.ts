@@ -1,0 +1,3 @@
+import type { PhotosService } from '../photos';
+
+export const devicePhotos: PhotosService = {};

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** `isContentHidden` is true while the lock screen or the app-switcher cover is shown. */
+export const useLockStore = create(() => ({ isContentHidden: false }));
