@@ -1,0 +1,3 @@
+import type { ConsentBrowserService } from '@shelfgrade/frontend/src/services/consentBrowser';
+
+export const previewConsentBrowser: ConsentBrowserService = {};

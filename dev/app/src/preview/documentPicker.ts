@@ -1,0 +1,3 @@
+import type { DocumentPickerService } from '@shelfgrade/frontend/src/services/documentPicker';
+
+export const previewDocumentPicker: DocumentPickerService = {};

@@ -1,0 +1,3 @@
+import type { PhotosService } from '@shelfgrade/frontend/src/services/photos';
+
+export const previewPhotos: PhotosService = {};

@@ -1,0 +1,3 @@
+import type { VoiceService } from '@shelfgrade/frontend/src/services/voice';
+
+export const previewVoice: VoiceService = {};

@@ -1,0 +1,3 @@
+import type { AiOutputs } from './aiOutputs';
+
+export const checkOutputs: AiOutputs = {};

@@ -1,0 +1,3 @@
+import type { AiOutputs } from './aiOutputs';
+
+export const photoOutputs: AiOutputs = {};

@@ -1,0 +1,5 @@
+export type SellerState = object;
+
+export function createSellerState(): SellerState {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DevUser } from './devUser';
+
+export async function seedChecks(user: DevUser): Promise<void> {
+  void user;
+}

@@ -1,0 +1,26 @@
+import type { Dependencies } from '@shelfgrade/backend/src/dependencies';
+import { createDevUser } from './devUser';
+import { seedAlerts } from './seedAlerts';
+import { seedAssistant } from './seedAssistant';
+import { seedChecks } from './seedChecks';
+import { seedReplies } from './seedReplies';
+import { seedReviews } from './seedReviews';
+import { seedSeller } from './seedSeller';
+import { seedUnitCosts } from './seedUnitCosts';
+import { TEST_LOGINS } from './testLogins';
+
+export async function seedTestLogins(
+  dependencies: Dependencies,
+  standInUrl: string,
+): Promise<void> {
+  await createDevUser(dependencies, standInUrl, TEST_LOGINS.newUser);
+
+  const seller = await createDevUser(dependencies, standInUrl, TEST_LOGINS.linkedSeller);
+  await seedSeller(seller);
+  await seedChecks(seller);
+  await seedReviews(seller);
+  await seedReplies(seller);
+  await seedUnitCosts(seller);
+  await seedAssistant(seller);
+  await seedAlerts(seller);
+}
