@@ -1,1 +1,1 @@
-export const CHECK_ERROR_CODES = [] as const;
+export const CHECK_ERROR_CODES = ['shortLinkUnresolved'] as const;

@@ -1,0 +1,3 @@
+export * from './barcode';
+export * from './parseProductInput';
+export * from './productReference';

@@ -1,0 +1,69 @@
+import { getStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ProductFieldState } from '../../hooks/product/useProductField';
+import { showToast } from '../../store/toastStore';
+import { Column, IconButton, MarketplacePicker, Row, TextField } from '../common';
+
+interface ProductFieldProps {
+  /** The result of `useProductField`. */
+  field: ProductFieldState;
+  /** Runs on the keyboard's return key. */
+  onSubmit?: () => void;
+  /** A further icon button inside the field. */
+  trailing?: ReactNode;
+}
+
+/** Takes a product as an ASIN, a link or one of the seller's own offers, with its marketplace. */
+export function ProductField({ field, onSubmit, trailing }: ProductFieldProps): ReactNode {
+  const { t } = useTranslation();
+
+  async function pasteText(): Promise<void> {
+    const text = await getStringAsync();
+    if (text) {
+      field.setText(text);
+    } else {
+      showToast(t('checks.product.emptyClipboard'));
+    }
+  }
+
+  return (
+    <Column gap="md">
+      <TextField
+        variant="search"
+        icon="search"
+        label={t('checks.product.label')}
+        value={field.text}
+        onChangeText={field.setText}
+        error={field.isInvalid ? t('checks.product.notFound') : undefined}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={() => onSubmit?.()}
+        trailing={
+          <Row gap="none">
+            {field.text ? (
+              <IconButton
+                icon="close-circle"
+                label={t('checks.product.clear')}
+                color="neutral"
+                size={20}
+                onPress={() => field.setText('')}
+              />
+            ) : (
+              <IconButton
+                icon="clipboard-outline"
+                label={t('common.paste')}
+                color="primary"
+                size={20}
+                onPress={() => void pasteText()}
+              />
+            )}
+            {trailing}
+          </Row>
+        }
+      />
+      <MarketplacePicker value={field.marketplace} onSelect={field.setMarketplace} />
+    </Column>
+  );
+}
