@@ -6,6 +6,7 @@ import {
 } from '@shelfgrade/core/account';
 import { getUsageReference, parseDailyUsage } from '../api/quotas';
 import { procedure } from '../api/trpc';
+import { deleteAccount } from './deleteAccount';
 import { getUserReference, runUserTransaction } from './userStore';
 
 export const accountProcedures = {
@@ -21,6 +22,8 @@ export const accountProcedures = {
       return account;
     }),
   ),
+
+  deleteAccount: procedure.mutation(({ ctx }) => deleteAccount(ctx)),
 
   getEntitlements: procedure.query(async ({ ctx }): Promise<Entitlements> => {
     const usage = parseDailyUsage(await getUsageReference(ctx, 'ai').get(), ctx.getNowMs());

@@ -50,6 +50,11 @@ export async function getOrCreateUser(
   if (snapshot.exists) {
     return userSchema.parse(snapshot.data());
   }
+  // The account may have been deleted since this request's token was verified.
+  const { users } = await context.auth.getUsers([{ uid: context.uid }]);
+  if (users.length === 0) {
+    throw new AppError('signedOut');
+  }
   const user: User = {
     email,
     planId: 'free',

@@ -1,0 +1,3 @@
+export * from './curriculum';
+export * from './progress';
+export * from './rewards';
