@@ -1,1 +1,10 @@
-export const PHOTO_ERROR_CODES = [] as const;
+export const PHOTO_ERROR_CODES = [
+  'photoUnreadable',
+  'photoTooLarge',
+  'photoTooManyPixels',
+  'photoTooSmall',
+  'photoWithoutProduct',
+  'dailyPhotoLimitReached',
+  'cameraUnavailable',
+  'gallerySaveFailed',
+] as const;
