@@ -1,0 +1,7 @@
+export * from './auditListing';
+export * from './fixListing';
+export * from './limits';
+export * from './rules';
+export * from './schemas';
+export { CATEGORY_WEIGHTS, getScoreChange } from './score';
+export * from './validateGeneratedListing';

@@ -1,0 +1,3 @@
+export * from './claimRules';
+export * from './findClaims';
+export * from './schemas';

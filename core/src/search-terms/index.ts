@@ -1,0 +1,4 @@
+export * from './buildSearchTerms';
+export * from './competitorTerms';
+export * from './mainSearchTerm';
+export * from './prohibitedWords';

@@ -1,0 +1,57 @@
+import {
+  RULES,
+  type AuditCategory,
+  type AuditField,
+  type Finding,
+  type RuleId,
+} from '@shelfgrade/core/audit';
+import type { Severity } from '@shelfgrade/core/rules';
+import type { CompetitorTerm } from '@shelfgrade/core/search-terms';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export interface FindingText {
+  /** "Title is 47 characters too long". */
+  headline: string;
+  reason: string;
+  fix: string;
+  /** "Amazon rule", "Law" or "Advice". */
+  basis: string;
+  /** The help page, statute or judgment. */
+  source: string;
+}
+
+interface FindingTexts {
+  getFindingText: (finding: Pick<Finding, 'ruleId' | 'parameters' | 'quotes'>) => FindingText;
+  /** "Title too long". */
+  getRuleLabel: (ruleId: RuleId) => string;
+  getCategoryName: (category: AuditCategory) => string;
+  getFieldName: (field: AuditField) => string;
+  getSeverityName: (severity: Severity) => string;
+  /** "In 7 of 10 similar listings". */
+  getTermReason: (term: CompetitorTerm) => string;
+}
+
+export function useFindingText(): FindingTexts {
+  const { t } = useTranslation();
+  return useMemo(
+    () => ({
+      getFindingText: ({ ruleId, parameters, quotes }) => {
+        const options = { replace: { ...parameters, quote: quotes[0]?.text } };
+        return {
+          headline: t(`audit.rules.${ruleId}.label`, options),
+          reason: t(`audit.rules.${ruleId}.label`, options),
+          fix: t(`audit.rules.${ruleId}.label`, options),
+          basis: t(`audit.bases.${RULES[ruleId].basis}`),
+          source: t(`audit.bases.${RULES[ruleId].basis}`),
+        };
+      },
+      getRuleLabel: (ruleId) => t(`audit.rules.${ruleId}.label`),
+      getCategoryName: (category) => t(`audit.fields.${category}`),
+      getFieldName: (field) => t(`audit.fields.${field}`),
+      getSeverityName: (severity) => t(`audit.severities.${severity}`),
+      getTermReason: (term) => t('audit.termReason', { replace: term }),
+    }),
+    [t],
+  );
+}
