@@ -3,6 +3,7 @@ import { documentIdSchema } from '@shelfgrade/core/ids';
 import { JOB_KINDS, jobKindSchema } from '@shelfgrade/core/jobs';
 import { z } from 'zod';
 import { runUserTransaction } from '../account/userStore';
+import { deleteJobAlert } from '../alerts/jobAlerts';
 import { procedure } from '../api/trpc';
 import { createJob } from './createJob';
 import { getJobHandler } from './jobHandlers';
@@ -60,6 +61,7 @@ export const jobProcedures = {
     const job = await getJob(ctx, input.jobId);
     await runUserTransaction(ctx, (transaction) => {
       transaction.update(getJobCollection(ctx).doc(job.id), { isSeen: true });
+      deleteJobAlert(ctx, transaction, job.id);
     });
   }),
 };

@@ -2,6 +2,7 @@ import { AppError, hasErrorCode, type Failure } from '@shelfgrade/core/errors';
 import type { Job } from '@shelfgrade/core/jobs';
 import * as logger from 'firebase-functions/logger';
 import { runUserTransaction, type User } from '../account/userStore';
+import { raiseJobAlert } from '../alerts/jobAlerts';
 import type { UserContext } from '../dependencies';
 import { truncateSubject } from './createJob';
 import type { JobResult } from './defineJobHandler';
@@ -79,7 +80,7 @@ async function runHandler(context: UserContext, job: Job, user: User): Promise<J
 /** Returns false, and stores nothing, when the job timed out or was deleted in the meantime. */
 function finishJob(context: UserContext, jobId: string, outcome: JobOutcome): Promise<boolean> {
   const reference = getJobCollection(context).doc(jobId);
-  return runUserTransaction(context, async (transaction) => {
+  return runUserTransaction(context, async (transaction, user) => {
     const finishedAtMs = context.getNowMs();
     const snapshot = await transaction.get(reference);
     const job = parseJob(snapshot, finishedAtMs);
@@ -88,6 +89,7 @@ function finishJob(context: UserContext, jobId: string, outcome: JobOutcome): Pr
     }
     if (outcome.status === 'failed') {
       transaction.update(reference, { status: 'failed', failure: outcome.failure, finishedAtMs });
+      raiseJobAlert(context, transaction, user, { ...job, status: 'failed' });
       return true;
     }
     const subject = truncateSubject(outcome.result.subject ?? job.subject);
@@ -96,6 +98,7 @@ function finishJob(context: UserContext, jobId: string, outcome: JobOutcome): Pr
       json: outcome.json,
       expiresAt: getExpiry(snapshot),
     });
+    raiseJobAlert(context, transaction, user, { ...job, status: 'done', subject });
     outcome.result.writeRecords?.(transaction);
     return true;
   });

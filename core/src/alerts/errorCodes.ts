@@ -1,1 +1,1 @@
-export const ALERT_ERROR_CODES = [] as const;
+export const ALERT_ERROR_CODES = ['alertRaisedAgain', 'trackedTermLimitReached'] as const;

@@ -1,0 +1,4 @@
+export * from './alert';
+export * from './alertState';
+export * from './conditions';
+export * from './trackedTerm';

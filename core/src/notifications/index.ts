@@ -1,0 +1,3 @@
+export * from './parseTimeInput';
+export * from './pushTarget';
+export * from './quietHours';

@@ -1,0 +1,3 @@
+export * from './detectChanges';
+export * from './observation';
+export * from './updateAlert';

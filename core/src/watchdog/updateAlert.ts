@@ -1,0 +1,76 @@
+import {
+  appendEvents,
+  isConditionActive,
+  type AlertEvent,
+  type Condition,
+  type WatchAlert,
+} from '../alerts';
+import type { ConditionChange } from './detectChanges';
+
+const TIMELINE_CHANGE_KINDS = ['resolved', 'removed', 'raised'] as const;
+
+/**
+ * Applies one run's changes of one alert key. Only a raised condition opens the alert and increases
+ * its version; a repeat and a resolution leave its state as the seller set it.
+ */
+export function updateAlert(
+  previous: WatchAlert | undefined,
+  changes: ConditionChange[],
+  { alertId, nowMs }: { alertId: string; nowMs: number },
+): WatchAlert | undefined {
+  const conditions = changes.reduce(
+    (current, change) => applyChange(current, change, nowMs),
+    previous?.conditions ?? [],
+  );
+  const timeline = appendEvents(previous?.timeline ?? [], createEvents(changes, nowMs));
+  const raisedTarget = changes.find(({ kind }) => kind === 'raised')?.target;
+  if (raisedTarget) {
+    return {
+      id: alertId,
+      type: raisedTarget.type,
+      term: raisedTarget.term,
+      state: 'open',
+      version: (previous?.version ?? 0) + 1,
+      createdAtMs: nowMs,
+      updatedAtMs: nowMs,
+      conditions: conditions.filter(isConditionActive),
+      timeline,
+    };
+  }
+  const isRepeated = changes.some(({ kind }) => kind === 'repeated');
+  return (
+    previous && {
+      ...previous,
+      conditions,
+      timeline,
+      updatedAtMs: isRepeated ? nowMs : previous.updatedAtMs,
+    }
+  );
+}
+
+function applyChange(conditions: Condition[], change: ConditionChange, nowMs: number): Condition[] {
+  const { marketplace, asin } = change.target;
+  const isChanged = (condition: Condition): boolean =>
+    condition.marketplace === marketplace && condition.asin === asin;
+  if ('details' in change) {
+    return [
+      ...conditions.filter((condition) => !isChanged(condition)),
+      { ...change.details, marketplace, asin },
+    ];
+  }
+  return conditions.map((condition) =>
+    isChanged(condition) ? { ...condition, resolvedAtMs: nowMs } : condition,
+  );
+}
+
+function createEvents(changes: ConditionChange[], nowMs: number): AlertEvent[] {
+  return TIMELINE_CHANGE_KINDS.map((kind) => ({
+    kind,
+    atMs: nowMs,
+    marketplaces: [
+      ...new Set(
+        changes.filter((change) => change.kind === kind).map(({ target }) => target.marketplace),
+      ),
+    ],
+  })).filter(({ marketplaces }) => marketplaces.length > 0);
+}
