@@ -1,0 +1,69 @@
+import { DEFAULT_FEE_CATEGORY_ID, FEE_CATEGORY_IDS, type FeeCategoryId } from './categories';
+
+// Amazon publishes no mapping from product type to fee category, so this one is an estimate.
+// A leading underscore matches every product type with that suffix.
+const PRODUCT_TYPES: Partial<Record<FeeCategoryId, string>> = {
+  '3d-printers': '3D_PRINTER',
+  'automotive-and-powersports':
+    'AUTO_ACCESSORY AUTO_PART AUTO_OIL AUTO_BATTERY VEHICLE_MAT VEHICLE_SEAT_COVER WIPER_BLADE',
+  'baby-products': 'BABY_PRODUCT BABY_BOTTLE BABY_CARRIER PACIFIER TEETHER BIB',
+  'baby-pushchairs-and-safety-equipment': 'STROLLER CHILD_CAR_SEAT INFANT_TODDLER_CAR_SEAT',
+  'beauty-health-and-personal-care':
+    'BEAUTY HEALTH_PERSONAL_CARE SKIN_MOISTURIZER SKIN_CLEANING_AGENT SKIN_SERUM SHAMPOO CONDITIONER SUNSCREEN PERSONAL_FRAGRANCE BODY_DEODORANT LIP_COLOR LIP_BALM MASCARA NAIL_POLISH TOOTHBRUSH HAIR_BRUSH HAIR_STYLING_AGENT',
+  'beer-wine-and-spirits': 'BEER WINE SPIRITS',
+  books: 'ABIS_BOOK BOOK',
+  'clothing-and-accessories':
+    'APPAREL SHIRT PANTS SHORTS DRESS SKIRT SWEATER SWEATSHIRT COAT SUIT SOCKS UNDERPANTS BRA PAJAMAS SWIMWEAR TIGHTS HAT SCARF APPAREL_BELT APPAREL_GLOVES',
+  'compact-appliances':
+    'COFFEE_MAKER ELECTRIC_KETTLE TOASTER FOOD_BLENDER FOOD_PROCESSOR AIR_FRYER MICROWAVE_OVEN VACUUM_CLEANER',
+  computers: 'NOTEBOOK_COMPUTER PERSONAL_COMPUTER TABLET_COMPUTER MONITOR',
+  'consumer-electronics':
+    'CONSUMER_ELECTRONICS TELEVISION CELLULAR_PHONE CAMERA_DIGITAL VIDEO_PROJECTOR',
+  'cycling-accessories': 'BICYCLE_LIGHT BICYCLE_LOCK BICYCLE_SEAT',
+  'electronic-accessories':
+    'CELLULAR_PHONE_CASE SCREEN_PROTECTOR CHARGING_ADAPTER ELECTRONIC_CABLE ELECTRONIC_ADAPTER POWER_BANK INPUT_MOUSE KEYBOARDS',
+  eyewear: 'SUNGLASSES EYEWEAR CORRECTIVE_EYEGLASSES',
+  'eyewear-protection': 'SAFETY_GLASSES',
+  footwear: 'SHOES BOOT SANDAL SLIPPER _SHOE',
+  'full-size-appliances': 'REFRIGERATOR DISHWASHER LAUNDRY_APPLIANCE',
+  furniture: 'FURNITURE CHAIR TABLE DESK SOFA CABINET DRESSER BED_FRAME STOOL_SEATING',
+  'grocery-and-gourmet': 'GROCERY FOOD COFFEE TEA HONEY SAUCE SEASONING SNACK_FOOD_BAR _CANDY',
+  'home-linen-and-rugs':
+    'RUG TOWEL BLANKET CURTAIN PILLOWCASE DUVET_COVER FITTED_SHEET BED_LINEN BED_LINEN_SET TABLECLOTH',
+  'home-products':
+    'HOME LAMP CANDLE CANDLE_HOLDER VASE PICTURE_FRAME WALL_ART CLOCK STORAGE_BOX CLOTHES_HANGER',
+  jewellery: 'NECKLACE EARRING BRACELET RING JEWELRY_SET',
+  kitchen:
+    'KITCHEN BOTTLE THERMOS CUTTING_BOARD DRINKING_CUP KITCHEN_KNIFE FOOD_STORAGE_CONTAINER COOKWARE_SET BAKING_PAN SAUTE_FRY_PAN FLATWARE DISHWARE_PLATE DISHWARE_BOWL',
+  'lawn-and-garden': 'OUTDOOR_LIVING PLANTER PLANT_SEED FERTILIZER LAWN_MOWER',
+  luggage: 'LUGGAGE SUITCASE',
+  mattresses: 'MATTRESS',
+  'music-video-and-dvd': 'ABIS_MUSIC ABIS_DVD ABIS_VIDEO PHYSICAL_MOVIE',
+  'musical-instruments-and-av-production': 'MUSICAL_INSTRUMENTS GUITARS MICROPHONE',
+  'office-products': 'OFFICE_PRODUCTS WRITING_INSTRUMENT MARKING_PEN BLANK_BOOK FILE_FOLDER',
+  'pet-clothing-and-food': 'PET_FOOD PET_APPAREL',
+  'pet-supplies': 'PET_SUPPLIES PET_TOY PET_FEEDER PET_BED_MAT ANIMAL_COLLAR',
+  'printer-and-scanner-accessories': 'INK_OR_TONER INKJET_PRINTER_INK LASER_PRINTER_TONER',
+  'rucksacks-and-handbags': 'BACKPACK HANDBAG TOTE_BAG',
+  software: 'SOFTWARE',
+  'sports-and-outdoors':
+    'SPORTING_GOODS EXERCISE_MAT EXERCISE_BAND DUMBBELL TENT SLEEPING_BAG RECREATION_BALL',
+  'tools-and-home-improvement': 'TOOLS HARDWARE DRILL DRILL_BITS SCREWDRIVER WRENCH PLIERS FAUCET',
+  'toys-and-games': 'TOYS_AND_GAMES TOY_FIGURE TOY_BUILDING_BLOCK BOARD_GAME PUZZLES',
+  tyres: 'VEHICLE_TIRE',
+  'video-game-consoles': 'VIDEO_GAME_CONSOLE',
+  'video-games-and-gaming-accessories':
+    'PHYSICAL_VIDEO_GAME_SOFTWARE VIDEO_GAME_CONTROLLER VIDEO_GAME_ACCESSORIES',
+  'vitamins-minerals-and-supplements': 'VITAMIN _SUPPLEMENT DIETARY_SUPPLEMENTS',
+  watches: 'WATCH',
+};
+
+/** Returns the likely fee category of an Amazon product type such as 'CUTTING_BOARD'. */
+export function getFeeCategoryId(productType: string | undefined): FeeCategoryId {
+  const isMatch = (pattern: string): boolean =>
+    pattern.startsWith('_') ? (productType?.endsWith(pattern) ?? false) : productType === pattern;
+  return (
+    FEE_CATEGORY_IDS.find((categoryId) => PRODUCT_TYPES[categoryId]?.split(' ').some(isMatch)) ??
+    DEFAULT_FEE_CATEGORY_ID
+  );
+}
