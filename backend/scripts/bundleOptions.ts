@@ -2,6 +2,7 @@ import type { BuildOptions } from 'esbuild';
 
 /** Packages that are installed beside the bundle: the platform's SDKs, and lazily loaded ones. */
 export const EXTERNAL_PACKAGES = [
+  '@expo-google-fonts/inter',
   'eld',
   'expo-server-sdk',
   'firebase-admin',
