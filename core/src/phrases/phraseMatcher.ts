@@ -1,0 +1,111 @@
+import type { Language } from '../marketplaces';
+import { createTypoCorrector } from './createTypoCorrector';
+import { isNegated } from './isNegated';
+import { foldSpelling, normalizeWord } from './normalizeWord';
+import { splitSentences, type Sentence, type TextRange } from './splitSentences';
+
+/**
+ * Named lists of patterns. A pattern is a regular expression over the whole words of one sentence, in
+ * which `*` is any run of letters and `~3` is a gap of up to three words. Letter case, diacritics,
+ * punctuation and single typing errors are ignored. See normalizeWord.ts for contractions and symbols.
+ */
+export type PhrasePatterns<Name extends string> = Record<Name, string[]>;
+
+export interface PhraseMatch extends TextRange {
+  isNegated: boolean;
+}
+
+export interface PhraseMatcher<Name extends string> {
+  splitSentences: (text: string) => Sentence[];
+  findPhrases: (sentence: Sentence, name: Name) => PhraseMatch[];
+  /** Returns `sentence` with the matches of `name` hidden from further matching. */
+  maskPhrases: (sentence: Sentence, name: Name) => Sentence;
+}
+
+/** Between the items of a negated list, as in "no rash, itching or redness". */
+const LIST_SEPARATOR_PATTERN = /^[ ,](?:(?:or|nor|oder|noch|ou|ni) (?:(?:any|de|d) )?)?$/;
+
+function compilePatterns(patterns: string[], language: Language): RegExp {
+  const source = foldSpelling(patterns.join('|'), language)
+    .replace(/\((?!\?)/g, '(?:')
+    .replace(/\*/g, '[a-z]*')
+    .replace(/~(\d+) /g, '(?:[^\\s,]+ ){0,$1}?')
+    .replace(/ /g, '[ ,]');
+  return new RegExp(`\\b(?:${source})\\b`, 'g');
+}
+
+function getSourceRange(
+  { words, startIndex, endIndex }: Sentence,
+  startOffset: number,
+  endOffset: number,
+): TextRange {
+  const precedingWords = words.filter((word) => word.offset < endOffset).reverse();
+  return {
+    startIndex: precedingWords.find((word) => word.offset <= startOffset)?.startIndex ?? startIndex,
+    endIndex: precedingWords[0]?.endIndex ?? endIndex,
+  };
+}
+
+function createPhraseMatcher<Name extends string>(
+  patterns: PhrasePatterns<Name>,
+  language: Language,
+): PhraseMatcher<Name> {
+  const vocabulary =
+    foldSpelling(Object.values(patterns).join(' '), language).match(/[a-z]+\*?/g) ?? [];
+  const correctTypo = createTypoCorrector(vocabulary, language);
+  const expressions = new Map<Name, RegExp>();
+
+  function getExpression(name: Name): RegExp {
+    const expression = expressions.get(name) ?? compilePatterns(patterns[name], language);
+    expressions.set(name, expression);
+    return expression;
+  }
+
+  return {
+    splitSentences: (text) =>
+      splitSentences(text, (token) => normalizeWord(token, language, correctTypo)),
+
+    findPhrases: (sentence, name) => {
+      const { normalizedText } = sentence;
+      const expression = getExpression(name);
+      const matches: PhraseMatch[] = [];
+      let negationEndOffset: number | undefined;
+      // `matchAll` would copy the expression for each sentence.
+      for (
+        let match = expression.exec(normalizedText);
+        match;
+        match = expression.exec(normalizedText)
+      ) {
+        const endOffset = expression.lastIndex;
+        const continuesNegatedList =
+          negationEndOffset !== undefined &&
+          LIST_SEPARATOR_PATTERN.test(normalizedText.slice(negationEndOffset, match.index));
+        negationEndOffset =
+          continuesNegatedList || isNegated(normalizedText, match.index, endOffset, language)
+            ? endOffset
+            : undefined;
+        matches.push({
+          ...getSourceRange(sentence, match.index, endOffset),
+          isNegated: negationEndOffset !== undefined,
+        });
+      }
+      return matches;
+    },
+
+    maskPhrases: (sentence, name) => ({
+      ...sentence,
+      normalizedText: sentence.normalizedText.replace(getExpression(name), (phrase) =>
+        phrase.replace(/\w/g, '_'),
+      ),
+    }),
+  };
+}
+
+/** Returns the getter of each language's matcher, which is compiled on first use. */
+export function definePhraseMatchers<Name extends string>(
+  patternsByLanguage: Record<Language, PhrasePatterns<Name>>,
+): (language: Language) => PhraseMatcher<Name> {
+  const matchers: Partial<Record<Language, PhraseMatcher<Name>>> = {};
+  return (language) =>
+    (matchers[language] ??= createPhraseMatcher(patternsByLanguage[language], language));
+}

@@ -1,0 +1,2 @@
+export * from './findSafetyReports';
+export { HAZARDS, type Hazard } from './hazards';

@@ -1,0 +1,82 @@
+import type { SafetyPatterns } from '../hazards';
+
+const BODY_PART =
+  '(finger*|thumbs?|hands?|palms?|wrists?|knuckles?|arms?|forearms?|legs?|foot|feet|heels?|toes?|knees?|ankles?|face|lips?|mouth|tongue|gums?|throat|eyes?|eyelids?|eyebrows?|ears?|earlobes?|nose|head|forehead|scalp|neck|chest|back|skin|tooth|teeth|cheeks?|chin|thighs?|lap|shins?|elbows?|shoulders?|hips?|ribs?|paws?|stomach|tummy|collarbone|tailbone|body)';
+const DEPENDANT =
+  '(sons?|daughters?|child|childs|children|kids?|baby|babys|toddlers?|grandsons?|granddaughters?|grandchild*|nieces?|nephews?|boys?|girls?|little ones?|(year|yr|month) olds?|dogs?|puppy|puppys|cats?|kittens?)';
+const PERSON = `(i|me|he|him|she|her|we|us|wife|wifes|husbands?|partners?|mums?|moms?|mothers?|dads?|fathers?|friends?|someone|${DEPENDANT})`;
+const SELF = '(myself|himself|herself|themselves|ourselves|yourself)';
+const OWN_BODY_PART = `(my|his|her|their|our|your) ~3 ${BODY_PART}`;
+const WOUNDED =
+  '(cut|cuts|cutting|sliced|slicing|slashed|gashed|nicked|pierced|punctured|stabbed|pricked|jabbed|poked|grazed|scratched|scraped|burned|burnt|burns|burning|singed|pinched|trapped|crushed|bruised|hurt|sprained|fractured|dislocated|zapped)';
+const SYMPTOM =
+  '(rash|rashes|hives|welts|itch|itches|itched|itchy|itchiness|itching|swelling|swollen|swelled|blister*|redness|irritation|inflamed|inflammation|dermatitis|blotches|blotchy|stinging|stings|stung)';
+const FOOD_CONTAMINANT = '(glass|metal|plastic|wire|needle|razor|screw)';
+
+export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
+  injury: [
+    'injur*|wounded|(a|the|open|deep) wound|bleed*|bled|blood|gash|laceration*|concuss*|scalded|scalds?|bruises?|bruising|electrocut*|unconscious|fainted|passed out|blacked out|seizures?',
+    `${WOUNDED} (${SELF}|him|her|me(?! off))`,
+    `${WOUNDED} ((open|into|through|up|both|two of|one of|the \\w+ of) )?(${OWN_BODY_PART}|(a )?(finger*|thumb|hand|lip))`,
+    `${WOUNDED} (my|our) ~2 ${PERSON}`,
+    `(broke|broken|chipped|cracked|twisted|banged|bumped|hit|struck|smacked|split|caught|tore|ripped|lost) (${OWN_BODY_PART}|a tooth)`,
+    `(hit|struck|smacked|whipped|caught) ~2 ${PERSON} ~1 (in|on|across) the ${BODY_PART}`,
+    `(${PERSON}|${BODY_PART}) ~1 (got|was|were|been|is|am|are) ~1 (hurt|cut(?! off)|burned|burnt|trapped|crushed|pinched)`,
+    `${OWN_BODY_PART} ~2 (stuck|caught|jammed|trapped|numb)`,
+    `(cuts?|burns?|marks?|scratch|scratches|lump|bump|scars?|splinters?|shards?|sores?) ~2 (on|to|in|into|across|over) ${OWN_BODY_PART}`,
+    '(deep|nasty|bad|serious|severe|painful|degree|chemical|minor) (cuts?|burns?)|(got|suffered|has|have|with|left) (a )?(burns?|scars?|splinters?)|burn marks?',
+    '(electric|electrical) shocks?|(got|get|gets|getting|gave|gives|giving|received|felt) ~3 (shocks?|jolt|zap|tingle)|(got|get|was) zapped|shocked (me|him|her) when|got shocked',
+    '(hospital|hospitalised|hospitalized|ambulance|paramedic*|a e|a and e|emergency (room|department|services|vet)|the er|urgent care|walk in (centre|clinic)|casualty|poison control|first aid|tetanus|antibiotics)',
+    '(needed|need|needs|needing|required|had|got) ~2 (stitches|surgery|a plaster|an x ray)|medical (attention|treatment|help|advice|bills?)|(called|rang|phoned|ring|call) (999|111|112)',
+    '(see|saw|seen|went to|go to|been to|took ~3 to|take ~3 to|rushed ~3 to|trip to|visit|visited|called|ended up at) (a|the|my|our) (doctors?|gp|vets?|dentist|dermatologist)',
+    `${PERSON} ~2 (fell|fallen|tumbled|slipped|was thrown) (off|out|over|down|through|backwards|from|onto|to the|on the|and|hard|badly)`,
+    `(collapsed|gave way|snapped|buckled|tipped|toppled|broke|failed) ~6 ${PERSON} (fell|landed|crashed|went flying|ended up on|hit the)`,
+    `(collapsed|gave way|buckled|tipped|toppled|fell|came down|landed) ~4 (under|underneath|beneath|onto|on|on top of|with|next to) ((my|our|the) ~1 )?${PERSON}`,
+    `(collapsed|gave way|buckled|snapped|shattered|burst|came off|came undone|unlatched) ~3 (while|whilst|when|as) ~4 (sitting|sat|standing|stood|riding|driving|cycling|climbing|drinking|holding|was (on|in) it)`,
+    `(shattered|burst|flew|sprayed|splashed|squirted|spat|went|shot) ~3 (in|into|at) ${OWN_BODY_PART}`,
+    `(boiling|scalding|hot) (water|oil|tea|coffee|soup|steam|wax|liquid) ~5 (over|on|onto) (${OWN_BODY_PART}|me|him|her)`,
+    `(nearly|almost|narrowly|just) (missed|missing|hit|took|lost) ~2 (${BODY_PART}|${DEPENDANT})|could have (been )?~1 (killed|died|hurt|blinded|fatal)`,
+    '(luckily|thankfully|fortunately|lucky|miracle) ~1 (nobody|no one) ~2 (hurt|injured)',
+    'dangerous*|unsafe|hazardous|death trap|lethal|(safety|health) (hazard|risk|issue|concern|incident|problem)|(is|its|are|not feel) not safe|a danger',
+    '(exposed|bare|live) (copper )?(wires?|wiring)|(wires?|wiring|copper) ~2 (exposed|showing|sticking out)|brakes? ~2 (failed|gave out)',
+    'vomit*|threw up|throwing up|thrown up|diarrh*|nausea|nauseous|dizzy|dizziness|poisoned|poisoning|palpitations|stomach (cramps?|pains?|ache)|carbon monoxide|fumes',
+    `(made|makes|making) ~3 ${PERSON} ~2 (sick|ill|unwell|poorly|cough)|${PERSON} ~2 (been|was|were|got|became|felt|feel|fell|feeling) ~1 (sick(?! of| and tired)|ill|unwell|poorly|faint) ~4 (after|since|from)|(violently|seriously) (sick|ill)`,
+    `(after|since) ~1 (eating|taking|drinking|using|ate|took) ~8 (sick|ill|unwell|poorly|headaches?|pain)|(gave|gives|giving) ~1 ${PERSON} ~2 (headaches?|migraines?|infection)`,
+    `(pieces?|bits?|shards?|fragments?|slivers?) of ${FOOD_CONTAMINANT} (in|inside) ~3 (food|jar|powder|drink|tea|coffee|smoothie|mouth|pouch|tin)|smell* (of )?gas|gas (leak*|is leaking|smell)|leak* gas`,
+  ],
+  allergy: [
+    SYMPTOM,
+    '(allergic|skin|bad|severe|adverse|nasty|had a|having a|caused a) reactions?|reacted (badly )?to|anaphyla*|epi ?pen|antihistamine*|wheez*|asthma attack',
+    '(gave|given|caused|causing|triggered|set off|developed) ~3 (allergy|allergies|asthma|eczema)|(am|was|is|be|were) allergic to (it|this|them|these|something)',
+    '(broke|broken|breaking|came|come|brought \\w+|coming) out in|red (spots|bumps|patches|marks|lumps)|burning (sensation|feeling)|flared up|puffed up',
+    `${OWN_BODY_PART} ~3 (red|raw|sore|puffy|burning|burned|burnt|burns|peeling|irritated|infected|weeping|tingling|closed up|close up|closing|streaming|swell*)`,
+    `(irritated|irritates) ${OWN_BODY_PART}`,
+    '(trouble|difficulty|difficulties|struggling|struggled|hard|can not|could not|barely|hardly|unable) (to )?(breathe?|breathing)|(short|shortness) of breath|breathing (problems|difficult*)|(gasping|struggling|fighting) for (air|breath)',
+  ],
+  fire: [
+    'fire|flames|ablaze|alight|ignited|combusted|smoke|smoked|smokes|smoking|smoulder*|smolder*|sparks?|sparked|sparking|arcing|scorch*|charred|singed|melted|melting|melts',
+    'explod*|explosion|blew up|blown up|(loud|a|went) bang|overheat*|over heat*|short circuit*|shorted',
+    '(burning|burnt|burned) (plastic |rubber |electrical )?(smell|odour|odor)|(smell*|smelt|stinks|stank) ~3 (burning|burnt|burned)',
+    '(burned|burnt|burn|burning) (a hole|through|down|(my|the|our) ~1 (house|flat|carpet|table|worktop|desk|sofa|bed|duvet|pillow|socket|floor|hair))|(plug|socket|cable|wire|charger|adapter|outlet) ~3 (burned|burnt|blackened|(went|gone|turned|now|all) black|glowing|sizzl*|crackl*)',
+    '(too|so) hot ~4 (touch|hold|pick)|(red|burning|scorching|alarmingly|worryingly) hot|(battery|charger|plug|cable|adapter|power ?bank) ~3 (extremely|very|really|boiling|incredibly) hot',
+    '(battery|batteries|power ?bank) ~4 (bulg*|expand*|puffed|ballooned|bloated|hissing|acid)|(tripped|trips|tripping|blew|blown|blows) ~2 (fuses?|breakers?|electrics|rcd|mains|power)',
+  ],
+  choking: [
+    'choke|choked|chokes|choking|chocked|chocking|gagged|gagging|suffocat*|strangl*|strangul*|heimlich|(turned|went|turning|going) blue in',
+    `(${DEPENDANT}|he|she) ~6 (swallow*|ingested|inhaled)|(nearly|almost|accidentally) swallowed|swallowed (a|one of the) ~1 (piece|part|bit|magnet*|batter*|bead*|shard|bristle*)`,
+    '(stuck|lodged|caught) in ~3 (throat|windpipe|airway|nose)|(a?round) (his|her|(my|our) \\w+) (neck|throat)',
+    `(came off|fell off|broke off|come off|came loose|detached|piece|part|bead|button|magnet) ~10 (in|into|out of|from) (his|her|(my|our|the) ~2 ${DEPENDANT}) mouth|cough* (it )?up`,
+  ],
+  harmless: [
+    '(amazon|kindle) fire|fire (tv|stick|tablet|hd|pit|lighters?|starters?|engine|truck|blanket|extinguisher|guard|safety|rated|rating|label|regulations?)|smoked? (grey|gray|glass|paprika|salmon|flavou?r)|(cigarette|tobacco) smoke|spark plugs?|wax melts?|blister (packs?|plasters?|strips?)|blood (pressure|sugar|glucose|orange|oxygen|test)|first aid (kit|box|bag)|hospital (bag|bed|grade)|rash (vest|guard|cream)|choke (chain|collar)|bang for',
+    '(smoke|fire|carbon monoxide) (alarms?|detectors?)(?! ~2 (went|going|gone|go) off)(?<!(set|sets|setting) off ~3 \\w+)',
+    '(colou?rs?|dye|ink|pens?|markers?|backlight|light) ~2 (bleed*|bled)|(chocolates?|sweets|gummies|candles?|soap|balm|lipstick|butter|ice|cream) ~4 melt*|(arrived|came) ~1 melted|melts? (in|into)|hurt my feelings|cut my losses|burn* (calories|fat|time|evenly|cds?|dvds?)',
+    '(was|been|am|is|were|being|work|working) (in|at) (a |the )?hospital ~6 (missed|deadline|window|collect|away|return)',
+    `(helps|helped|relieve*|relief|soothe*|soothing|calms|calmed|eases|eased|reduce*|clears|cleared|cured|heals|healed|stops|stopped the|prevent*|treat|treats|treating|against|rid of|prone to|suffer from|suffers from|suffering from) ~4 ${SYMPTOM}( (and |or )?${SYMPTOM})?`,
+    `(bought|use|used|using|good|great|brilliant|perfect|ideal|suitable|safe|ok|okay|works?|recommended|best|cream) ((it|this|these|well|to use) )?(for|on) ~3 ${SYMPTOM}`,
+    `${SYMPTOM} ((has|have|had|is|was|are|all|almost|completely|now) ){0,3}(gone|disappeared|stopped|cleared|eased|reduced|subsided|improved)`,
+    `(?<!why )(can|could|does|do|will|would|might) (it|this|these|they|(the|this|these) \\w+) ((ever|easily|not) )?(overheat|catch fire|explode|smoke|spark|itch|(cause|trigger|give you) ~2 (${SYMPTOM}|reactions?|fire))`,
+    '(is|are) (it|this|these|they|there|(the|this|these) ~1 \\w+) ((a|an|any) )?(dangerous|unsafe|hazardous|(choking|fire|safety) (hazards?|risks?)|(risk|danger|chance) of ~2 (fire|choking|overheating|injury|reactions?))',
+    `(could|might|can|may) (choke on|swallow)|(easy|easier|hard|difficult) ~3 to swallow|(avoid|prevents?|protects? (against|from)) (overheating|injur*|choking|fire)|(overheat*|short circuit) (protection|cut off|sensor)`,
+  ],
+};
