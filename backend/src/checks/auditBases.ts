@@ -1,0 +1,60 @@
+import {
+  auditBasisSchema,
+  getProductKey,
+  listingAdditionsSchema,
+  type AuditBasis,
+} from '@shelfgrade/core/checks';
+import type { Listing } from '@shelfgrade/core/listing';
+import type { Marketplace } from '@shelfgrade/core/marketplaces';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { getUserCollection } from '../account/userStore';
+import type { UserContext } from '../dependencies';
+
+const COLLECTION_ID = 'auditBases';
+
+/** `listing` is the catalogue's, completed with `additions`. It holds nothing of a seller account. */
+const storedBasisSchema = auditBasisSchema.extend({
+  asin: z.string(),
+  additions: listingAdditionsSchema,
+});
+export type StoredBasis = z.infer<typeof storedBasisSchema>;
+
+function getBasisReference(
+  context: UserContext,
+  { listing, asin }: { listing: Listing; asin: string },
+): DocumentReference {
+  return getUserCollection(context, COLLECTION_ID).doc(getProductKey(listing, asin));
+}
+
+export async function findStoredBasis(
+  context: UserContext,
+  product: { listing: Listing; asin: string },
+): Promise<StoredBasis | undefined> {
+  return storedBasisSchema
+    .optional()
+    .parse((await getBasisReference(context, product).get()).data());
+}
+
+export function writeStoredBasis(
+  context: UserContext,
+  transaction: Transaction,
+  basis: StoredBasis,
+): void {
+  transaction.set(getBasisReference(context, basis), {
+    ...basis,
+    marketplace: basis.listing.marketplace,
+  });
+}
+
+/** Returns the basis of each checked product of `marketplace`, by ASIN. */
+export async function readAuditBases(
+  context: UserContext,
+  marketplace: Marketplace,
+): Promise<Map<string, AuditBasis>> {
+  const { docs } = await getUserCollection(context, COLLECTION_ID)
+    .where('marketplace', '==', marketplace)
+    .get();
+  const bases = docs.map((snapshot) => storedBasisSchema.parse(snapshot.data()));
+  return new Map(bases.map((basis) => [basis.asin, basis]));
+}
