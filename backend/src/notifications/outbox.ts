@@ -1,5 +1,5 @@
-import type { NotificationType, Settings } from '@shelfgrade/core/account';
 import { alertTypeSchema } from '@shelfgrade/core/account';
+import { isNotificationTypeOn } from '@shelfgrade/core/notifications';
 import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getUserCollection, runUserTransaction, type User } from '../account/userStore';
@@ -37,10 +37,6 @@ export type Notification = z.infer<typeof notificationSchema>;
 
 export function getOutbox(context: UserContext): CollectionReference {
   return getUserCollection(context, OUTBOX_COLLECTION);
-}
-
-export function isNotificationTypeOn(settings: Settings, type: NotificationType): boolean {
-  return settings.notifyPrefs[type] !== false;
 }
 
 /** Adds a notification to the outbox, unless its type is off. It only writes. The sender applies quiet hours. */

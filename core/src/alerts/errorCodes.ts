@@ -1,1 +1,5 @@
-export const ALERT_ERROR_CODES = ['alertRaisedAgain', 'trackedTermLimitReached'] as const;
+export const ALERT_ERROR_CODES = [
+  'alertRaisedAgain',
+  'trackedTermLimitReached',
+  'signOutNeedsConnection',
+] as const;

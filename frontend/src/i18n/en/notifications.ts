@@ -1,1 +1,27 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  types: {
+    suppressed: { title: 'Suppressed offers', description: 'Amazon hides or blocks an offer' },
+    outOfStock: { title: 'Out of stock', description: 'A top seller has no units left' },
+    buyBoxLost: { title: 'Buy Box lost', description: 'Your offer is no longer the featured one' },
+    rankDrop: { title: 'Search terms', description: 'A tracked term drops off page 1' },
+    jobDone: { title: 'Finished tasks', description: "A result that you haven't seen is ready" },
+    watchStatus: { title: 'Watch status', description: 'Watching starts, stops or is interrupted' },
+  },
+  turnOn: 'Turn on',
+  turnOnLabel: 'Turn on notifications',
+  reasons: {
+    alerts: 'Get a notification when an offer stops selling.',
+    job: 'Get a notification when the result is ready.',
+    settings: "Notifications aren't turned on for this phone yet.",
+  },
+  denied: "Notifications are blocked in your phone's settings. Alerts still appear on Home.",
+  quietHours: 'Quiet hours',
+  quietHoursDescription: 'Notifications wait until quiet hours end',
+  quietTimes: 'Start and end',
+  quietStart: 'Start',
+  quietEnd: 'End',
+  timeZoneNote: "Times are in your phone's time zone, {{timeZone}}.",
+  invalidTime: 'Enter a time such as 7, 7:30 or 22:00.',
+  sameTime: 'The end must differ from the start.',
+};
