@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { use, type ReactNode } from 'react';
-import { AwardCelebration } from '../../src/components/academy/AwardCelebration';
 import { ToastHost } from '../../src/components/layout/ToastHost';
+import { AppLock } from '../../src/components/lock/AppLock';
 import { SessionProvider } from '../../src/context/SessionContext';
 import { UserContext } from '../../src/context/UserContext';
 import { usePushRegistration } from '../../src/hooks/notifications/usePushRegistration';
@@ -18,7 +18,6 @@ function SignedInScreens(): ReactNode {
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />
-      <AwardCelebration />
       <ToastHost />
     </>
   );
@@ -31,7 +30,9 @@ export default function SignedInLayout(): ReactNode {
   }
   return (
     <SessionProvider key={user.uid} user={user}>
-      <SignedInScreens />
+      <AppLock>
+        <SignedInScreens />
+      </AppLock>
     </SessionProvider>
   );
 }

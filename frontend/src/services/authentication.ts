@@ -5,10 +5,11 @@ export type SignInProvider = 'apple' | 'google';
 export interface SignedInUser {
   uid: string;
   email: string | null;
-  hasPassword: boolean;
+  /** True when the account is linked to this phone's sign-in provider. */
+  hasPlatformSignIn: boolean;
 }
 
-/** The phone's own sign-in sheet. Each function returns undefined or false when the user cancels. */
+/** The phone's own sign-in sheet. `requestCredential` returns undefined when the user cancels. */
 export interface PlatformSignIn {
   provider: SignInProvider;
   requestCredential: () => Promise<

@@ -11,7 +11,12 @@ import {
   type Auth,
   type User,
 } from 'firebase/auth';
-import type { Authentication, PlatformSignIn, SignedInUser } from './authentication';
+import type {
+  Authentication,
+  PlatformSignIn,
+  SignedInUser,
+  SignInProvider,
+} from './authentication';
 
 const ERROR_CODES: Record<string, ErrorCode> = {
   'auth/email-already-in-use': 'emailInUse',
@@ -35,12 +40,12 @@ function throwAppError(error: unknown): never {
   throw new AppError(code ?? 'unexpected', undefined, { cause: error });
 }
 
-function toSignedInUser({ uid, email, providerData }: User): SignedInUser {
-  return {
-    uid,
-    email,
-    hasPassword: providerData.some(({ providerId }) => providerId === 'password'),
-  };
+function toSignedInUser(
+  { uid, email, providerData }: User,
+  provider: SignInProvider,
+): SignedInUser {
+  const hasPlatformSignIn = providerData.some(({ providerId }) => providerId === `${provider}.com`);
+  return { uid, email, hasPlatformSignIn };
 }
 
 export function createFirebaseAuthentication(
@@ -57,7 +62,9 @@ export function createFirebaseAuthentication(
   return {
     platformProvider: platformSignIn.provider,
     subscribeToUser: (listener) =>
-      onAuthStateChanged(auth, (user) => listener(user && toSignedInUser(user))),
+      onAuthStateChanged(auth, (user) =>
+        listener(user && toSignedInUser(user, platformSignIn.provider)),
+      ),
     getIdToken: async () => getCurrentUser().getIdToken().catch(throwAppError),
     signUp: async (email, password) => {
       await createUserWithEmailAndPassword(auth, email, password).catch(throwAppError);

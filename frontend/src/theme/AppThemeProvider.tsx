@@ -1,52 +1,50 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  ThemeProvider as NavigationThemeProvider,
-  type Theme,
-} from 'expo-router';
+import { DefaultTheme, ThemeProvider as NavigationThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { usePreferenceStore } from '../store/preferenceStore';
-import { PALETTES, type Palette } from './palette';
+import { PALETTES } from './palette';
 
 function createThemes(
   paperBase: MD3Theme,
-  navigationBase: Theme,
-  palette: Palette,
+  isDark: boolean,
 ): { paper: MD3Theme; navigation: Theme } {
-  const { primary, background, surface, error, text } = palette;
+  const { primary, background, surface, error, text, onTone, divider } = isDark
+    ? PALETTES.dark
+    : PALETTES.light;
   return {
     paper: {
       ...paperBase,
+      dark: isDark,
       colors: {
         ...paperBase.colors,
         primary,
         background,
         surface,
         error,
-        onPrimary: palette.onTone,
-        onError: palette.onTone,
+        onPrimary: onTone,
+        onError: onTone,
         onSurface: text,
-        outlineVariant: palette.divider,
+        outlineVariant: divider,
       },
     },
     navigation: {
-      ...navigationBase,
-      colors: { ...navigationBase.colors, primary, background, text, card: surface },
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, primary, background, text, card: surface },
     },
   };
 }
-
-const LIGHT_THEMES = createThemes(MD3LightTheme, DefaultTheme, PALETTES.light);
-const DARK_THEMES = createThemes(MD3DarkTheme, DarkTheme, PALETTES.dark);
 
 export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
   const systemScheme = useColorScheme();
   const preference = usePreferenceStore((state) => state.theme);
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
-  const themes = isDark ? DARK_THEMES : LIGHT_THEMES;
+  // Importing MD3LightTheme instead would bundle all of Paper and its 1.3 MB icon font.
+  const paperBase = useTheme();
+  const themes = useMemo(() => createThemes(paperBase, isDark), [paperBase, isDark]);
   return (
     <ThemeProvider theme={themes.paper}>
       <NavigationThemeProvider value={themes.navigation}>

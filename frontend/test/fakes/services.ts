@@ -5,12 +5,12 @@ import { createFakePhotos } from './photos';
 import { createFakePush } from './push';
 import { createFakeVoice } from './voice';
 
-export const TEST_USER = { uid: 'user-a', email: 'a@example.com', hasPassword: true };
+export const TEST_USER = { uid: 'user-a', email: 'a@example.com', hasPlatformSignIn: false };
 
 export function createFakeAuthentication(initialUser) {
   let notifyListener;
   const signInAs = async (email) =>
-    notifyListener({ uid: email.split('@')[0], email, hasPassword: true });
+    notifyListener({ uid: email.split('@')[0], email, hasPlatformSignIn: false });
   return {
     platformProvider: 'google',
     subscribeToUser: (listener) => {
@@ -28,7 +28,7 @@ export function createFakeAuthentication(initialUser) {
   };
 }
 
-export function createFakeLock({ isEnabled = false, sensorStatus = 'available' } = {}) {
+export function createFakeLock({ isEnabled, sensorStatus = 'available' } = {}) {
   return {
     getSensorStatus: async () => sensorStatus,
     verifyOwner: jest.fn(async () => true),
@@ -36,6 +36,7 @@ export function createFakeLock({ isEnabled = false, sensorStatus = 'available' }
     writeLockFlag: jest.fn(async (_uid, value) => {
       isEnabled = value;
     }),
+    deleteLockFlag: jest.fn(),
     setAppSwitcherProtection: jest.fn(),
   };
 }

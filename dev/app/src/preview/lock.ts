@@ -5,7 +5,11 @@ import { getPreviewValue, setPreviewValue } from './previewState';
 export const previewLock: LockService = {
   getSensorStatus: async () => (getPreviewValue('sensor') === 'missing' ? 'missing' : 'available'),
   verifyOwner: async (promptMessage) => window.confirm(`Fingerprint: ${promptMessage}`),
-  readLockFlag: async (uid) => getPreviewValue(`lockEnabled.${uid}`) === 'true',
+  readLockFlag: async (uid) => {
+    const value = getPreviewValue(`lockEnabled.${uid}`);
+    return value ? value === 'true' : undefined;
+  },
+  deleteLockFlag: async (uid) => localStorage.removeItem(`preview.lockEnabled.${uid}`),
   writeLockFlag: async (uid, isEnabled) => setPreviewValue(`lockEnabled.${uid}`, String(isEnabled)),
   setAppSwitcherProtection: async (isEnabled) =>
     setPreviewValue('appSwitcherProtection', String(isEnabled)),

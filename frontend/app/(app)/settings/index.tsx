@@ -6,6 +6,8 @@ import { NotificationSettings } from '../../../src/components/notifications/Noti
 import { SellerLinkSettings } from '../../../src/components/seller/SellerLinkSettings';
 import { AccountSettings } from '../../../src/components/settings/AccountSettings';
 import { AppearanceSettings } from '../../../src/components/settings/AppearanceSettings';
+import { LockSettings } from '../../../src/components/settings/LockSettings';
+import { PlanSettings } from '../../../src/components/settings/PlanSettings';
 
 export default function SettingsRoute(): ReactNode {
   const { t } = useTranslation();
@@ -15,6 +17,8 @@ export default function SettingsRoute(): ReactNode {
       <SellerLinkSettings />
       <AssistantSettings />
       <NotificationSettings />
+      <LockSettings />
+      <PlanSettings />
       <AccountSettings />
     </Screen>
   );

@@ -1,3 +1,82 @@
 import type { academy as english } from '../en/academy';
+import { basics } from './lessons/basics';
+import { gettingFound } from './lessons/gettingFound';
+import { profit } from './lessons/profit';
+import { rules } from './lessons/rules';
+import { service } from './lessons/service';
 
-export const academy: typeof english = {};
+export const academy: typeof english = {
+  level: 'Level',
+  points: 'Punkte',
+  badges: 'Abzeichen',
+  allBadges: 'Alle ansehen',
+  earned: 'Erhalten',
+  pointsToLevel_one: 'Noch {{count}} Punkt bis Level {{level}}',
+  pointsToLevel_other: 'Noch {{count}} Punkte bis Level {{level}}',
+  reward: '+{{points}} Punkte',
+  fraction: '{{current}} von {{total}}',
+  done: 'Erledigt',
+  stageTitle: 'Stufe {{number}} · {{name}}',
+  stages: {
+    basics: 'Listing-Grundlagen',
+    gettingFound: 'Gefunden werden',
+    rules: 'Regeln und Aussagen',
+    profit: 'Gewinn und Werbung',
+    service: 'Rezensionen und Service',
+  },
+  lesson: 'Lektion',
+  lessonDetails: '2 Min. · +{{points}} Punkte',
+  goodExample: 'So',
+  badExample: 'So nicht',
+  startQuiz: 'Zum Quiz',
+  questionNumber: 'Frage {{current}} von {{total}}',
+  correct: 'Richtig',
+  incorrect: 'Nicht ganz. Noch ein Versuch.',
+  nextQuestion: 'Nächste Frage',
+  finishLesson: 'Lektion abschließen',
+  lessonDone: 'Lektion abgeschlossen',
+  lessonDoneMessage: 'Probieren Sie es jetzt an einem eigenen Produkt aus.',
+  nextLesson: 'Nächste Lektion',
+  tools: {
+    check: 'Listing prüfen',
+    imageStudio: 'Bildstudio öffnen',
+    keywords: 'Keyword-Tool öffnen',
+    shoppingAiCheck: 'Shopping-KI-Prüfung starten',
+    textCheck: 'Text prüfen',
+    fees: 'Gewinn berechnen',
+    ppc: 'Gebot berechnen',
+    reorder: 'Nachbestellung planen',
+    reviews: 'Rezensionen analysieren',
+    replies: 'Antwort entwerfen',
+    returnReducer: 'Retouren senken',
+  },
+  thisWeek: 'Diese Woche',
+  daysLeft_one: 'noch {{count}} Tag',
+  daysLeft_other: 'noch {{count}} Tage',
+  challenges: {
+    checkListings: 'Drei Listings prüfen',
+    draftReplies: 'Zwei Antworten entwerfen',
+    raiseScore: 'Ein Listing verbessern',
+    analyzeReviews: 'Rezensionen analysieren',
+  },
+  badgeTexts: {
+    firstCheck: { name: 'Erste Prüfung', requirement: 'Ein Listing prüfen' },
+    firstRaise: { name: 'Aufstieg', requirement: 'Die Punktzahl eines Listings steigern' },
+    firstAlert: { name: 'Schnell gelöst', requirement: 'Eine Meldung erledigen' },
+    firstReply: { name: 'Erste Antwort', requirement: 'Eine Antwort an einen Käufer entwerfen' },
+    firstAnalysis: { name: 'Offenes Ohr', requirement: 'Rezensionen eines Produkts analysieren' },
+    firstLesson: { name: 'Erste Lektion', requirement: 'Eine Lektion abschließen' },
+    firstChallenge: { name: 'Starke Woche', requirement: 'Eine Wochenaufgabe schaffen' },
+    tenChecks: { name: 'Prüfprofi', requirement: 'Zehn Listings prüfen' },
+    fiveRaises: { name: 'Ganz oben', requirement: 'Fünfmal eine Punktzahl steigern' },
+    allLessons: { name: 'Abschluss', requirement: 'Alle Lektionen abschließen' },
+  },
+  celebration: {
+    title: 'Gut gemacht',
+    badge: 'Neues Abzeichen: {{name}}',
+    challenge: 'Wochenaufgabe geschafft',
+    level: 'Sie haben Level {{level}} erreicht',
+    continue: 'Weiter',
+  },
+  lessons: { ...basics, ...gettingFound, ...rules, ...profit, ...service },
+};

@@ -13,4 +13,55 @@ export const settings = {
   signOutQuestion: 'Sign out of this phone?',
   signOutExplanation:
     'Unfinished drafts on this phone are erased and notifications stop. Everything else stays in your account.',
+  lock: {
+    group: 'Security',
+    title: 'App lock',
+    sensor: {
+      available: 'Asks for your fingerprint or face on launch and after a minute away',
+      notEnrolled: "Add a fingerprint or face in your phone's settings first",
+      missing: 'This phone has no fingerprint or face sensor',
+    },
+    changePrompt: 'Confirm to change the app lock',
+    unlockPrompt: 'Unlock Shelfgrade',
+    lockedTitle: 'Shelfgrade is locked',
+    lockedMessage: "Use your fingerprint, your face or your phone's passcode.",
+    unlock: 'Unlock',
+  },
+  plan: {
+    group: 'Plan',
+    title: 'Your plan',
+    allFeatures: 'Every feature is included',
+    names: { free: 'Free', pro: 'Pro' },
+    current: 'You are on the {{plan}} plan.',
+    aiUse: 'AI requests today',
+    aiReset: 'Resets at midnight UTC',
+    aiCount: '{{used, number}} of {{limit, number}}',
+    upgrade: 'Get {{plan}}',
+    upgradeBenefit: '{{limit, number}} AI requests a day',
+    restore: 'Restore purchases',
+  },
+  deletion: {
+    title: 'Delete account',
+    question: 'Delete your account?',
+    explanation:
+      "This erases your checks, analyses, images, alerts and progress, and the link to your seller account. It can't be undone. Your listings on Amazon stay as they are. Afterwards, remove Shelfgrade under Manage Your Apps in Seller Central.",
+    platformNote: "You'll be asked to sign in once more to confirm.",
+    confirm: 'Delete for good',
+  },
+  about: {
+    title: 'About Shelfgrade',
+    version: 'Version {{version}}',
+    independence: {
+      title: 'Independent of Amazon',
+      text: "Amazon neither makes nor endorses Shelfgrade. Scores, fees and demand are our own estimates from Amazon's rules and data, shown with their date. Nothing here is legal or tax advice.",
+    },
+    ai: {
+      title: 'How AI is used',
+      text: 'Scores, alerts and amounts come from fixed rules. An AI model writes rewrites, summaries, replies and assistant answers. For that it receives the text, photo, recording or figures that the task needs. Recordings are not stored. AI results are labelled, can be wrong, and can be reported with the flag. Nothing changes on Amazon unless you allow it and tap Apply.',
+    },
+    supportUrl: 'Help and support',
+    privacyUrl: 'Privacy policy',
+    termsUrl: 'Terms of use',
+    licenses: 'Open-source licences',
+  },
 };

@@ -1,3 +1,82 @@
 import type { academy as english } from '../en/academy';
+import { basics } from './lessons/basics';
+import { gettingFound } from './lessons/gettingFound';
+import { profit } from './lessons/profit';
+import { rules } from './lessons/rules';
+import { service } from './lessons/service';
 
-export const academy: typeof english = {};
+export const academy: typeof english = {
+  level: 'Niveau',
+  points: 'Points',
+  badges: 'Badges',
+  allBadges: 'Tout voir',
+  earned: 'Obtenu',
+  pointsToLevel_one: '{{count}} point avant le niveau {{level}}',
+  pointsToLevel_other: '{{count}} points avant le niveau {{level}}',
+  reward: '+{{points}} points',
+  fraction: '{{current}} sur {{total}}',
+  done: 'Terminé',
+  stageTitle: 'Étape {{number}} · {{name}}',
+  stages: {
+    basics: 'Les bases de la fiche',
+    gettingFound: 'Être trouvé',
+    rules: 'Règles et allégations',
+    profit: 'Bénéfice et publicité',
+    service: 'Avis et service',
+  },
+  lesson: 'Leçon',
+  lessonDetails: '2 min · +{{points}} points',
+  goodExample: 'À faire',
+  badExample: 'À éviter',
+  startQuiz: 'Passer au quiz',
+  questionNumber: 'Question {{current}} sur {{total}}',
+  correct: 'Exact',
+  incorrect: 'Pas tout à fait. Réessayez.',
+  nextQuestion: 'Question suivante',
+  finishLesson: 'Terminer la leçon',
+  lessonDone: 'Leçon terminée',
+  lessonDoneMessage: 'Essayez maintenant sur l’un de vos produits.',
+  nextLesson: 'Leçon suivante',
+  tools: {
+    check: 'Vérifier une fiche',
+    imageStudio: 'Ouvrir le studio photo',
+    keywords: 'Ouvrir l’outil mots-clés',
+    shoppingAiCheck: 'Lancer le test IA d’achat',
+    textCheck: 'Contrôler un texte',
+    fees: 'Calculer votre bénéfice',
+    ppc: 'Calculer votre enchère',
+    reorder: 'Prévoir un réassort',
+    reviews: 'Analyser des avis',
+    replies: 'Rédiger une réponse',
+    returnReducer: 'Réduire les retours',
+  },
+  thisWeek: 'Cette semaine',
+  daysLeft_one: 'encore {{count}} jour',
+  daysLeft_other: 'encore {{count}} jours',
+  challenges: {
+    checkListings: 'Vérifier trois fiches',
+    draftReplies: 'Rédiger deux réponses',
+    raiseScore: 'Améliorer le score d’une fiche',
+    analyzeReviews: 'Analyser les avis d’un produit',
+  },
+  badgeTexts: {
+    firstCheck: { name: 'Premier audit', requirement: 'Vérifier une fiche' },
+    firstRaise: { name: 'En progrès', requirement: 'Améliorer le score d’une fiche' },
+    firstAlert: { name: 'Vite réglé', requirement: 'Traiter une alerte' },
+    firstReply: { name: 'Première réponse', requirement: 'Rédiger une réponse à un acheteur' },
+    firstAnalysis: { name: 'À l’écoute', requirement: 'Analyser les avis d’un produit' },
+    firstLesson: { name: 'Première leçon', requirement: 'Terminer une leçon' },
+    firstChallenge: { name: 'Défi relevé', requirement: 'Réussir un défi de la semaine' },
+    tenChecks: { name: 'Œil expert', requirement: 'Vérifier dix fiches' },
+    fiveRaises: { name: 'Au sommet', requirement: 'Améliorer un score cinq fois' },
+    allLessons: { name: 'Diplôme', requirement: 'Terminer toutes les leçons' },
+  },
+  celebration: {
+    title: 'Bravo',
+    badge: 'Nouveau badge : {{name}}',
+    challenge: 'Défi de la semaine réussi',
+    level: 'Vous atteignez le niveau {{level}}',
+    continue: 'Continuer',
+  },
+  lessons: { ...basics, ...gettingFound, ...rules, ...profit, ...service },
+};

@@ -26,9 +26,12 @@ export const deviceLock: LockService = {
     const result = await authenticateAsync({ promptMessage, disableDeviceFallback: false });
     return result.success;
   },
-  readLockFlag: async (uid) => (await getItemAsync(getFlagKey(uid))) !== null,
-  writeLockFlag: (uid, isEnabled) =>
-    isEnabled ? setItemAsync(getFlagKey(uid), 'true') : deleteItemAsync(getFlagKey(uid)),
+  readLockFlag: async (uid) => {
+    const value = await getItemAsync(getFlagKey(uid));
+    return value === null ? undefined : value === 'true';
+  },
+  writeLockFlag: (uid, isEnabled) => setItemAsync(getFlagKey(uid), String(isEnabled)),
+  deleteLockFlag: (uid) => deleteItemAsync(getFlagKey(uid)),
   setAppSwitcherProtection: (isEnabled) => {
     if (Platform.OS === 'ios') {
       return isEnabled

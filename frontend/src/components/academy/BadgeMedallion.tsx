@@ -1,0 +1,35 @@
+import type { BadgeId } from '@shelfgrade/core/academy';
+import type { ReactNode } from 'react';
+import type { Tone } from '../../theme';
+import { IconTile, type IconName } from '../common';
+
+export const BADGE_STYLES: Record<BadgeId, { icon: IconName; tone: Tone }> = {
+  firstCheck: { icon: 'ribbon', tone: 'primary' },
+  firstRaise: { icon: 'trending-up', tone: 'warning' },
+  firstAlert: { icon: 'flash', tone: 'info' },
+  firstReply: { icon: 'chatbubbles', tone: 'ai' },
+  firstAnalysis: { icon: 'star-half', tone: 'warning' },
+  firstLesson: { icon: 'book', tone: 'info' },
+  firstChallenge: { icon: 'flag', tone: 'error' },
+  tenChecks: { icon: 'search', tone: 'primary' },
+  fiveRaises: { icon: 'trophy', tone: 'warning' },
+  allLessons: { icon: 'school', tone: 'ai' },
+};
+
+export function BadgeMedallion({
+  badgeId,
+  isEarned,
+}: {
+  badgeId: BadgeId;
+  isEarned: boolean;
+}): ReactNode {
+  const { icon, tone } = BADGE_STYLES[badgeId];
+  return (
+    <IconTile
+      icon={isEarned ? icon : 'lock-closed-outline'}
+      tone={isEarned ? tone : 'neutral'}
+      size={56}
+      isRound
+    />
+  );
+}
