@@ -1,5 +1,5 @@
 import { captureScreen } from '../support/captureScreen';
-import { expect, openRoute, signIn, test } from '../support/fixtures';
+import { expect, getVisibleText, openRoute, signIn, test } from '../support/fixtures';
 
 test('sign-in screens', async ({ page }) => {
   await page.goto('/');
@@ -16,11 +16,27 @@ test('sign-in screens', async ({ page }) => {
 
 test('settings screens', async ({ page, user }) => {
   await signIn(page, user);
-  await captureScreen(page, 'tabs');
   await openRoute(page, '/settings');
-  await expect(page.getByRole('heading', { name: 'Appearance' })).toBeVisible();
-  await captureScreen(page, 'settings');
+  await expect(getVisibleText(page, 'Your plan')).toBeVisible();
+  await captureScreen(page, 'settings', { height: 1_900 });
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await captureScreen(page, 'settings-deletion');
+  await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByRole('button', { name: 'Theme' }).click();
   await captureScreen(page, 'settings-theme');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  page.once('dialog', (dialog) => dialog.accept());
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await page.getByRole('button', { name: 'About Shelfgrade' }).click();
+  await captureScreen(page, 'about');
+
+  await page.getByRole('button', { name: 'Open-source licences' }).click();
+  await captureScreen(page, 'licenses');
+
+  await page.reload();
+  await expect(getVisibleText(page, 'Shelfgrade is locked')).toBeVisible();
+  await captureScreen(page, 'lock');
 });

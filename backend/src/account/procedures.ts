@@ -6,6 +6,7 @@ import {
 } from '@shelfgrade/core/account';
 import { getUsageReference, parseDailyUsage } from '../api/quotas';
 import { procedure } from '../api/trpc';
+import { rescheduleHeldNotifications } from '../notifications/outbox';
 import { deleteAccount } from './deleteAccount';
 import { getUserReference, runUserTransaction } from './userStore';
 
@@ -15,13 +16,15 @@ export const accountProcedures = {
     hasStoredSettings: user.hasStoredSettings,
   })),
 
-  updateSettings: procedure.input(settingsUpdateSchema).mutation(({ ctx, input }) =>
-    runUserTransaction(ctx, (transaction, user) => {
-      const account = { settings: mergeSettings(user.settings, input), hasStoredSettings: true };
-      transaction.update(getUserReference(ctx), account);
-      return account;
-    }),
-  ),
+  updateSettings: procedure.input(settingsUpdateSchema).mutation(async ({ ctx, input }) => {
+    const account = await runUserTransaction(ctx, (transaction, user) => {
+      const update = { settings: mergeSettings(user.settings, input), hasStoredSettings: true };
+      transaction.update(getUserReference(ctx), update);
+      return update;
+    });
+    await rescheduleHeldNotifications(ctx);
+    return account;
+  }),
 
   deleteAccount: procedure.mutation(({ ctx }) => deleteAccount(ctx)),
 

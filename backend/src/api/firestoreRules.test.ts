@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { setLogLevel } from 'firebase/firestore';
 import { afterAll, describe, expect, it } from 'vitest';
+
+// The client logs every refused write.
+setLogLevel('silent');
 
 const environment = await initializeTestEnvironment({
   projectId: 'demo-rules',

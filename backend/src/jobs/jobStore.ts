@@ -15,6 +15,7 @@ import {
 } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getUserCollection } from '../account/userStore';
+import { deleteJobAlert } from '../alerts/jobAlerts';
 import type { UserContext } from '../dependencies';
 
 /** Firestore limits a document to 1 MiB. */
@@ -118,4 +119,5 @@ export function deleteJob(context: UserContext, transaction: Transaction, job: J
   transaction.delete(getJobCollection(context).doc(job.id));
   transaction.delete(getInputReference(context, job));
   transaction.delete(getOutputReference(context, job.id));
+  deleteJobAlert(context, transaction, job.id);
 }

@@ -46,6 +46,11 @@ function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => v
 /** Stand-ins for the phone's capabilities, so that a browser can test and photograph the app. */
 export function createPreviewServices(): Services {
   registerPreviewCommands();
+  // Multiline fields grow with their text on a phone.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
   const app = initializeApp({
     apiKey: devConfiguration.firebaseApiKey,
     projectId: stack.projectId,

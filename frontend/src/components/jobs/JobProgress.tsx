@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 import { AppText, Card, Column, Icon, Row, Skeleton, type Option } from '../common';
+import { PushPermissionNotice } from '../notifications/PushPermissionNotice';
 
 interface JobProgressProps {
   job: Job;
@@ -39,6 +40,7 @@ export function JobProgress({ job, title, stages = [] }: JobProgressProps): Reac
           </Row>
         ))}
       </Card>
+      <PushPermissionNotice message={t('notifications.reasons.job')} />
       <Skeleton cardCount={2} />
     </>
   );
