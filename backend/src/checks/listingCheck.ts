@@ -23,10 +23,10 @@ import { listCheckEntries, writeCheck } from './checkedProducts';
 import { readProduct, readVariations, requireCatalogAccess } from './readProduct';
 import { requireCatalogItem } from './resolveProduct';
 
-const MAX_HISTORY_LENGTH = 12;
+const MAX_HISTORY_LENGTH = 6;
 
 type InputOf<Source> = Extract<ListingCheckInput, { source: Source }>;
-type CheckSubject = Omit<ListingCheck, 'kind' | 'result' | 'history' | 'changes'>;
+type CheckSubject = Omit<ListingCheck, 'kind' | 'result' | 'checkedAtMs' | 'history' | 'changes'>;
 
 /** Audits `subject` and adds the result to its product's history. */
 async function createCheckResult(
@@ -53,7 +53,14 @@ async function createCheckResult(
   });
 
   return {
-    output: { ...subject, kind: 'audit', result, history: [...previousEntries, entry], changes },
+    output: {
+      ...subject,
+      kind: 'audit',
+      result,
+      checkedAtMs: entry.checkedAtMs,
+      history: [...previousEntries, entry],
+      changes,
+    },
     subject: listing.title,
     writeRecords: (transaction) => writeCheck(context, transaction, product, entry),
     onStored: async () => {

@@ -41,6 +41,7 @@ const listingCheckSchema = auditBasisSchema.extend({
   /** The parts of `context` that Amazon failed to send for this check. */
   failedParts: z.array(contextPartSchema),
   result: auditResultSchema,
+  checkedAtMs: z.number(),
   /** Oldest first; the last entry is this check. */
   history: z.array(checkEntrySchema.pick({ jobId: true, checkedAtMs: true, score: true })),
   changes: checkChangesSchema.optional(),

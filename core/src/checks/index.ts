@@ -5,3 +5,4 @@ export * from './listing-text/parseListingText';
 export * from './listingDraft';
 export * from './listingFields';
 export * from './listingForm';
+export * from './quoteExcerpts';

@@ -7,6 +7,8 @@ import {
   type Finding,
 } from '../audit';
 import { listingSchema, type Listing } from '../listing';
+import { MAX_SEARCH_TERM_BYTES } from '../search-terms';
+import { countUtf8Bytes } from '../text';
 import { getChangedFields, pickFields, type ListingEntry } from './listingFields';
 
 const MAX_UNDO_STEP_COUNT = 30;
@@ -25,7 +27,10 @@ const stepSchema = z.object({
   previousValues: draftListingSchema.partial(),
   previousRewriteJobId: z.string().optional(),
   /** Set on an accepted fix. */
-  finding: findingSchema.pick({ ruleId: true, field: true }).optional(),
+  finding: findingSchema
+    .pick({ ruleId: true, field: true })
+    .extend({ omittedPhrases: z.array(z.string()) })
+    .optional(),
   /** Set on typing. Consecutive changes of one input are one step. */
   inputId: z.string().optional(),
 });
@@ -107,26 +112,30 @@ export function setDraftEntry(
   );
 }
 
-export function addDraftSearchTerm(draft: ListingDraft, term: string): ListingDraft {
-  const searchTerms = draft.listing.searchTerms ?? '';
-  const words = searchTerms.toLowerCase().split(/\s+/);
+/** Returns undefined when `term` would take the search terms past their byte limit. */
+export function addDraftSearchTerm(draft: ListingDraft, term: string): ListingDraft | undefined {
+  const currentTerms = draft.listing.searchTerms ?? '';
+  const words = currentTerms.toLowerCase().split(/\s+/);
   const newWords = term
     .toLowerCase()
     .split(' ')
     .filter((word) => !words.includes(word));
-  return replaceDraftText(draft, {
-    ...draft.listing,
-    searchTerms: [searchTerms.trimEnd(), ...newWords].join(' ').trim(),
-  });
+  const searchTerms = [currentTerms.trimEnd(), ...newWords].join(' ').trim();
+  return countUtf8Bytes(searchTerms) > MAX_SEARCH_TERM_BYTES
+    ? undefined
+    : replaceDraftText(draft, { ...draft.listing, searchTerms });
 }
 
 export function acceptDraftFix(
   draft: ListingDraft,
   { ruleId, field }: Pick<Finding, 'ruleId' | 'field'>,
 ): ListingDraft {
-  const finding = { ruleId, field };
-  const fix = getFindingFix(draft.listing, finding, draft.context);
-  return fix ? replaceDraftText(draft, fix.listing, { finding }) : draft;
+  const fix = getFindingFix(draft.listing, { ruleId, field }, draft.context);
+  return fix
+    ? replaceDraftText(draft, fix.listing, {
+        finding: { ruleId, field, omittedPhrases: fix.omittedPhrases },
+      })
+    : draft;
 }
 
 /** Returns to the original text, as one step that can be undone. */
@@ -148,6 +157,7 @@ export function undoLastStep(draft: ListingDraft): ListingDraft {
 }
 
 export interface AcceptedFix extends Pick<Finding, 'ruleId' | 'field'> {
+  omittedPhrases: string[];
   stepIndex: number;
 }
 

@@ -1,4 +1,4 @@
-import { TEXT_FIELDS, type TextField } from '../audit';
+import { TEXT_FIELDS, type AuditField, type TextField } from '../audit';
 import type { Listing } from '../listing';
 
 /** One input of Seller Central: a text field or a single bullet point. */
@@ -6,6 +6,10 @@ export interface ListingEntry {
   field: TextField;
   bulletIndex?: number;
   text: string;
+}
+
+export function isTextField(field: AuditField): field is TextField {
+  return TEXT_FIELDS.some((textField) => textField === field);
 }
 
 /** Returns the entries of `fields` that have text, in Seller Central's order. */

@@ -1,24 +1,53 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Skeleton } from '../../../src/components/common';
-import { Screen } from '../../../src/components/layout';
+import { CheckForm } from '../../../src/components/checks/CheckForm';
+import { CheckedProductRow, PendingCheckRow } from '../../../src/components/checks/HistoryRows';
+import { EmptyState, QueryView, SectionHeader, Skeleton } from '../../../src/components/common';
+import { ListScreen } from '../../../src/components/layout';
+import { useCheckHistory } from '../../../src/hooks/checks/useCheckHistory';
 
 export default function CheckRoute(): ReactNode {
   const { t } = useTranslation();
+  const history = useCheckHistory();
+  const pendingJobs = history.data?.pendingJobs ?? [];
   return (
-    <Screen
+    <ListScreen
       isTab
       title={t('common.tabs.check')}
-      headerActions={
-        <IconButton
-          icon="settings-outline"
-          label={t('settings.title')}
-          onPress={() => router.push('/settings')}
-        />
+      onRefresh={history.refetch}
+      listHeader={
+        <>
+          <CheckForm />
+          <SectionHeader title={t('checks.history.title')} />
+          {pendingJobs.map((job) => (
+            <PendingCheckRow key={job.id} job={job} />
+          ))}
+        </>
       }
-    >
-      <Skeleton />
-    </Screen>
+      listProps={{
+        data: history.data?.products,
+        keyExtractor: (product) => product.productKey,
+        renderItem: ({ item }) => <CheckedProductRow product={item} />,
+        onEndReached: () => {
+          if (history.hasNextPage) {
+            void history.fetchNextPage({ cancelRefetch: false });
+          }
+        },
+        ListFooterComponent: history.isFetchingNextPage ? <Skeleton cardCount={1} /> : null,
+        ListEmptyComponent: (
+          <QueryView query={history}>
+            {() =>
+              pendingJobs.length === 0 && (
+                <EmptyState
+                  icon="checkmark-done"
+                  title={t('checks.history.emptyTitle')}
+                  message={t('checks.history.emptyMessage')}
+                />
+              )
+            }
+          </QueryView>
+        ),
+      }}
+    />
   );
 }

@@ -1,8 +1,7 @@
-import { getStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProductFieldState } from '../../hooks/product/useProductField';
-import { showToast } from '../../store/toastStore';
+import { usePasteText } from '../../hooks/product/usePasteText';
 import { Column, IconButton, MarketplacePicker, Row, TextField } from '../common';
 
 interface ProductFieldProps {
@@ -17,15 +16,7 @@ interface ProductFieldProps {
 /** Takes a product as an ASIN, a link or one of the seller's own offers, with its marketplace. */
 export function ProductField({ field, onSubmit, trailing }: ProductFieldProps): ReactNode {
   const { t } = useTranslation();
-
-  async function pasteText(): Promise<void> {
-    const text = await getStringAsync();
-    if (text) {
-      field.setText(text);
-    } else {
-      showToast(t('checks.product.emptyClipboard'));
-    }
-  }
+  const pasteText = usePasteText(field.setText);
 
   return (
     <Column gap="md">
@@ -56,7 +47,7 @@ export function ProductField({ field, onSubmit, trailing }: ProductFieldProps): 
                 label={t('common.paste')}
                 color="primary"
                 size={20}
-                onPress={() => void pasteText()}
+                onPress={pasteText}
               />
             )}
             {trailing}

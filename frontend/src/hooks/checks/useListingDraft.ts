@@ -1,0 +1,33 @@
+import { listingDraftSchema, type ListingDraft } from '@shelfgrade/core/checks';
+import { z } from 'zod';
+import { useDraft } from '../common/useDraft';
+
+const productKeySchema = z.string();
+
+export function getListingDraftName(productKey: string): string {
+  return `listing/${productKey}`;
+}
+
+export function getEditorRoute(productKey: string): string {
+  return `/drafts/${productKey}`;
+}
+
+/** The product whose draft was edited last. */
+export function useLastDraftKey(): ReturnType<typeof useDraft<string>> {
+  return useDraft('lastListingDraftKey', productKeySchema);
+}
+
+/** The editor's draft of one product, which stays on the device until sign-out. */
+export function useListingDraft(productKey: string): ReturnType<typeof useDraft<ListingDraft>> {
+  const [draft, setDraft] = useDraft(getListingDraftName(productKey), listingDraftSchema);
+  const [lastDraftKey, setLastDraftKey] = useLastDraftKey();
+  return [
+    draft,
+    (nextDraft) => {
+      setDraft(nextDraft);
+      if (nextDraft && lastDraftKey !== productKey) {
+        setLastDraftKey(productKey);
+      }
+    },
+  ];
+}
