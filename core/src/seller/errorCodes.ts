@@ -1,1 +1,5 @@
-export const SELLER_ERROR_CODES = [] as const;
+export const SELLER_ERROR_CODES = [
+  'consentRefused',
+  'consentExpired',
+  'noSupportedMarketplace',
+] as const;

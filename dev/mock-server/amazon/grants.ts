@@ -24,6 +24,21 @@ export function createGrantState(): GrantState {
   };
 }
 
+export function issueAuthorizationCode(grants: GrantState, sellerId: string): string {
+  const code = randomUUID();
+  grants.sellerIdsByAuthorizationCode.set(code, sellerId);
+  return code;
+}
+
+/** Makes the seller's access tokens answer 403 and their refresh tokens `invalid_grant`. */
+export function revokeGrants({ sellerIdsByRefreshToken }: GrantState, sellerId: string): void {
+  for (const [refreshToken, grantSellerId] of sellerIdsByRefreshToken) {
+    if (grantSellerId === sellerId) {
+      sellerIdsByRefreshToken.delete(refreshToken);
+    }
+  }
+}
+
 function redeemAuthorizationCode(grants: GrantState, code: string): string | undefined {
   const sellerId = grants.sellerIdsByAuthorizationCode.get(code);
   if (!sellerId) {

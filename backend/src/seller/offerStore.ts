@@ -1,0 +1,103 @@
+import { marketplaceSchema, type Marketplace } from '@shelfgrade/core/marketplaces';
+import {
+  offerIssueSchema,
+  offerSchema,
+  type Offer,
+  type OfferIssue,
+  type SkuSales,
+} from '@shelfgrade/core/seller';
+import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import type { UserContext } from '../dependencies';
+import { getSyncedCollection } from './linkStore';
+import { readSkuSalesByMarketplace } from './salesStore';
+import { compressJson, decompressJson } from './storedBytes';
+
+const offersSchema = z.array(offerSchema);
+const issuesSchema = z.array(offerIssueSchema);
+const offerSummarySchema = z.object({
+  marketplace: marketplaceSchema,
+  offerCount: z.number(),
+  /** True when the seller has more offers than Amazon's paging reaches. */
+  hasMoreOffers: z.boolean(),
+  issueCount: z.number(),
+  syncedAtMs: z.number(),
+});
+export type OfferSummary = z.infer<typeof offerSummarySchema>;
+
+export function getOfferListReference(
+  context: UserContext,
+  marketplace: Marketplace,
+): DocumentReference {
+  return getSyncedCollection(context, 'offerLists').doc(marketplace);
+}
+
+export function parseOfferList(snapshot: DocumentSnapshot): Offer[] {
+  return snapshot.exists ? offersSchema.parse(decompressJson(snapshot.get('content'))) : [];
+}
+
+export function writeOfferList(
+  context: UserContext,
+  transaction: Transaction,
+  { summary, offers, issues }: { summary: OfferSummary; offers: Offer[]; issues: OfferIssue[] },
+): void {
+  transaction.set(getOfferListReference(context, summary.marketplace), {
+    summary,
+    content: compressJson(offers),
+  });
+  transaction.set(getSyncedCollection(context, 'issueLists').doc(summary.marketplace), {
+    content: compressJson(issues),
+  });
+}
+
+export async function listOfferSummaries(context: UserContext): Promise<OfferSummary[]> {
+  const { docs } = await getSyncedCollection(context, 'offerLists').select('summary').get();
+  return docs.map((snapshot) => offerSummarySchema.parse(snapshot.get('summary')));
+}
+
+function addSales(offers: Offer[], skuSales: SkuSales[] | undefined): Offer[] {
+  if (!skuSales) {
+    return offers;
+  }
+  const salesBySku = new Map(skuSales.map((sales) => [sales.sku, sales]));
+  return offers.map((offer) => {
+    const { revenue = 0, unitCount = 0, isTopSeller = false } = salesBySku.get(offer.sku) ?? {};
+    return { ...offer, sales: { revenue, unitCount, isTopSeller } };
+  });
+}
+
+async function readLists(
+  context: UserContext,
+  collectionId: 'offerLists' | 'issueLists',
+  marketplace: Marketplace | undefined,
+): Promise<DocumentSnapshot[]> {
+  const collection = getSyncedCollection(context, collectionId);
+  return marketplace ? [await collection.doc(marketplace).get()] : (await collection.get()).docs;
+}
+
+/** Returns the offers of the last sync, of one marketplace or all. Variation parents are not offers. */
+export async function listStoredOffers(
+  context: UserContext,
+  marketplace?: Marketplace,
+): Promise<Offer[]> {
+  const [snapshots, salesByMarketplace] = await Promise.all([
+    readLists(context, 'offerLists', marketplace),
+    readSkuSalesByMarketplace(context),
+  ]);
+  return snapshots.flatMap((snapshot) =>
+    addSales(
+      parseOfferList(snapshot),
+      salesByMarketplace.get(marketplaceSchema.parse(snapshot.id)),
+    ),
+  );
+}
+
+export async function listStoredIssues(
+  context: UserContext,
+  marketplace?: Marketplace,
+): Promise<OfferIssue[]> {
+  const snapshots = await readLists(context, 'issueLists', marketplace);
+  return snapshots.flatMap((snapshot) =>
+    snapshot.exists ? issuesSchema.parse(decompressJson(snapshot.get('content'))) : [],
+  );
+}

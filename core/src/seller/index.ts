@@ -1,0 +1,5 @@
+export * from './issues';
+export * from './link';
+export * from './offers';
+export * from './products';
+export * from './sales';

@@ -1,0 +1,98 @@
+import type { RuleId } from '../audit';
+import { foldText } from '../text';
+import { getRevenueSortKey, type Offer } from './offers';
+
+export const MAX_OFFER_SEARCH_LENGTH = 200;
+const MAX_SCORE = 100;
+
+/** The offers of one ASIN, or of one SKU that has no ASIN. The first has the most to gain. */
+export interface SellerProduct {
+  key: string;
+  offers: [Offer, ...Offer[]];
+}
+
+export interface RuleCount {
+  ruleId: RuleId;
+  productCount: number;
+}
+
+function getPointsLost({ audit }: Offer): number {
+  return MAX_SCORE - (audit?.score ?? MAX_SCORE);
+}
+
+function getWeightedPointsLost(offers: readonly Offer[]): number {
+  return offers.reduce((sum, offer) => sum + getPointsLost(offer) * getRevenueSortKey(offer), 0);
+}
+
+/** Orders by points lost weighted by sales; among equals, such as unsold offers, by points lost. */
+function compareByPointsLost(first: readonly Offer[], second: readonly Offer[]): number {
+  return (
+    getWeightedPointsLost(second) - getWeightedPointsLost(first) ||
+    Math.max(...second.map(getPointsLost)) - Math.max(...first.map(getPointsLost))
+  );
+}
+
+function groupOffers(offers: readonly Offer[], getKey: (offer: Offer) => string): SellerProduct[] {
+  const offersByKey = new Map<string, SellerProduct['offers']>();
+  for (const offer of offers) {
+    const group = offersByKey.get(getKey(offer));
+    offersByKey.set(getKey(offer), group ? [...group, offer] : [offer]);
+  }
+  return [...offersByKey]
+    .map(([key, group]) => ({
+      key,
+      offers: group.sort((first, second) => compareByPointsLost([first], [second])),
+    }))
+    .sort((first, second) => compareByPointsLost(first.offers, second.offers));
+}
+
+export function groupOffersByProduct(offers: readonly Offer[]): SellerProduct[] {
+  return groupOffers(offers, ({ asin, sku }) => asin ?? `SKU ${sku}`);
+}
+
+/** Keeps the products whose titles, ASIN and SKUs contain every word of `searchText`. */
+export function searchProducts(products: SellerProduct[], searchText: string): SellerProduct[] {
+  const words = foldText(searchText).match(/[^\s,;]+/g);
+  if (!words) {
+    return products;
+  }
+  return products.filter(({ offers }) => {
+    const text = foldText(
+      offers.map(({ title, asin = '', sku }) => `${title} ${asin} ${sku}`).join(' '),
+    );
+    return words.every((word) => text.includes(word));
+  });
+}
+
+/** Keeps only the offers that have a finding of `ruleId`, and orders their products anew. */
+export function filterProductsByRule(products: SellerProduct[], ruleId: RuleId): SellerProduct[] {
+  return groupOffersByProduct(
+    products.flatMap(({ offers }) => offers.filter(({ audit }) => audit?.ruleIds.includes(ruleId))),
+  );
+}
+
+/** Counts the products that have a finding of each rule, most frequent first. */
+export function countProductsByRule(products: SellerProduct[]): RuleCount[] {
+  const counts = new Map<RuleId, number>();
+  for (const { offers } of products) {
+    for (const ruleId of new Set(offers.flatMap(({ audit }) => audit?.ruleIds ?? []))) {
+      counts.set(ruleId, (counts.get(ruleId) ?? 0) + 1);
+    }
+  }
+  return [...counts]
+    .map(([ruleId, productCount]) => ({ ruleId, productCount }))
+    .sort((first, second) => second.productCount - first.productCount);
+}
+
+/** Returns the listing with findings that follows `current` in order of points lost. */
+export function findNextOfferToFix(
+  offers: readonly Offer[],
+  current: Pick<Offer, 'asin' | 'marketplace'>,
+): Offer | undefined {
+  const getKey = ({ asin, marketplace }: typeof current): string => `${marketplace} ${asin}`;
+  const listings = groupOffers(
+    offers.filter((offer) => offer.asin && getPointsLost(offer) > 0),
+    getKey,
+  );
+  return listings[listings.findIndex(({ key }) => key === getKey(current)) + 1]?.offers[0];
+}

@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import {
+  MARKETPLACE_DETAILS,
+  marketplaceSchema,
+  type Currency,
+  type Marketplace,
+} from '../marketplaces';
+
+export const SALES_PERIOD_DAY_COUNT = 30;
+const TOP_SELLER_REVENUE_RATIO = 0.8;
+
+const salesAmountsSchema = z.object({ revenue: z.number(), unitCount: z.number() });
+export type SalesAmounts = z.infer<typeof salesAmountsSchema>;
+
+/** `date` is 'YYYY-MM-DD' in the marketplace's time zone, and `revenue` is in its currency. */
+export const salesDaySchema = salesAmountsSchema.extend({ date: z.string() });
+export type SalesDay = z.infer<typeof salesDaySchema>;
+
+export const marketplaceSalesSchema = z.object({
+  marketplace: marketplaceSchema,
+  /** Two sales periods, oldest first. The last day is that of `syncedAtMs`, and is incomplete. */
+  days: z.array(salesDaySchema),
+  syncedAtMs: z.number(),
+});
+export type MarketplaceSales = z.infer<typeof marketplaceSalesSchema>;
+
+/** An offer's sales over one sales period. */
+export const offerSalesSchema = salesAmountsSchema.extend({ isTopSeller: z.boolean() });
+
+export const skuAmountsSchema = salesAmountsSchema.extend({
+  sku: z.string(),
+  asin: z.string().optional(),
+});
+export type SkuAmounts = z.infer<typeof skuAmountsSchema>;
+
+export interface SkuSales extends SkuAmounts {
+  marketplace: Marketplace;
+  isTopSeller: boolean;
+}
+
+export interface SalesTotal extends SalesAmounts {
+  currency: Currency;
+  /** The change of revenue from the previous period; undefined when that period had none. */
+  changeRatio?: number;
+}
+
+export function sumSales(amounts: readonly SalesAmounts[]): SalesAmounts {
+  return {
+    revenue: amounts.reduce((cents, { revenue }) => cents + Math.round(revenue * 100), 0) / 100,
+    unitCount: amounts.reduce((count, { unitCount }) => count + unitCount, 0),
+  };
+}
+
+export function getPeriodDays({ days }: MarketplaceSales): SalesDay[] {
+  return days.slice(-SALES_PERIOD_DAY_COUNT);
+}
+
+/** Returns the current period's total of each currency, in order of first appearance. */
+export function getSalesTotals(allSales: readonly MarketplaceSales[]): SalesTotal[] {
+  const getCurrency = ({ marketplace }: MarketplaceSales): Currency =>
+    MARKETPLACE_DETAILS[marketplace].currency;
+  return [...new Set(allSales.map(getCurrency))].map((currency) => {
+    const sales = allSales.filter((entry) => getCurrency(entry) === currency);
+    const current = sumSales(sales.flatMap(getPeriodDays));
+    const previous = sumSales(
+      sales.flatMap(({ days }) => days.slice(-2 * SALES_PERIOD_DAY_COUNT, -SALES_PERIOD_DAY_COUNT)),
+    );
+    return {
+      currency,
+      ...current,
+      changeRatio: previous.revenue > 0 ? current.revenue / previous.revenue - 1 : undefined,
+    };
+  });
+}
+
+/**
+ * Orders one marketplace's SKUs by revenue and marks those of its top sellers: the fewest products
+ * that make up TOP_SELLER_REVENUE_RATIO of its revenue.
+ */
+export function rankSkuSales(marketplace: Marketplace, rows: readonly SkuAmounts[]): SkuSales[] {
+  const centsByProduct = new Map<string, number>();
+  for (const { sku, asin = sku, revenue } of rows) {
+    centsByProduct.set(asin, (centsByProduct.get(asin) ?? 0) + Math.round(revenue * 100));
+  }
+  const topProducts = new Set<string>();
+  let remainingCents = Math.round(sumSales(rows).revenue * 100 * TOP_SELLER_REVENUE_RATIO);
+  for (const [product, cents] of [...centsByProduct].sort(
+    (first, second) => second[1] - first[1],
+  )) {
+    if (remainingCents > 0) {
+      topProducts.add(product);
+      remainingCents -= cents;
+    }
+  }
+  return rows
+    .map((row) => ({ ...row, marketplace, isTopSeller: topProducts.has(row.asin ?? row.sku) }))
+    .sort((first, second) => second.revenue - first.revenue);
+}
