@@ -36,5 +36,8 @@ export const sellerProcedures = {
     return getDashboard(ctx);
   }),
 
-  unlinkSeller: procedure.mutation(({ ctx }) => deleteLink(ctx)),
+  unlinkSeller: procedure.mutation(async ({ ctx }) => {
+    await deleteLink(ctx);
+    return getDashboard(ctx);
+  }),
 };

@@ -38,8 +38,11 @@ export interface SkuSales extends SkuAmounts {
   isTopSeller: boolean;
 }
 
-export interface SalesTotal extends SalesAmounts {
+interface CurrencyAmounts extends SalesAmounts {
   currency: Currency;
+}
+
+export interface SalesTotal extends CurrencyAmounts {
   /** The change of revenue from the previous period; undefined when that period had none. */
   changeRatio?: number;
 }
@@ -51,26 +54,49 @@ export function sumSales(amounts: readonly SalesAmounts[]): SalesAmounts {
   };
 }
 
-export function getPeriodDays({ days }: MarketplaceSales): SalesDay[] {
-  return days.slice(-SALES_PERIOD_DAY_COUNT);
+/** Sums the days that `selectDays` picks from each marketplace, for each currency in order of appearance. */
+function sumByCurrency(
+  allSales: readonly MarketplaceSales[],
+  selectDays: (days: SalesDay[]) => SalesDay[],
+): CurrencyAmounts[] {
+  const daysByCurrency = new Map<Currency, SalesDay[]>();
+  for (const { marketplace, days } of allSales) {
+    const { currency } = MARKETPLACE_DETAILS[marketplace];
+    daysByCurrency.set(currency, [...(daysByCurrency.get(currency) ?? []), ...selectDays(days)]);
+  }
+  return [...daysByCurrency].map(([currency, days]) => ({ currency, ...sumSales(days) }));
 }
 
-/** Returns the current period's total of each currency, in order of first appearance. */
+/**
+ * Returns the current period's total of each currency. The change leaves out the last day of both
+ * periods: the current one is incomplete, so steady sales would read as a decline every morning.
+ */
 export function getSalesTotals(allSales: readonly MarketplaceSales[]): SalesTotal[] {
-  const getCurrency = ({ marketplace }: MarketplaceSales): Currency =>
-    MARKETPLACE_DETAILS[marketplace].currency;
-  return [...new Set(allSales.map(getCurrency))].map((currency) => {
-    const sales = allSales.filter((entry) => getCurrency(entry) === currency);
-    const current = sumSales(sales.flatMap(getPeriodDays));
-    const previous = sumSales(
-      sales.flatMap(({ days }) => days.slice(-2 * SALES_PERIOD_DAY_COUNT, -SALES_PERIOD_DAY_COUNT)),
-    );
+  const dayCount = SALES_PERIOD_DAY_COUNT;
+  const current = sumByCurrency(allSales, (days) => days.slice(-dayCount, -1));
+  const previous = sumByCurrency(allSales, (days) => days.slice(-2 * dayCount, -dayCount - 1));
+  return sumByCurrency(allSales, (days) => days.slice(-dayCount)).map((total, index) => {
+    const currentRevenue = current[index]?.revenue ?? 0;
+    const previousRevenue = previous[index]?.revenue;
     return {
-      currency,
-      ...current,
-      changeRatio: previous.revenue > 0 ? current.revenue / previous.revenue - 1 : undefined,
+      ...total,
+      changeRatio: previousRevenue ? currentRevenue / previousRevenue - 1 : undefined,
     };
   });
+}
+
+/** Returns each day of the current period, oldest first, with one total per currency. */
+export function getDailyTotals(
+  allSales: readonly MarketplaceSales[],
+): { date: string; totals: CurrencyAmounts[] }[] {
+  const dates = new Set(allSales.flatMap(({ days }) => days.map(({ date }) => date)));
+  return [...dates]
+    .sort()
+    .slice(-SALES_PERIOD_DAY_COUNT)
+    .map((date) => ({
+      date,
+      totals: sumByCurrency(allSales, (days) => days.filter((day) => day.date === date)),
+    }));
 }
 
 /**

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, EmptyState } from '../../src/components/common';
+import { ListScreen } from '../../src/components/layout';
+import { getPagingProps } from '../../src/components/seller/getPagingProps';
+import { IssueCard } from '../../src/components/seller/IssueCard';
+import { MarketplaceFilter } from '../../src/components/seller/MarketplaceFilter';
+import { SellerListStatus } from '../../src/components/seller/SellerListStatus';
+import { useMarketplaceParameter } from '../../src/hooks/seller/useMarketplaceParameter';
+import { useSellerIssues } from '../../src/hooks/seller/useSellerIssues';
+
+export default function IssuesRoute(): ReactNode {
+  const { t } = useTranslation();
+  const [marketplace, setMarketplace] = useState(useMarketplaceParameter());
+  const query = useSellerIssues(marketplace);
+  const issueCount = query.data?.pages[0]?.totalCount ?? 0;
+  return (
+    <ListScreen
+      title={t('seller.issues.title')}
+      onRefresh={query.refetch}
+      listHeader={
+        <>
+          <MarketplaceFilter value={marketplace} onSelect={setMarketplace} />
+          {issueCount > 0 && (
+            <AppText variant="caption" color="neutral">
+              {t('seller.issues.count', { count: issueCount })}
+            </AppText>
+          )}
+        </>
+      }
+      listProps={{
+        ...getPagingProps(query),
+        data: query.data?.pages.flatMap(({ items }) => items) ?? [],
+        renderItem: ({ item }) => <IssueCard issue={item} />,
+        ListEmptyComponent: (
+          <SellerListStatus query={query}>
+            <EmptyState
+              icon="checkmark-done-outline"
+              title={t('seller.issues.emptyTitle')}
+              message={t('seller.issues.emptyMessage')}
+              action={{ label: t('seller.offers.title'), onPress: () => router.push('/offers') }}
+            />
+          </SellerListStatus>
+        ),
+      }}
+    />
+  );
+}

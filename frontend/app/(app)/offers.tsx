@@ -1,0 +1,55 @@
+import type { Offer } from '@shelfgrade/core/seller';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../src/components/common';
+import { ListScreen } from '../../src/components/layout';
+import { EmptyProductList } from '../../src/components/seller/EmptyProductList';
+import { getPagingProps } from '../../src/components/seller/getPagingProps';
+import { ProductCard } from '../../src/components/seller/ProductCard';
+import { FindingFilter, ProductSearch } from '../../src/components/seller/ProductFilters';
+import { useMarketplaceParameter } from '../../src/hooks/seller/useMarketplaceParameter';
+import { useProductList } from '../../src/hooks/seller/useProductList';
+
+/** An offer outside the catalogue cannot be checked; its issue says why. */
+function openOffer({ asin, marketplace, isInCatalog }: Offer): void {
+  router.push(
+    isInCatalog
+      ? { pathname: '/check', params: { asin, marketplace } }
+      : { pathname: '/issues', params: { marketplace } },
+  );
+}
+
+export default function OffersRoute(): ReactNode {
+  const { t } = useTranslation();
+  const list = useProductList(useMarketplaceParameter());
+  const productCount = list.query.data?.pages[0]?.totalCount ?? 0;
+  const hasProvisionalScore = list.products.some(({ offers }) =>
+    offers.some(({ audit }) => audit?.isProvisional),
+  );
+  return (
+    <ListScreen
+      title={t('seller.offers.title')}
+      onRefresh={list.query.refetch}
+      listHeader={
+        <>
+          <ProductSearch list={list} />
+          <FindingFilter list={list} />
+          {productCount > 0 && (
+            <AppText variant="caption" color="neutral">
+              {t('seller.offers.count', { count: productCount })}
+              {hasProvisionalScore && `. ${t('seller.offers.provisionalNote')}`}
+            </AppText>
+          )}
+        </>
+      }
+      listProps={{
+        ...getPagingProps(list.query),
+        data: list.products,
+        keyExtractor: ({ key }) => key,
+        renderItem: ({ item }) => <ProductCard product={item} onSelectOffer={openOffer} />,
+        ListEmptyComponent: <EmptyProductList list={list} />,
+      }}
+    />
+  );
+}
