@@ -20,6 +20,10 @@ export interface Breakdown {
   storageFee: number;
   /** The sum of both digital services fees. */
   digitalServicesFee: number;
+  /** Referral and closing fees with their digital services fee. */
+  sellingFees: number;
+  /** Fulfilment, packaging and storage fees with their digital services fee. */
+  fbaFees: number;
   /** The sum of everything that Amazon charges. */
   totalFees: number;
   merchantShippingCost: number;
@@ -83,6 +87,8 @@ export function calculateBreakdown(
     digitalServicesFeeOnFbaFees: fromCents(digitalOnFbaCents),
     storageFee: fromCents(storageCents),
     digitalServicesFee: fromCents(digitalCents),
+    sellingFees: fromCents(sellingCents + digitalOnSellingCents),
+    fbaFees: fromCents(fbaCents + digitalOnFbaCents + storageCents),
     totalFees: fromCents(feeCents),
     merchantShippingCost: fromCents(merchantShippingCents),
     inboundShipping: fromCents(inboundCents),

@@ -9,8 +9,7 @@ export type FbaInput = ParsedRateInput & PackageSize;
 /** The row of the rate card that a fulfilment fee comes from. */
 export interface FulfilmentRow {
   programme: FulfilmentProgramme;
-  tierId: string;
-  sizeClass: SizeTier['sizeClass'];
+  tierId: SizeTier['id'];
   billedWeightG: number;
   isPeak: boolean;
 }
@@ -73,7 +72,6 @@ function findProgrammeRate(
     row: {
       programme,
       tierId: tier.id,
-      sizeClass: tier.sizeClass,
       billedWeightG,
       isPeak: peakTier !== undefined,
     },

@@ -6,6 +6,8 @@ export { findMissingRates } from './offerRates';
 export { getFeeCategoryId } from './productTypes';
 export {
   costSchema,
+  priceSchema,
+  rateNameSchema,
   FEE_INPUT_RANGES,
   FULFILMENT_CHANNELS,
   fulfilmentChannelSchema,
@@ -19,3 +21,7 @@ export {
 } from './profitInput';
 export { SELLER_ESTABLISHMENTS, sellerEstablishmentSchema } from './rateCard';
 export * from './unitCost';
+export * from './promotions';
+export * from './sizePresets';
+export { getVolumeCm3 } from './sizeTier';
+export type { Breakdown } from './breakdown';

@@ -21,10 +21,11 @@ export const FEE_INPUT_RANGES = {
   exchangeRate: { min: 0.01, max: 100 },
 } satisfies Record<string, NumberRange>;
 
-export function createRangeSchema({ min, max }: NumberRange): z.ZodNumber {
+function createRangeSchema({ min, max }: NumberRange): z.ZodNumber {
   return z.number().min(min).max(max);
 }
 
+export const priceSchema = createRangeSchema(FEE_INPUT_RANGES.price);
 export const costSchema = createRangeSchema(FEE_INPUT_RANGES.cost);
 const sideSchema = createRangeSchema(FEE_INPUT_RANGES.sideCm);
 
@@ -49,8 +50,8 @@ const suppliedRatesSchema = z.object({
   /** Marketplace currency per euro. Poland's storage rate is in euros. */
   euroExchangeRate: createRangeSchema(FEE_INPUT_RANGES.exchangeRate).optional(),
 });
-export type SuppliedRates = z.infer<typeof suppliedRatesSchema>;
-export type RateName = keyof SuppliedRates;
+export const rateNameSchema = suppliedRatesSchema.keyof();
+export type RateName = z.infer<typeof rateNameSchema>;
 
 /** What selects an offer's rates. Amounts are in major units of the marketplace's currency. */
 export const rateInputSchema = z.object({
@@ -75,7 +76,7 @@ export type ParsedRateInput = z.output<typeof rateInputSchema>;
 
 export const profitInputSchema = rateInputSchema.extend({
   /** Includes VAT. */
-  price: createRangeSchema(FEE_INPUT_RANGES.price),
+  price: priceSchema,
   unitCost: costSchema,
   /** Defaults to the marketplace's standard rate. */
   vatPercent: createRangeSchema(FEE_INPUT_RANGES.vatPercent).optional(),

@@ -33,8 +33,34 @@ const entrySchema = z.strictObject({
 });
 export type RateCardEntry = z.infer<typeof entrySchema>;
 
+const sizeTierIdSchema = z.enum([
+  'bulky-oversize',
+  'extra-large-envelope',
+  'heavy-oversize',
+  'large-envelope',
+  'large-oversize',
+  'large-parcel-1',
+  'large-parcel-2',
+  'light-envelope',
+  'medium-parcel-1',
+  'medium-parcel-2',
+  'small-envelope',
+  'small-oversize',
+  'small-parcel',
+  'small-parcel-1',
+  'small-parcel-2',
+  'small-parcel-3',
+  'special-oversize',
+  'standard-envelope',
+  'standard-oversize',
+  'standard-oversize-heavy',
+  'standard-oversize-large',
+  'standard-oversize-light',
+  'standard-parcel',
+]);
+
 const weightBandsSchema = z.strictObject({
-  id: z.string(),
+  id: sizeTierIdSchema,
   bands: z.array(
     z.strictObject({ maxWeightG: z.number().default(Infinity), fees: feesByColumnSchema }),
   ),

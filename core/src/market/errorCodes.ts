@@ -1,1 +1,1 @@
-export const MARKET_ERROR_CODES = [] as const;
+export const MARKET_ERROR_CODES = ['marketProductNotRecognized'] as const;

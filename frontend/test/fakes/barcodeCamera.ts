@@ -1,3 +1,7 @@
 export function createFakeBarcodeCamera() {
-  return {};
+  return {
+    hasPermission: jest.fn(async () => true),
+    requestPermission: jest.fn(async () => true),
+    CameraPreview: jest.fn(() => null),
+  };
 }

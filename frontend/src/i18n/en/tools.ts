@@ -1,1 +1,81 @@
-export const tools = {};
+import { common } from './common';
+
+export const tools = {
+  names: {
+    ...common.jobs.kinds,
+    scanner: 'Scanner',
+    fees: 'Fees and profit',
+    ppc: 'PPC',
+    deal: 'Deal',
+    coupon: 'Coupon',
+    reorder: 'Reorder',
+    keywords: 'Keyword tool',
+  },
+  descriptions: {
+    reviewAnalysis: 'See what buyers love and dislike',
+    buyerReply: 'A safe answer in their language',
+    returnReducer: 'Find out why items come back',
+    fees: 'FBA beside your own shipping',
+    ppc: 'Break-even ACOS and highest bid',
+    deal: 'Extra sales a deal must bring',
+    coupon: 'What a coupon really costs',
+    reorder: 'When and how much to order',
+    keywords: 'Fill the 249 bytes, even offline',
+    indexCheck: 'Which terms find your product',
+    shoppingAiCheck: 'Answer what shoppers will ask',
+    textCheck: 'Banned claims and legal risks',
+    categoryCheck: 'Be listed where buyers look',
+  },
+  groups: {
+    buyers: 'Reviews and buyers',
+    calculators: 'Calculators · work offline',
+    text: 'Search and listing text',
+  },
+  results: {
+    title: 'Recent results',
+    showAll: 'Show all results',
+    running: 'Running',
+    failed: 'Failed',
+    new: 'New',
+    emptyTitle: 'No results yet',
+    empty: 'Market checks, analyses, replies and photos are listed here once you run a tool.',
+    chooseTool: 'Choose a tool',
+  },
+  keywords: {
+    fields: { text: 'Keywords', title: 'Product title (optional)', brand: 'Your brand (optional)' },
+    placeholder: 'Type or paste keywords, the most important first',
+    empty:
+      'Commas, line breaks and repeats are fine. You get one clean line for the search-term field in Seller Central, without the words that your title already has.',
+    byteCounter: '{{byteCount}} / {{limit}} bytes',
+    typedBytes_one: '{{count}} byte typed',
+    typedBytes_other: '{{count, number}} bytes typed',
+    freeBytes_one: '{{count}} free',
+    freeBytes_other: '{{count}} free',
+    trimmed: 'Trimmed',
+    trimWarning_one:
+      "{{count}} word didn't fit in {{limit}} bytes and was left out. Put your most important words first.",
+    trimWarning_other:
+      "{{count, number}} words didn't fit in {{limit}} bytes and were left out. Put your most important words first.",
+    removeProhibited: 'Remove prohibited words',
+    resultTitle: 'Search terms',
+    nothingLeft: "No word is left. Add words that your title doesn't have.",
+    prohibitedTitle: 'Amazon prohibits these',
+    removedTitle: 'What we removed',
+    moreWords: 'and {{wordCount, number}} more',
+    removalReasons: {
+      duplicate: 'Repeated: once is enough',
+      inTitle: 'Already in your title',
+      stopWord: 'Filler words that search ignores',
+      plural: 'Singular or plural already covered',
+      prohibited: 'Prohibited by Amazon',
+      overLimit: 'No room left',
+    },
+    prohibitionReasons: {
+      brand: 'Brand names',
+      asin: 'ASINs',
+      temporary: 'Temporary statements',
+      subjective: 'Subjective claims',
+      profanity: 'Offensive words',
+    },
+  },
+};

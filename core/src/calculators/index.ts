@@ -1,0 +1,2 @@
+export * from './ppc';
+export * from './reorder';

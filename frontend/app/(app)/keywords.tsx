@@ -1,0 +1,1 @@
+export { KeywordTool as default } from '../../src/components/keywords/KeywordTool';

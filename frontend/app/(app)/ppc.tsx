@@ -1,0 +1,1 @@
+export { PpcCalculator as default } from '../../src/components/calculators/PpcCalculator';

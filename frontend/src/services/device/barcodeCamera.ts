@@ -1,3 +1,0 @@
-import type { BarcodeCameraService } from '../barcodeCamera';
-
-export const deviceBarcodeCamera: BarcodeCameraService = {};
