@@ -44,9 +44,10 @@ export interface StackUrls {
 }
 
 /** Returns the URLs that the stack hands out. `--lan` sets SHELFGRADE_HOST to the LAN address. */
-export function getStackUrls(): StackUrls {
-  const host = process.env.SHELFGRADE_HOST ?? LOOPBACK_HOST;
-  const ports = getPorts();
+export function getStackUrls(
+  host: string = process.env.SHELFGRADE_HOST ?? LOOPBACK_HOST,
+  ports: Ports = getPorts(),
+): StackUrls {
   return {
     app: `http://${host}:${ports.app}`,
     auth: `http://${host}:${ports.auth}`,

@@ -4,13 +4,7 @@ import { getBundleOptions } from '@shelfgrade/backend/scripts/bundleOptions';
 import { context as createBuildContext } from 'esbuild';
 import { startStandInServer } from '../mock-server/server';
 import { seedTestLogins } from '../seed/seedTestLogins';
-import {
-  getEmulatorVariables,
-  getPorts,
-  getStackUrls,
-  LOOPBACK_HOST,
-  PROJECT_ID,
-} from './addresses';
+import { getEmulatorVariables, getPorts, getStackUrls, LOOPBACK_HOST } from './addresses';
 import { formatBanner } from './banner';
 import { prepareEmulatorCommand } from './emulators';
 import { createInProcessDependencies } from './inProcessDependencies';
@@ -56,7 +50,6 @@ function createExpoCommand(): Command {
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_METRO_LAZY: '1',
       REACT_NATIVE_PACKAGER_HOSTNAME: new URL(urls.app).hostname,
-      EXPO_PUBLIC_DEV_STACK: JSON.stringify({ ...urls, projectId: PROJECT_ID }),
     },
   };
 }

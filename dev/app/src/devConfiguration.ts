@@ -1,15 +1,18 @@
 import type { Configuration } from '@shelfgrade/frontend/src/services/configuration';
-import { z } from 'zod';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { getPorts, getStackUrls, PROJECT_ID } from '../../stack/addresses';
 
-/** The addresses that `npm run dev` hands to the bundler. */
-export const stack = z
-  .object({ auth: z.string(), functions: z.string(), standIn: z.string(), projectId: z.string() })
-  .parse(JSON.parse(process.env.EXPO_PUBLIC_DEV_STACK ?? '{}'));
+// The bundler that served the app is on the stack's host and base port.
+const bundlerAddress = Platform.OS === 'web' ? location.host : Constants.expoConfig?.hostUri;
+const { hostname, port } = new URL(`http://${bundlerAddress}`);
+
+export const stack = getStackUrls(hostname, getPorts(Number(port)));
 
 export const devConfiguration: Configuration = {
   apiUrl: `${stack.functions}/api`,
   firebaseApiKey: 'dev',
-  firebaseProjectId: stack.projectId,
+  firebaseProjectId: PROJECT_ID,
   googleWebClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID ?? 'dev',
   expoProjectId: process.env.EXPO_PUBLIC_EXPO_PROJECT_ID ?? 'dev',
   privacyUrl: 'https://shelfgrade.example/privacy',

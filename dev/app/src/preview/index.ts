@@ -53,7 +53,7 @@ export function createPreviewServices(): Services {
   );
   const app = initializeApp({
     apiKey: devConfiguration.firebaseApiKey,
-    projectId: stack.projectId,
+    projectId: devConfiguration.firebaseProjectId,
   });
   const auth = initializeAuth(app, { persistence: browserLocalPersistence });
   connectAuthEmulator(auth, stack.auth, { disableWarnings: true });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Tone } from '../../theme';
 import { IconTile, type IconName } from '../common';
 
-export const BADGE_STYLES: Record<BadgeId, { icon: IconName; tone: Tone }> = {
+export const BADGE_STYLES = {
   firstCheck: { icon: 'ribbon', tone: 'primary' },
   firstRaise: { icon: 'trending-up', tone: 'warning' },
   firstAlert: { icon: 'flash', tone: 'info' },
@@ -14,7 +14,7 @@ export const BADGE_STYLES: Record<BadgeId, { icon: IconName; tone: Tone }> = {
   tenChecks: { icon: 'search', tone: 'primary' },
   fiveRaises: { icon: 'trophy', tone: 'warning' },
   allLessons: { icon: 'school', tone: 'ai' },
-};
+} satisfies Record<BadgeId, { icon: IconName; tone: Tone }>;
 
 export function BadgeMedallion({
   badgeId,
@@ -26,7 +26,7 @@ export function BadgeMedallion({
   const { icon, tone } = BADGE_STYLES[badgeId];
   return (
     <IconTile
-      icon={isEarned ? icon : 'lock-closed-outline'}
+      icon={isEarned ? icon : `${icon}-outline`}
       tone={isEarned ? tone : 'neutral'}
       size={56}
       isRound
