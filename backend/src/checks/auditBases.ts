@@ -6,9 +6,9 @@ import {
 } from '@shelfgrade/core/checks';
 import type { Listing } from '@shelfgrade/core/listing';
 import type { Marketplace } from '@shelfgrade/core/marketplaces';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { getUserCollection } from '../account/userStore';
+import { getUserCollection, runUserTransaction } from '../account/userStore';
 import type { UserContext } from '../dependencies';
 
 const COLLECTION_ID = 'auditBases';
@@ -18,7 +18,7 @@ const storedBasisSchema = auditBasisSchema.extend({
   asin: z.string(),
   additions: listingAdditionsSchema,
 });
-export type StoredBasis = z.infer<typeof storedBasisSchema>;
+type StoredBasis = z.infer<typeof storedBasisSchema>;
 
 function getBasisReference(
   context: UserContext,
@@ -36,14 +36,12 @@ export async function findStoredBasis(
     .parse((await getBasisReference(context, product).get()).data());
 }
 
-export function writeStoredBasis(
-  context: UserContext,
-  transaction: Transaction,
-  basis: StoredBasis,
-): void {
-  transaction.set(getBasisReference(context, basis), {
-    ...basis,
-    marketplace: basis.listing.marketplace,
+export function storeBasis(context: UserContext, basis: StoredBasis): Promise<void> {
+  return runUserTransaction(context, (transaction) => {
+    transaction.set(getBasisReference(context, basis), {
+      ...basis,
+      marketplace: basis.listing.marketplace,
+    });
   });
 }
 

@@ -17,10 +17,9 @@ import { truncateSubject } from '../jobs/createJob';
 import { defineJobHandler, type JobContext, type JobResult } from '../jobs/defineJobHandler';
 import { getJobOutput } from '../jobs/jobStore';
 import { findCatalogAccess } from '../seller/access';
-import { writeStoredBasis } from './auditBases';
 import { buildAuditContext, type ContextResult } from './auditContext';
 import { listCheckEntries, writeCheck } from './checkedProducts';
-import { readProduct, readVariations, requireCatalogAccess } from './readProduct';
+import { readVariations, refreshProduct, requireCatalogAccess } from './readProduct';
 import { requireCatalogItem } from './resolveProduct';
 
 const MAX_HISTORY_LENGTH = 6;
@@ -32,7 +31,7 @@ type CheckSubject = Omit<ListingCheck, 'kind' | 'result' | 'checkedAtMs' | 'hist
 async function createCheckResult(
   context: JobContext,
   subject: CheckSubject,
-): Promise<Required<JobResult<ListingCheck>>> {
+): Promise<JobResult<ListingCheck>> {
   const { productKey, asin, listing } = subject;
   const result = auditListing(listing, subject.context);
   const entry = createCheckEntry(subject, result, {
@@ -84,21 +83,12 @@ async function checkAmazonProduct(
   if (item.isVariationParent && item.childAsins.length > 0) {
     return { output: await readVariations(context, access, item), subject: item.listing.title };
   }
-  const product = await readProduct(context, access, item, input.additions);
-  const checkResult = await createCheckResult(context, {
-    ...product,
+  return createCheckResult(context, {
+    ...(await refreshProduct(context, access, item, input.additions)),
     productKey: getProductKey(item.listing, item.asin),
     asin: item.asin,
     thumbnailUrl: item.thumbnailUrl,
-    additions: product.storedBasis.additions,
   });
-  return {
-    ...checkResult,
-    writeRecords: (transaction) => {
-      checkResult.writeRecords(transaction);
-      writeStoredBasis(context, transaction, product.storedBasis);
-    },
-  };
 }
 
 async function getTextCheck(context: JobContext, jobId: string): Promise<ListingCheck> {

@@ -9,22 +9,24 @@ import {
 import { AppError } from '@shelfgrade/core/errors';
 import { SEARCH_PAGE_SIZE } from '@shelfgrade/core/limits';
 import type { ProductId } from '@shelfgrade/core/product-id';
-import { runUserTransaction } from '../account/userStore';
 import type { AmazonAccess } from '../adapters/amazon/amazonClient';
 import { searchCatalogItems } from '../adapters/amazon/catalog';
 import type { CatalogItem } from '../adapters/amazon/catalogItem';
+import { splitIntoBatches } from '../adapters/amazon/splitIntoBatches';
 import type { UserContext } from '../dependencies';
 import { findCatalogAccess } from '../seller/access';
-import { findStoredBasis, writeStoredBasis, type StoredBasis } from './auditBases';
+import { storeOfferAudit } from '../seller/offerAudits';
+import { findOwnListing } from '../seller/ownListing';
+import { findStoredBasis, storeBasis } from './auditBases';
 import { buildAuditContext } from './auditContext';
 import { requireCatalogItem } from './resolveProduct';
 
 const MAX_LISTED_VARIATION_COUNT = 3 * SEARCH_PAGE_SIZE;
 
 /** A product as it is audited. For an own offer, what the seller submitted takes precedence. */
-export interface AuditedProduct extends AuditBasis {
+interface AuditedProduct extends AuditBasis {
   sku?: string;
-  storedBasis: StoredBasis;
+  additions: ListingAdditions;
   failedParts: ContextPart[];
 }
 
@@ -37,7 +39,8 @@ export async function requireCatalogAccess(context: UserContext): Promise<Amazon
   return access;
 }
 
-export async function readProduct(
+/** Reads everything that the score of `item` depends on, and stores it for the offer list. */
+export async function refreshProduct(
   context: UserContext,
   access: AmazonAccess,
   item: CatalogItem,
@@ -45,36 +48,27 @@ export async function readProduct(
 ): Promise<AuditedProduct> {
   const { asin, listing } = item;
   const previousBasis = await findStoredBasis(context, item);
-  const contextResult = await buildAuditContext(context, access, {
-    listing,
-    item,
-    previousContext: previousBasis?.context,
-  });
+  const [ownListing, contextResult] = await Promise.all([
+    findOwnListing(context, { asin, marketplace: listing.marketplace }),
+    buildAuditContext(context, access, { listing, item, previousContext: previousBasis?.context }),
+  ]);
   const additions = newAdditions ?? previousBasis?.additions ?? {};
-  const storedBasis = {
-    asin,
-    additions,
+  const catalogBasis = {
     listing: fillUnknownFields(listing, additions),
     context: contextResult.context,
   };
-  return {
-    ...applyAuditBasis(storedBasis, storedBasis),
-    storedBasis,
-    failedParts: contextResult.failedParts,
-  };
+  const basis = ownListing ? applyAuditBasis(ownListing, catalogBasis) : catalogBasis;
+  await storeBasis(context, { ...catalogBasis, asin, additions });
+  if (ownListing) {
+    await storeOfferAudit(context, { ...basis, asin });
+  }
+  return { ...basis, sku: ownListing?.sku, additions, failedParts: contextResult.failedParts };
 }
 
 /** Stores the basis that a check of `productId` would, with no job, history entry or points. */
 export async function refreshAuditBasis(context: UserContext, productId: ProductId): Promise<void> {
   const access = await requireCatalogAccess(context);
-  const product = await readProduct(
-    context,
-    access,
-    await requireCatalogItem(context, access, productId),
-  );
-  await runUserTransaction(context, (transaction) =>
-    writeStoredBasis(context, transaction, product.storedBasis),
-  );
+  await refreshProduct(context, access, await requireCatalogItem(context, access, productId));
 }
 
 export async function readVariations(
@@ -85,10 +79,10 @@ export async function readVariations(
   const { marketplace, title } = listing;
   const asins = childAsins.slice(0, MAX_LISTED_VARIATION_COUNT);
   const children: CatalogItem[] = [];
-  for (let startIndex = 0; startIndex < asins.length; startIndex += SEARCH_PAGE_SIZE) {
+  for (const identifiers of splitIntoBatches(asins, SEARCH_PAGE_SIZE)) {
     const { items } = await searchCatalogItems(amazon, access, {
       marketplace,
-      identifiers: asins.slice(startIndex, startIndex + SEARCH_PAGE_SIZE),
+      identifiers,
       identifiersType: 'ASIN',
       includedData: ['summaries', 'images'],
     });

@@ -1,4 +1,5 @@
 import { listingCheckContract } from '@shelfgrade/core/checks';
+import type { Job } from '@shelfgrade/core/jobs';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,16 +7,26 @@ import { Keyboard } from 'react-native';
 import { useCreateJob } from '../../hooks/jobs/useCreateJob';
 import { useProductField } from '../../hooks/product/useProductField';
 import { useRouteProduct } from '../../hooks/product/useRouteProduct';
+import { getJobRoute } from '../../utils/getJobRoute';
 import { Button, Column, ErrorNotice, IconButton } from '../common';
 import { ProductField } from '../product/ProductField';
 import { LastDraftRow } from './HistoryRows';
+
+function openResult(job: Job): void {
+  // A link from another screen pushes a second set of tabs. Replacing it makes Back return there.
+  if (router.canDismiss()) {
+    router.replace(getJobRoute(job));
+  } else {
+    router.push(getJobRoute(job));
+  }
+}
 
 /** Starts a check from the product field, or at once from the route's `asin` parameter. */
 export function CheckForm(): ReactNode {
   const { t } = useTranslation();
   const field = useProductField();
   const routeProduct = useRouteProduct();
-  const createCheck = useCreateJob(listingCheckContract);
+  const createCheck = useCreateJob(listingCheckContract, openResult);
 
   const checkRouteProduct = useEffectEvent((asin: string) => {
     const product = { asin, marketplace: routeProduct.marketplace ?? field.marketplace };

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProductFieldState } from '../../hooks/product/useProductField';
 import { usePasteText } from '../../hooks/product/usePasteText';
+import { showToast } from '../../store/toastStore';
 import { Column, IconButton, MarketplacePicker, Row, TextField } from '../common';
+import { ChooseProductButton } from '../seller/ChooseProductButton';
 
 interface ProductFieldProps {
   /** The result of `useProductField`. */
@@ -55,6 +57,12 @@ export function ProductField({ field, onSubmit, trailing }: ProductFieldProps): 
         }
       />
       <MarketplacePicker value={field.marketplace} onSelect={field.setMarketplace} />
+      <ChooseProductButton
+        marketplace={field.marketplace}
+        onChoose={({ asin, marketplace }) =>
+          asin ? field.setProduct({ asin, marketplace }) : showToast(t('checks.product.noAsin'))
+        }
+      />
     </Column>
   );
 }

@@ -6,6 +6,7 @@ export const checks: typeof english = {
     notFound: 'Keine Produkt-ID gefunden',
     clear: 'Leeren',
     emptyClipboard: 'Es gibt keinen Text zum Einfügen. Kopieren Sie ihn zuerst.',
+    noAsin: 'Amazon hat diesem Angebot noch keine ASIN zugewiesen.',
   },
   form: {
     scan: 'Barcode scannen',
@@ -123,6 +124,8 @@ export const checks: typeof english = {
     noAccessTitle: 'Text einfügen oder Konto verknüpfen',
     noAccessMessage:
       'Amazon liefert Listings nur an verknüpfte Verkäuferkonten. Eingefügten Text prüfen wir auch ohne.',
+    linkBenefit:
+      'Verknüpfen Sie Ihr Verkäuferkonto, um jedes Listing per ASIN zu prüfen, samt Bildern und fehlenden Suchbegriffen.',
   },
   variations: {
     title: 'Variante wählen',

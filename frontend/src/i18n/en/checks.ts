@@ -4,6 +4,7 @@ export const checks = {
     notFound: 'No product ID found',
     clear: 'Clear',
     emptyClipboard: 'There is no text to paste. Copy it first.',
+    noAsin: 'Amazon hasn’t given this offer an ASIN yet.',
   },
   form: {
     scan: 'Scan a barcode',
@@ -121,6 +122,8 @@ export const checks = {
     noAccessTitle: 'Paste the text, or link your account',
     noAccessMessage:
       'Amazon sends listings only to linked seller accounts. Pasted text works without one.',
+    linkBenefit:
+      'Link your seller account to check any listing by ASIN, with its images and missing search terms.',
   },
   variations: {
     title: 'Choose a variation',

@@ -6,6 +6,7 @@ export const checks: typeof english = {
     notFound: 'Aucun identifiant de produit trouvé',
     clear: 'Effacer',
     emptyClipboard: 'Il n’y a aucun texte à coller. Copiez-le d’abord.',
+    noAsin: 'Amazon n’a pas encore attribué d’ASIN à cette offre.',
   },
   form: {
     scan: 'Scanner un code-barres',
@@ -123,6 +124,8 @@ export const checks: typeof english = {
     noAccessTitle: 'Collez le texte ou associez votre compte',
     noAccessMessage:
       'Amazon ne transmet les fiches qu’aux comptes vendeur associés. Le texte collé fonctionne sans compte associé.',
+    linkBenefit:
+      'Associez votre compte vendeur pour analyser toute fiche par ASIN, avec ses images et ses termes manquants.',
   },
   variations: {
     title: 'Choisissez une variante',

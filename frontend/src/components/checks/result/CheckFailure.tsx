@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../../hooks/common/useErrorMessage';
 import { goBack } from '../../../utils/goBack';
 import { Button, EmptyState } from '../../common';
+import { LinkSellerCard } from '../../seller/LinkSellerCard';
 
 function openPasteScreen(): void {
   router.replace('/checks/paste');
@@ -30,12 +31,15 @@ function ProductNotFound({ failure }: { failure: Failure }): ReactNode {
 function SellerLinkRequired(): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      icon="clipboard-outline"
-      title={t('checks.result.noAccessTitle')}
-      message={t('checks.result.noAccessMessage')}
-      action={{ label: t('checks.form.pasteInstead'), onPress: openPasteScreen }}
-    />
+    <>
+      <EmptyState
+        icon="clipboard-outline"
+        title={t('checks.result.noAccessTitle')}
+        message={t('checks.result.noAccessMessage')}
+        action={{ label: t('checks.form.pasteInstead'), onPress: openPasteScreen }}
+      />
+      <LinkSellerCard message={t('checks.result.linkBenefit')} />
+    </>
   );
 }
 
