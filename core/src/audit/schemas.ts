@@ -23,7 +23,8 @@ export const TEXT_FIELDS = [
 ] as const;
 export type TextField = (typeof TEXT_FIELDS)[number];
 
-const auditFieldSchema = z.enum([...TEXT_FIELDS, 'images', 'reviews', 'productSafety']);
+export const AUDIT_FIELDS = [...TEXT_FIELDS, 'images', 'reviews', 'productSafety'] as const;
+const auditFieldSchema = z.enum(AUDIT_FIELDS);
 export type AuditField = z.infer<typeof auditFieldSchema>;
 
 export const mainImageMeasurementsSchema = z.object({

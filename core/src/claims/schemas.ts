@@ -12,7 +12,30 @@ export const CLAIM_TYPES = [
 ] as const;
 export type ClaimType = (typeof CLAIM_TYPES)[number];
 
-export const CLAIM_RULE_IDS = ['promotionalClaim'] as const;
+export const CLAIM_RULE_IDS = [
+  'promotionalClaim',
+  'refundGuarantee',
+  'warrantyTerms',
+  'warrantyMention',
+  'diseaseClaim',
+  'medicalClaim',
+  'healthClaim',
+  'biocideClaim',
+  'biocideSafetyWording',
+  'greenClaimEu',
+  'greenClaimFrance',
+  'greenClaimUk',
+  'carbonNeutralClaim',
+  'protectedTrademark',
+  'genericTrademark',
+  'brandComparison',
+  'ceAdvertising',
+  'selfEvidentClaim',
+  'testWinner',
+  'leatherName',
+  'bambooTextile',
+  'fibreName',
+] as const;
 export type ClaimRuleId = (typeof CLAIM_RULE_IDS)[number];
 
 export const claimSchema = z.object({

@@ -13,10 +13,33 @@ export type RuleSourceId =
   | 'amazonDetailPage'
   | 'amazonSearchTerms'
   | 'amazonImages'
-  | 'sellerPractice';
+  | 'amazonDeals'
+  | 'amazonTrademarks'
+  | 'amazonReviewTopics'
+  | 'similarListings'
+  | 'sellerPractice'
+  | 'productSafety'
+  | 'healthClaims'
+  | 'diseaseClaims'
+  | 'biocides'
+  | 'greenEu'
+  | 'greenFrance'
+  | 'greenUk'
+  | 'guarantees'
+  | 'trademarks'
+  | 'ceMarking'
+  | 'selfEvident'
+  | 'testResults'
+  | 'bamboo'
+  | 'textiles';
 
 export interface RuleDetails {
   severity: Severity;
   basis: RuleBasis;
   sourceId: RuleSourceId;
+}
+
+/** Orders the more severe first. */
+export function compareSeverities(first: Severity, second: Severity): number {
+  return SEVERITIES.indexOf(first) - SEVERITIES.indexOf(second);
 }

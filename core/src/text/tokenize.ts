@@ -10,13 +10,15 @@ export interface TextSpan extends TextRange {
 
 const WORD = /[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}\u00AD]|[.,](?<=\d.)(?=\d))*/gu;
 
-/** Returns every match of the global `pattern` in `text`. */
+/** Returns every match in `text` of the global `pattern`, which must not match empty text. */
 export function findSpans(text: string, pattern: RegExp): TextSpan[] {
-  return Array.from(text.matchAll(pattern), (match) => ({
-    text: match[0],
-    startIndex: match.index,
-    endIndex: match.index + match[0].length,
-  }));
+  const spans: TextSpan[] = [];
+  // `matchAll` would copy `pattern` on every call, which costs more than matching a short text.
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(text); match?.[0]; match = pattern.exec(text)) {
+    spans.push({ text: match[0], startIndex: match.index, endIndex: pattern.lastIndex });
+  }
+  return spans;
 }
 
 /** Returns the words of `text` as written. Hyphens and apostrophes separate words; "1,5" is one. */

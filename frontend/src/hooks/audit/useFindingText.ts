@@ -9,6 +9,7 @@ import type { Severity } from '@shelfgrade/core/rules';
 import type { CompetitorTerm } from '@shelfgrade/core/search-terms';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../common/useFormatters';
 
 export interface FindingText {
   /** "Title is 47 characters too long". */
@@ -34,16 +35,30 @@ interface FindingTexts {
 
 export function useFindingText(): FindingTexts {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   return useMemo(
     () => ({
       getFindingText: ({ ruleId, parameters, quotes }) => {
-        const options = { replace: { ...parameters, quote: quotes[0]?.text } };
+        const [quote] = quotes;
+        const formattedParameters = Object.entries(parameters).map(([name, value]) => [
+          name,
+          typeof value === 'number' ? formatNumber(value, Number.isInteger(value) ? 0 : 1) : value,
+        ]);
+        const options = {
+          count: Number(parameters.count ?? 1),
+          replace: {
+            ...Object.fromEntries(formattedParameters),
+            quote: quote?.text,
+            replacement: quote?.replacement,
+          },
+        };
+        const { basis, sourceId } = RULES[ruleId];
         return {
-          headline: t(`audit.rules.${ruleId}.label`, options),
-          reason: t(`audit.rules.${ruleId}.label`, options),
-          fix: t(`audit.rules.${ruleId}.label`, options),
-          basis: t(`audit.bases.${RULES[ruleId].basis}`),
-          source: t(`audit.bases.${RULES[ruleId].basis}`),
+          headline: t(`audit.rules.${ruleId}.headline`, options),
+          reason: t(`audit.rules.${ruleId}.reason`, options),
+          fix: t(`audit.rules.${ruleId}.fix`, options),
+          basis: t(`audit.bases.${basis}`),
+          source: t(`audit.sources.${sourceId}`),
         };
       },
       getRuleLabel: (ruleId) => t(`audit.rules.${ruleId}.label`),
@@ -52,6 +67,6 @@ export function useFindingText(): FindingTexts {
       getSeverityName: (severity) => t(`audit.severities.${severity}`),
       getTermReason: (term) => t('audit.termReason', { replace: term }),
     }),
-    [t],
+    [t, formatNumber],
   );
 }

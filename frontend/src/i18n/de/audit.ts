@@ -1,4 +1,10 @@
 import type { audit as english } from '../en/audit';
+import { bulletRules } from './auditRules/bulletRules';
+import { claimRules } from './auditRules/claimRules';
+import { contentRules } from './auditRules/contentRules';
+import { offerRules } from './auditRules/offerRules';
+import { searchTermRules } from './auditRules/searchTermRules';
+import { titleRules } from './auditRules/titleRules';
 
 export const audit: typeof english = {
   fields: {
@@ -14,10 +20,38 @@ export const audit: typeof english = {
   severities: { high: 'Schwerwiegend', medium: 'Wichtig', low: 'Gering' },
   bases: { policy: 'Amazon-Regel', law: 'Gesetz', advice: 'Empfehlung' },
   termReason: 'In {{listingCount}} von {{competitorCount}} ähnlichen Listings',
+  sources: {
+    amazonTitles: 'Amazons Titelanforderungen, Juli 2026',
+    amazonBullets: 'Amazons Anforderungen an Stichpunkte, August 2024',
+    amazonDetailPage: 'Amazons Regeln für Produktseiten',
+    amazonSearchTerms: 'Amazons Regeln für Suchbegriffe',
+    amazonImages: 'Amazons Bildanforderungen',
+    amazonDeals: 'Amazons Voraussetzungen für Deals',
+    amazonTrademarks: 'Amazons Markenrichtlinie',
+    amazonReviewTopics: 'Amazons Rezensionsthemen',
+    similarListings: 'Ähnliche Listings der Katalogsuche',
+    sellerPractice: 'Gängige Händlerpraxis',
+    productSafety: 'Verordnung (EU) 2023/988 (GPSR), Art. 19',
+    healthClaims: 'Verordnung (EG) 1924/2006',
+    diseaseClaims: 'Verordnung (EU) 1169/2011, Art. 7; CAP Code 15.6.2',
+    biocides: 'Verordnung (EU) 528/2012, Art. 72',
+    greenEu: 'Richtlinie (EU) 2024/825, seit September 2026',
+    greenFrance: 'Französisches Dekret 2022-748',
+    greenUk: 'Green Claims Code; DMCC Act',
+    guarantees: '§ 479 BGB',
+    trademarks: '§ 14 MarkenG',
+    ceMarking: 'LG Landau, HK O 16/13',
+    selfEvident: 'UWG; LG Darmstadt, 15 O 188/10',
+    testResults: 'BGH, I ZR 134/20',
+    bamboo: 'Verordnung (EU) 1007/2011; LG Ulm, 11 O 9/16',
+    textiles: 'Verordnung (EU) 1007/2011',
+  },
   rules: {
-    titleTooLong: { label: 'Titel zu lang' },
-    bulletsTooFew: { label: 'Zu wenige Stichpunkte' },
-    imagesTooFew: { label: 'Zu wenige Bilder' },
-    promotionalClaim: { label: 'Werbeaussage' },
+    ...titleRules,
+    ...bulletRules,
+    ...contentRules,
+    ...searchTermRules,
+    ...offerRules,
+    ...claimRules,
   },
 };

@@ -1,3 +1,10 @@
+import { bulletRules } from './auditRules/bulletRules';
+import { claimRules } from './auditRules/claimRules';
+import { contentRules } from './auditRules/contentRules';
+import { offerRules } from './auditRules/offerRules';
+import { searchTermRules } from './auditRules/searchTermRules';
+import { titleRules } from './auditRules/titleRules';
+
 export const audit = {
   fields: {
     title: 'Title',
@@ -12,10 +19,38 @@ export const audit = {
   severities: { high: 'Serious', medium: 'Important', low: 'Minor' },
   bases: { policy: 'Amazon rule', law: 'Law', advice: 'Advice' },
   termReason: 'In {{listingCount}} of {{competitorCount}} similar listings',
+  sources: {
+    amazonTitles: 'Amazon title requirements, July 2026',
+    amazonBullets: 'Amazon bullet point requirements, August 2024',
+    amazonDetailPage: 'Amazon detail page rules',
+    amazonSearchTerms: 'Amazon search term rules',
+    amazonImages: 'Amazon image requirements',
+    amazonDeals: 'Amazon deal eligibility',
+    amazonTrademarks: 'Amazon trademark policy',
+    amazonReviewTopics: 'Amazon’s review topics',
+    similarListings: 'Similar listings in catalogue search',
+    sellerPractice: 'Common seller practice',
+    productSafety: 'Regulation (EU) 2023/988 (GPSR), Article 19',
+    healthClaims: 'Regulation (EC) 1924/2006',
+    diseaseClaims: 'Regulation (EU) 1169/2011, Article 7; CAP Code 15.6.2',
+    biocides: 'Regulation (EU) 528/2012, Article 72',
+    greenEu: 'Directive (EU) 2024/825, since September 2026',
+    greenFrance: 'French decree 2022-748',
+    greenUk: 'Green Claims Code; DMCC Act',
+    guarantees: '§ 479 BGB',
+    trademarks: '§ 14 MarkenG',
+    ceMarking: 'LG Landau, HK O 16/13',
+    selfEvident: 'UWG; LG Darmstadt, 15 O 188/10',
+    testResults: 'BGH, I ZR 134/20',
+    bamboo: 'Regulation (EU) 1007/2011; LG Ulm, 11 O 9/16',
+    textiles: 'Regulation (EU) 1007/2011',
+  },
   rules: {
-    titleTooLong: { label: 'Title too long' },
-    bulletsTooFew: { label: 'Too few bullet points' },
-    imagesTooFew: { label: 'Too few images' },
-    promotionalClaim: { label: 'Promotional wording' },
+    ...titleRules,
+    ...bulletRules,
+    ...contentRules,
+    ...searchTermRules,
+    ...offerRules,
+    ...claimRules,
   },
 };

@@ -1,4 +1,10 @@
 import type { audit as english } from '../en/audit';
+import { bulletRules } from './auditRules/bulletRules';
+import { claimRules } from './auditRules/claimRules';
+import { contentRules } from './auditRules/contentRules';
+import { offerRules } from './auditRules/offerRules';
+import { searchTermRules } from './auditRules/searchTermRules';
+import { titleRules } from './auditRules/titleRules';
 
 export const audit: typeof english = {
   fields: {
@@ -14,10 +20,38 @@ export const audit: typeof english = {
   severities: { high: 'Grave', medium: 'Important', low: 'Mineur' },
   bases: { policy: 'Règle Amazon', law: 'Loi', advice: 'Conseil' },
   termReason: 'Dans {{listingCount}} fiches similaires sur {{competitorCount}}',
+  sources: {
+    amazonTitles: 'Exigences d’Amazon pour les titres, juillet 2026',
+    amazonBullets: 'Exigences d’Amazon pour les puces, août 2024',
+    amazonDetailPage: 'Règles d’Amazon pour les pages produit',
+    amazonSearchTerms: 'Règles d’Amazon pour les mots-clés',
+    amazonImages: 'Exigences d’Amazon pour les images',
+    amazonDeals: 'Conditions d’Amazon pour les ventes flash',
+    amazonTrademarks: 'Politique d’Amazon sur les marques',
+    amazonReviewTopics: 'Thèmes d’avis d’Amazon',
+    similarListings: 'Fiches similaires du catalogue',
+    sellerPractice: 'Pratique courante des vendeurs',
+    productSafety: 'Règlement (UE) 2023/988 (RSGP), article 19',
+    healthClaims: 'Règlement (CE) 1924/2006',
+    diseaseClaims: 'Règlement (UE) 1169/2011, article 7 ; CAP Code 15.6.2',
+    biocides: 'Règlement (UE) 528/2012, article 72',
+    greenEu: 'Directive (UE) 2024/825, depuis septembre 2026',
+    greenFrance: 'Décret 2022-748',
+    greenUk: 'Green Claims Code; DMCC Act',
+    guarantees: '§ 479 BGB',
+    trademarks: '§ 14 MarkenG',
+    ceMarking: 'LG Landau, HK O 16/13',
+    selfEvident: 'UWG; LG Darmstadt, 15 O 188/10',
+    testResults: 'BGH, I ZR 134/20',
+    bamboo: 'Règlement (UE) 1007/2011 ; LG Ulm, 11 O 9/16',
+    textiles: 'Règlement (UE) 1007/2011',
+  },
   rules: {
-    titleTooLong: { label: 'Titre trop long' },
-    bulletsTooFew: { label: 'Trop peu de puces' },
-    imagesTooFew: { label: 'Trop peu d’images' },
-    promotionalClaim: { label: 'Mention promotionnelle' },
+    ...titleRules,
+    ...bulletRules,
+    ...contentRules,
+    ...searchTermRules,
+    ...offerRules,
+    ...claimRules,
   },
 };

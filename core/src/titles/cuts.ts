@@ -1,0 +1,146 @@
+import type { Language } from '../marketplaces';
+import { createWordSet, foldText, getFunctionWordClass, isStopWord } from '../text';
+import { getNounClass } from './nouns';
+import { findQuantities } from './quantities';
+
+/** A phrase divided in two. */
+export interface Cut {
+  head: string;
+  tail: string;
+  /** `clean` leaves two phrases that each read well; `rough` only avoids a dangling word. */
+  quality: 'clean' | 'fair' | 'rough';
+}
+
+/** Words that need the word after them: "compatible with", "extra large". */
+const LEADING_WORDS = createWordSet(`
+  anti extra ultra super multi non semi very high long short heavy double easy quick fast stainless
+  compatible suitable ideal perfect great made designed fits fit includes infused enriched
+  sehr besonders kompatibel passend geeignet perfekt hergestellt angereichert speziell
+  très haute haut longue compatibles idéale adapté adaptée adaptés enrichi enrichie riche fabriqué fabriquée conçu convient spécial base tendance`);
+const AUDIENCES = createWordSet(
+  "men women men's women's mens womens ladies kids boys girls adults damen herren kinder homme femme enfant hommes femmes enfants",
+);
+/** Prepositions that often sit inside a name: "lampe de bureau", "2 in 1". */
+const BINDING_PREPOSITIONS = createWordSet('of to on in de du des d à bis');
+const ADJECTIVES: Partial<Record<Language, RegExp>> = {
+  en: /^(?:soft|strong|thick|thin|wide|smooth|sturdy|bright|warm|cute|dry|oily|\w{3,}(?:able|ive|ful|ous))$/i,
+  de: /(?:ig|lich|isch|end|bar|frei|los|sam|ocken|ibl|mal|anft|iert|eizt|rau|rein|tark|weich)e[mnrs]?$/,
+};
+const MAX_CUT_WORD_COUNT = 40;
+
+export function isAudience(word: string): boolean {
+  return AUDIENCES.has(foldText(word));
+}
+
+/** Tells whether a phrase would be left hanging if it ended with `word`. */
+export function isDanglingWord(word: string, language: Language | undefined): boolean {
+  // A capital letter on its own is a name or size: "Vitamin A", "Size L".
+  if (/^[A-Z]$/.test(word)) {
+    return false;
+  }
+  return (
+    /[-'’/]$/.test(word) ||
+    getFunctionWordClass(word, language) !== undefined ||
+    isStopWord(word, language) ||
+    LEADING_WORDS.has(foldText(word))
+  );
+}
+
+/** Tells whether `word` is an adjective that waits for its noun: "für trockene", "with soft". */
+export function needsNoun(word: string, language: Language | undefined): boolean {
+  const adjective = language && ADJECTIVES[language];
+  return Boolean(adjective?.test(word)) && !getNounClass(word, language);
+}
+
+function getCutQuality(
+  words: string[],
+  index: number,
+  language: Language | undefined,
+): Cut['quality'] {
+  const [previous = '', next = '', afterNext = ''] = words.slice(index - 1, index + 2);
+  const nextClass = getFunctionWordClass(next.replace(/['’].*/, ''), language);
+  if (
+    previous.endsWith(',') ||
+    (LEADING_WORDS.has(foldText(next)) &&
+      getFunctionWordClass(afterNext, language) === 'preposition')
+  ) {
+    return 'clean';
+  }
+  if (nextClass === 'preposition') {
+    return BINDING_PREPOSITIONS.has(foldText(next.replace(/['’].*/, ''))) ? 'rough' : 'clean';
+  }
+  if (nextClass === 'conjunction') {
+    return 'fair';
+  }
+  const previousClass = getNounClass(previous, language);
+  const isNextNoun = getNounClass(next, language) !== undefined || /^(?:set|kit)s?$/i.test(next);
+  if (language === 'fr') {
+    return getNounClass(next, language) === 'product' && !previousClass ? 'clean' : 'rough';
+  }
+  if (previousClass === 'product' && (language === 'de' || !isNextNoun)) {
+    return 'clean';
+  }
+  const endsAudienceList =
+    isAudience(previous) &&
+    !isAudience(next) &&
+    afterNext !== '' &&
+    words.slice(0, index).some((word) => /^(?:for|für)$/i.test(word));
+  if (endsAudienceList) {
+    return 'clean';
+  }
+  return previousClass ? 'fair' : 'rough';
+}
+
+/** Returns the rest of a phrase. The rest of an enumeration repeats its preposition. */
+function getTail(words: string[], index: number, language: Language | undefined): string {
+  const startsWithConjunction =
+    getFunctionWordClass(words[index] ?? '', language) === 'conjunction';
+  const tailWords = words.slice(startsWithConjunction ? index + 1 : index);
+  const isEnumeration =
+    (startsWithConjunction || words[index - 1]?.endsWith(',')) &&
+    !getFunctionWordClass(tailWords[0] ?? '', language);
+  const preposition = words
+    .slice(0, index)
+    .filter(
+      (word) =>
+        getFunctionWordClass(word, language) === 'preposition' &&
+        !BINDING_PREPOSITIONS.has(foldText(word)),
+    )
+    .at(-1);
+  return [...(isEnumeration && preposition ? [preposition] : []), ...tailWords].join(' ');
+}
+
+/** Returns the ways to divide `phrase` after at least `minWordCount` words, the longest head first. */
+export function listCuts(phrase: string, language: Language | undefined, minWordCount = 1): Cut[] {
+  const words = phrase.split(' ');
+  const quantities = findQuantities(phrase);
+  const cuts: Cut[] = [];
+  for (
+    let index = Math.min(words.length - 1, MAX_CUT_WORD_COUNT);
+    index >= minWordCount;
+    index -= 1
+  ) {
+    const head = words.slice(0, index).join(' ').replace(/,$/, '');
+    const lastWord = head.slice(head.lastIndexOf(' ') + 1);
+    const isInsideQuantity = quantities.some(
+      ({ startIndex, endIndex }) => startIndex < head.length && endIndex > head.length,
+    );
+    const endsQuantity = quantities.some(
+      ({ kind, endIndex }) => endIndex === head.length && kind === 'content',
+    );
+    const isDangling =
+      isDanglingWord(lastWord, language) ||
+      /^[\d.,]+%?$|^%$/.test(lastWord) ||
+      needsNoun(lastWord, language);
+    if (!isInsideQuantity && (endsQuantity || !isDangling)) {
+      const isAtQuantity =
+        endsQuantity || quantities.some(({ startIndex }) => startIndex === head.length + 1);
+      cuts.push({
+        head,
+        tail: getTail(words, index, language),
+        quality: isAtQuantity ? 'clean' : getCutQuality(words, index, language),
+      });
+    }
+  }
+  return cuts;
+}

@@ -1,0 +1,101 @@
+export const bulletRules = {
+  bulletsMissing: {
+    label: 'No bullet points',
+    headline: 'There are no bullet points',
+    reason: 'Amazon requires at least three, and shoppers read them before anything else.',
+    fix: 'Write five: main benefit, material, size, use and what is in the box.',
+  },
+  bulletsTooFew: {
+    label: 'Too few bullet points',
+    headline_one: 'Only {{count}} bullet point',
+    headline_other: 'Only {{count}} bullet points',
+    reason: 'Amazon requires at least three.',
+    fix: 'Add bullets on the material, size, use and what is in the box.',
+  },
+  bulletsBelowFive: {
+    label: 'Unused bullet points',
+    headline: '{{count}} of 5 bullet points used',
+    reason: 'Each further bullet can answer a question and carry search terms.',
+    fix: 'Add one on care, compatibility or what is in the box.',
+  },
+  bulletsTotalTooLong: {
+    label: 'Bullets too long in total',
+    headline_one: 'Bullets are {{count}} character over the advised total',
+    headline_other: 'Bullets are {{count}} characters over the advised total',
+    reason:
+      'Amazon advises under {{limit}} characters for all bullets together. Phones fold the rest away.',
+    fix: 'Keep the facts, and move the rest to the description.',
+  },
+  bulletTooLong: {
+    label: 'Long bullet points',
+    headline_one: '{{count}} bullet is over {{limit}} characters',
+    headline_other: '{{count}} bullets are over {{limit}} characters',
+    reason: 'Shoppers skim, and some product types refuse longer bullets.',
+    fix: 'Keep one benefit per bullet, with the fact that proves it.',
+  },
+  bulletTooShort: {
+    label: 'Very short bullet points',
+    headline: '“{{quote}}” says too little',
+    reason: 'A bullet of a word or two answers no question.',
+    fix: 'Say what the feature does for the buyer.',
+  },
+  bulletBannedCharacters: {
+    label: 'Banned symbols',
+    headline: '“{{quote}}” is banned in bullets',
+    reason: 'Amazon may remove or rewrite bullets with ™ ® € … † ‡ ¢ £ ¥ © ± ~.',
+    fix: 'Remove the symbol, or write it as a word.',
+  },
+  bulletBannedPhrase: {
+    label: 'Banned phrase',
+    headline: '“{{quote}}” is banned in bullets',
+    reason:
+      'Amazon bans “eco-friendly”, “anti-bacterial” and “anti-microbial” here, even when they are true.',
+    fix: 'Name the material or active ingredient instead.',
+  },
+  bulletMaterialPhrase: {
+    label: 'Bamboo or soy wording',
+    headline: '“{{quote}}” is banned in bullets',
+    reason: 'Amazon bans “made from” and “contains” with bamboo or soy.',
+    fix: 'For a fabric, name the fibre, such as viscose. Otherwise write “solid bamboo” or “soy wax”.',
+  },
+  bulletAsin: {
+    label: 'ASIN in a bullet',
+    headline: '“{{quote}}” is an ASIN',
+    reason: 'Amazon bans ASINs in bullets.',
+    fix: 'Remove it. Link related products as variations or in A+ Content.',
+  },
+  bulletPlaceholder: {
+    label: 'Placeholder text',
+    headline: '“{{quote}}” is a placeholder',
+    reason: 'Amazon bans filler such as “N/A” and “TBD”.',
+    fix: 'Replace it with a fact about the product.',
+  },
+  bulletDuplicate: {
+    label: 'Repeated bullet point',
+    headline_one: '{{count}} bullet repeats another',
+    headline_other: '{{count}} bullets repeat another',
+    reason: 'Amazon requires each bullet to say something new.',
+    fix: 'Replace the copy with a different feature.',
+  },
+  bulletNoHeader: {
+    label: 'Bullets without a header',
+    headline_one: '{{count}} long bullet has no header',
+    headline_other: '{{count}} long bullets have no header',
+    reason: 'Shoppers skim the first words of each bullet.',
+    fix: 'Start with two or three words and a colon: “Leak-proof lid: seals with one turn”.',
+  },
+  bulletLowerCaseStart: {
+    label: 'Lower-case start',
+    headline_one: '{{count}} bullet starts in lower case',
+    headline_other: '{{count}} bullets start in lower case',
+    reason: 'Amazon’s style starts each bullet with a capital.',
+    fix: 'Capitalise the first letter.',
+  },
+  bulletFinalPunctuation: {
+    label: 'Final punctuation',
+    headline_one: '{{count}} bullet ends with punctuation',
+    headline_other: '{{count}} bullets end with punctuation',
+    reason: 'Amazon’s style leaves out the final full stop.',
+    fix: 'Remove the last punctuation mark.',
+  },
+};

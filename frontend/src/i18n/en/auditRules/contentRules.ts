@@ -1,0 +1,95 @@
+export const contentRules = {
+  descriptionMissing: {
+    label: 'No description',
+    headline: 'The description is empty',
+    reason:
+      'Search and Amazon’s shopping AI read it, even when A+ Content replaces it on the page.',
+    fix: 'Write a few short paragraphs on use, materials, dimensions and care.',
+  },
+  descriptionTooShort: {
+    label: 'Short description',
+    headline_one: 'The description has only {{count}} character',
+    headline_other: 'The description has only {{count}} characters',
+    reason: 'Under {{limit}} characters leave most questions open.',
+    fix: 'Add who it is for, how to use it, the dimensions and how to care for it.',
+  },
+  descriptionTooLong: {
+    label: 'Long description',
+    headline_one: 'The description is {{count}} character too long',
+    headline_other: 'The description is {{count}} characters too long',
+    reason: 'Most product types accept {{limit}}.',
+    fix: 'Cut what the bullets already say.',
+  },
+  descriptionRepeats: {
+    label: 'Description is a copy',
+    headline: 'The description repeats the title or bullets',
+    reason: 'A copy answers no new question and adds no search term.',
+    fix: 'Use it for instructions, dimensions, care and what is in the box.',
+  },
+  html: {
+    label: 'HTML code',
+    headline: '“{{quote}}” is HTML code',
+    reason: 'Amazon allows no HTML, except line breaks in the description.',
+    fix: 'Remove the code and keep the text.',
+  },
+  emoji: {
+    label: 'Emojis',
+    headline: 'Emojis and symbols are not allowed',
+    reason: 'Amazon may remove or rewrite text that contains them.',
+    fix: 'Remove them.',
+  },
+  styledCharacters: {
+    label: 'Styled characters',
+    headline: 'Styled letters or brackets',
+    reason: 'Search and screen readers may not read them as ordinary text.',
+    fix: 'Use plain letters, and a colon after a header.',
+  },
+  allCaps: {
+    label: 'All capitals',
+    headline: 'Words are written in capitals',
+    reason: 'Amazon bans text in all capitals, headers included. Acronyms and your brand are fine.',
+    fix: 'Use ordinary upper and lower case.',
+  },
+  wrongLanguage: {
+    label: 'Wrong language',
+    headline: 'The text is not in the marketplace’s language',
+    reason: 'Amazon requires the local language, and shoppers search in it.',
+    fix: 'Translate it, using the words that local shoppers type.',
+  },
+  contactDetails: {
+    label: 'Contact details',
+    headline: 'Contact details are not allowed',
+    reason: 'Amazon bans phone numbers and e-mail addresses on the product page.',
+    fix: 'Remove them. Buyers reach you through Amazon’s messages.',
+  },
+  externalLink: {
+    label: 'Web address',
+    headline: '“{{quote}}” is a web address',
+    reason: 'Amazon bans links on the product page.',
+    fix: 'Remove the address.',
+  },
+  priceMention: {
+    label: 'Price in the text',
+    headline: '“{{quote}}” is a price',
+    reason: 'Prices change, so Amazon bans them from listing text.',
+    fix: 'Remove the amount.',
+  },
+  availabilityMention: {
+    label: 'Stock or delivery wording',
+    headline: '“{{quote}}” is about stock or delivery',
+    reason: 'Amazon shows availability itself and bans it from listing text.',
+    fix: 'Remove it.',
+  },
+  testimonial: {
+    label: 'Testimonial',
+    headline: '“{{quote}}” cites customers',
+    reason: 'Amazon bans testimonials and ratings in listing text.',
+    fix: 'Remove it, and state the feature that customers praise.',
+  },
+  reviewRequest: {
+    label: 'Review request',
+    headline: '“{{quote}}” asks for a review',
+    reason: 'Amazon bans review requests in a listing.',
+    fix: 'Remove it, and use “Request a Review” in Seller Central.',
+  },
+};

@@ -1,0 +1,107 @@
+export const titleRules = {
+  titleMissing: {
+    label: 'No title',
+    headline: 'The title is empty',
+    reason: 'Amazon does not show an offer without a title.',
+    fix: 'Write the brand, the product type, one key feature and the size.',
+  },
+  titleTooLong: {
+    label: 'Title too long',
+    headline_one: 'Title is {{count}} character too long',
+    headline_other: 'Title is {{count}} characters too long',
+    reason: 'Amazon allows {{limit}} and may rewrite a longer title or hide it from search.',
+    fix: 'Keep the brand, product type and size, and move the rest to Item Highlights.',
+  },
+  titleTooShort: {
+    label: 'Title too short',
+    headline: 'The title says too little',
+    reason: 'Shoppers choose from the title alone, and search weighs its words heavily.',
+    fix: 'Add the material, a key feature and the size. You have {{limit}} characters.',
+  },
+  titleBannedCharacters: {
+    label: 'Banned characters',
+    headline: '“{{quote}}” is a banned character',
+    reason: 'Amazon bans ! $ ? _ { } ^ ¬ ¦ here, even in a brand name.',
+    fix: 'Remove it, or use a comma.',
+  },
+  titleDecoration: {
+    label: 'Decorative symbols',
+    headline: '“{{quote}}” is used as decoration',
+    reason: 'Amazon allows ~ # < > * only in a model number or a measurement.',
+    fix: 'Remove the symbol.',
+  },
+  titleRepeatedWords: {
+    label: 'Repeated words',
+    headline: '“{{quote}}” appears more than twice',
+    reason: 'Amazon allows each word twice in a title. Repeating it does not help your rank.',
+    fix: 'Keep it once, and use the room for a different search term.',
+  },
+  titleBrandMissing: {
+    label: 'Brand not in title',
+    headline: 'The title does not name “{{brand}}”',
+    reason: 'Amazon recommends starting with the brand, so that shoppers recognise it.',
+    fix: 'Put “{{brand}}” at the start.',
+  },
+  titleBrandNotFirst: {
+    label: 'Brand not first',
+    headline: 'The brand is not at the start',
+    reason: 'Amazon’s order is brand, product type, key feature, colour, size.',
+    fix: 'Move “{{quote}}” to the start.',
+  },
+  titleMainTermMissing: {
+    label: 'Main term not in title',
+    headline: 'The title lacks “{{term}}”',
+    reason:
+      '{{listingCount}} of {{competitorCount}} similar listings use it, and it is their leading term.',
+    fix: 'If it describes your product, put it straight after the brand.',
+  },
+  titleSpelledNumber: {
+    label: 'Number written as a word',
+    headline: '“{{quote}}” should be a numeral',
+    reason: 'Numerals are quicker to read and save characters.',
+    fix: 'Write the number in digits.',
+  },
+  titleSpacing: {
+    label: 'Untidy spacing',
+    headline: 'Spaces are missing or doubled',
+    reason: 'Words that run together look careless and are hard to read on a phone.',
+    fix: 'Use one space between words and one after each comma.',
+  },
+  titleParentVariant: {
+    label: 'Variation in parent title',
+    headline: '“{{quote}}” belongs in a child title',
+    reason: 'A parent title stands for every size and colour.',
+    fix: 'Remove the size and colour here, and keep them in each variation.',
+  },
+  highlightsEmpty: {
+    label: 'No Item Highlights',
+    headline: 'Item Highlights are empty',
+    reason: 'They show under the title, and search weighs them the same.',
+    fix: 'List features such as material and use, separated by commas, in up to {{limit}} characters.',
+  },
+  highlightsTooLong: {
+    label: 'Highlights too long',
+    headline_one: 'Item Highlights are {{count}} character too long',
+    headline_other: 'Item Highlights are {{count}} characters too long',
+    reason: 'Amazon accepts {{limit}}.',
+    fix: 'Drop the least important phrase.',
+  },
+  highlightsNeedShortTitle: {
+    label: 'Highlights need a short title',
+    headline: 'Amazon will refuse these Item Highlights',
+    reason: 'They are accepted only with a title of at most {{limit}} characters.',
+    fix: 'Shorten the title first.',
+  },
+  highlightsRepeatTitle: {
+    label: 'Highlights repeat the title',
+    headline: '“{{quote}}” is already in the title',
+    reason: 'Item Highlights must add to the title, not repeat it.',
+    fix: 'Replace it with a feature that the title lacks.',
+  },
+  highlightsSeparators: {
+    label: 'Highlights not comma-separated',
+    headline: 'Item Highlights use “{{quote}}”',
+    reason: 'Amazon asks for short phrases separated by commas.',
+    fix: 'Use commas, and no full stop at the end.',
+  },
+};
