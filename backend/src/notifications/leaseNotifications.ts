@@ -71,8 +71,12 @@ async function findSubject(
   }
   if (content.type === 'watchStatus') {
     const state = parseWatchState(await transaction.get(getWatchStateReference(context)));
-    const isOutageOver = content.event.kind === 'outage' && !state?.isOutageNotified;
-    return content.sellerLinkId === user.sellerLinkId && !isOutageOver ? content : undefined;
+    const isCurrent = {
+      started: state.watchedSinceMs !== undefined,
+      linkLost: state.watchedSinceMs === undefined,
+      outage: state.isOutageNotified,
+    }[content.event.kind];
+    return isCurrent && content.sellerLinkId === user.sellerLinkId ? content : undefined;
   }
   const snapshot = await transaction.get(getAlertCollection(context).doc(content.alertId));
   const alert = snapshot.exists ? parseAlert(snapshot) : undefined;

@@ -6,6 +6,7 @@ import pMap from 'p-map';
 import { runUserTransaction } from '../account/userStore';
 import type { PushMessage } from '../adapters/push/pushClient';
 import type { Dependencies, UserContext } from '../dependencies';
+import { getOwnerUid } from '../seller/linkStore';
 import { composePush, composeSummaryPush, type PushContent } from './composePush';
 import { readDueReceipts, RECEIPT_COLLECTION, recordPushResult, type Delivery } from './deliveries';
 import { leaseNotifications, type LeasedNotification } from './leaseNotifications';
@@ -40,7 +41,7 @@ async function runForOwners(
   run: (context: UserContext) => Promise<void>,
 ): Promise<void> {
   const { docs } = await query.select().get();
-  const uids = new Set(docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []));
+  const uids = new Set(docs.map(({ ref }) => getOwnerUid(ref)));
   const runForUser = (uid: string): Promise<void> =>
     run({ ...dependencies, uid }).catch((error: unknown) => {
       // `signedOut` means that the account is being deleted.

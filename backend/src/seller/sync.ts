@@ -87,7 +87,7 @@ export async function syncSeller(linkedContext: SellerContext): Promise<void> {
   await setSyncStatus(context, [...sales, ...listings].includes(undefined) ? 'failed' : 'done');
   // One marketplace that always fails must not leave the others unwatched.
   if (listings.some(Boolean)) {
-    await handleSellerSynced(context, []);
+    await handleSellerSynced(context);
     await context.taskQueue.enqueueTask('checkSellerOffers', { uid: context.uid });
   }
 }

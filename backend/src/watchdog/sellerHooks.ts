@@ -1,25 +1,20 @@
-import type { Listing } from '@shelfgrade/core/listing';
-import type { Marketplace } from '@shelfgrade/core/marketplaces';
-import type { Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { User } from '../account/userStore';
 import { getAlertCollection } from '../alerts/alertStore';
 import type { UserContext } from '../dependencies';
 import { queueWatchEvent } from '../notifications/outbox';
-import { getWatchdogCollection } from './watchState';
+import type { SellerContext } from '../seller/access';
+import { enqueueWatchdogRun } from './enqueueRun';
+import { trackMainTerms } from './trackMainTerms';
+import { getWatchdogCollection, getWatchStateReference, parseWatchState } from './watchState';
 
-export interface TopSellerListing {
-  marketplace: Marketplace;
-  asin: string;
-  listing: Listing;
-}
-
-/** Call after each successful sync, with the best-selling product first. */
-export async function handleSellerSynced(
-  context: UserContext & { sellerLinkId: string },
-  topSellers: TopSellerListing[],
-): Promise<void> {
-  void context;
-  void topSellers;
+/** Call after each successful sync. The first after linking or renewing starts the watchdog at once. */
+export async function handleSellerSynced(context: SellerContext): Promise<void> {
+  await trackMainTerms(context);
+  const state = parseWatchState(await getWatchStateReference(context).get());
+  if (state.watchedSinceMs === undefined || state.checkedAtMs === undefined) {
+    await enqueueWatchdogRun(context, { uid: context.uid });
+  }
 }
 
 /** Call in the transaction that marks a working link as expired or revoked. It only writes. */
@@ -28,11 +23,17 @@ export function queueLinkLostNotification(
   transaction: Transaction,
   user: User,
 ): void {
+  transaction.set(
+    getWatchStateReference(context),
+    { watchedSinceMs: FieldValue.delete(), lease: FieldValue.delete(), isOutageNotified: false },
+    { merge: true },
+  );
   queueWatchEvent(context, transaction, user, { kind: 'linkLost' });
 }
 
 /** Erases observations, tracked terms and watchdog alerts. Call it once the link is removed or replaced. */
 export async function deleteWatchdogData(context: UserContext): Promise<void> {
+  // Observations go first: an active one that outlived its alert would never raise it again.
   await context.firestore.recursiveDelete(getWatchdogCollection(context));
   const { docs } = await getAlertCollection(context).where('type', '!=', 'jobDone').select().get();
   const writer = context.firestore.bulkWriter();

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { alertTypeSchema } from '../account';
 import { jobSchema } from '../jobs';
 import { marketplaceSchema } from '../marketplaces';
+import { listingIssueSchema } from '../seller';
 
 export const watchAlertTypeSchema = alertTypeSchema.exclude(['jobDone']);
 export type WatchAlertType = z.infer<typeof watchAlertTypeSchema>;
@@ -14,7 +15,7 @@ const evidenceSchema = z.discriminatedUnion('type', [
     type: z.literal('suppressed'),
     /** True when the offer is only hidden from search and can still be bought. */
     isSearchOnly: z.boolean(),
-    issues: z.array(z.object({ message: z.string(), attributeNames: z.array(z.string()) })),
+    issues: z.array(listingIssueSchema),
   }),
   z.object({ type: z.literal('outOfStock'), inboundUnitCount: z.number() }),
   z.object({
@@ -47,11 +48,12 @@ const conditionSchema = conditionDetailsSchema.extend({
   marketplace: marketplaceSchema,
   asin: z.string().optional(),
   resolvedAtMs: z.number().optional(),
+  /** True when it ended because the offer was deleted or the term is no longer tracked. */
+  isRemoved: z.boolean().optional(),
 });
 export type Condition = z.infer<typeof conditionSchema>;
 
 const alertEventSchema = z.object({
-  /** `removed`: the offer was deleted or the term is no longer tracked. */
   kind: z.enum(['raised', 'resolved', 'removed', 'dismissed', 'restored']),
   atMs: z.number(),
   marketplaces: z.array(marketplaceSchema),

@@ -1,5 +1,6 @@
 export const ALERT_ERROR_CODES = [
   'alertRaisedAgain',
   'trackedTermLimitReached',
+  'termMarketplaceNotLinked',
   'signOutNeedsConnection',
 ] as const;

@@ -59,7 +59,9 @@ function applyChange(conditions: Condition[], change: ConditionChange, nowMs: nu
     ];
   }
   return conditions.map((condition) =>
-    isChanged(condition) ? { ...condition, resolvedAtMs: nowMs } : condition,
+    isChanged(condition)
+      ? { ...condition, resolvedAtMs: nowMs, isRemoved: change.kind === 'removed' }
+      : condition,
   );
 }
 

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { Expo, ExpoPushMessage } from 'expo-server-sdk';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
-import { splitIntoChunks } from '../splitIntoChunks';
+import { splitIntoBatches } from '../amazon/splitIntoBatches';
 
 const MAX_MESSAGES_PER_REQUEST = 100;
 
@@ -89,7 +89,7 @@ export function createPushClient({
     sendMessages: async (messages) => {
       const expo = await createExpo();
       const chunkResults = await Promise.all(
-        splitIntoChunks(messages, MAX_MESSAGES_PER_REQUEST).map((chunk) => sendChunk(expo, chunk)),
+        splitIntoBatches(messages, MAX_MESSAGES_PER_REQUEST).map((chunk) => sendChunk(expo, chunk)),
       );
       const results = new Map(chunkResults.flat());
       return messages.map((message) => results.get(message) ?? { status: 'failed' });

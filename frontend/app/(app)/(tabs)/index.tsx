@@ -1,15 +1,33 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Skeleton } from '../../../src/components/common';
-import { Screen } from '../../../src/components/layout';
+import { AlertListFooter } from '../../../src/components/alerts/AlertListFooter';
+import { AlertListHeader } from '../../../src/components/alerts/AlertListHeader';
+import { NoAlertsCard } from '../../../src/components/alerts/NoAlertsCard';
+import {
+  DISMISS_ANIMATION_MS,
+  SwipeableAlertCard,
+} from '../../../src/components/alerts/SwipeableAlertCard';
+import { IconButton, QueryView } from '../../../src/components/common';
+import { ListScreen } from '../../../src/components/layout';
+import { HomeDashboard } from '../../../src/components/seller/HomeDashboard';
+import { useExitingAlerts } from '../../../src/hooks/alerts/useExitingAlerts';
+import { useFilteredAlerts } from '../../../src/hooks/alerts/useFilteredAlerts';
+import { useWatchStatus } from '../../../src/hooks/alerts/useWatchStatus';
 
 export default function HomeRoute(): ReactNode {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const status = useWatchStatus();
+  const { list, type, setType } = useFilteredAlerts();
+  const { rows, startExit } = useExitingAlerts(list.alerts, DISMISS_ANIMATION_MS);
+
   return (
-    <Screen
+    <ListScreen
       isTab
-      title={t('common.tabs.index')}
+      title="shelfgrade"
+      titleColor="primary"
       headerActions={
         <IconButton
           icon="settings-outline"
@@ -17,8 +35,38 @@ export default function HomeRoute(): ReactNode {
           onPress={() => router.push('/settings')}
         />
       }
-    >
-      <Skeleton />
-    </Screen>
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      listHeader={
+        <>
+          <HomeDashboard />
+          <AlertListHeader
+            status={status}
+            typeCounts={list.typeCounts}
+            selectedType={type}
+            onSelectType={setType}
+          />
+        </>
+      }
+      listProps={{
+        data: rows,
+        keyExtractor: ({ alert }) => alert.id,
+        // The key stops FlashList from recycling a swiped row's animation state.
+        renderItem: ({ item }) => (
+          <SwipeableAlertCard key={item.alert.id} {...item} onExitStart={startExit} />
+        ),
+        onEndReached: list.loadNextPage,
+        ListEmptyComponent: (
+          <QueryView query={list.query} skeletonCardCount={2}>
+            {() => <NoAlertsCard status={status} />}
+          </QueryView>
+        ),
+        ListFooterComponent: (
+          <AlertListFooter
+            hasAlerts={rows.length > 0}
+            hasSellerLink={status !== undefined && status.phase !== 'unlinked'}
+          />
+        ),
+      }}
+    />
   );
 }

@@ -1,3 +1,5 @@
+import { useAlerts } from './useAlerts';
+
 export function useOpenAlertCount(): number {
-  return 0;
+  return useAlerts({ state: 'open' }).typeCounts.reduce((sum, { count }) => sum + count, 0);
 }
