@@ -13,6 +13,8 @@ import { getSyncedCollection } from './linkStore';
 import { readSkuSalesByMarketplace } from './salesStore';
 import { compressJson, decompressJson } from './storedBytes';
 
+const MAX_CONTENT_BYTES = 1_000_000;
+
 const offersSchema = z.array(offerSchema);
 const issuesSchema = z.array(offerIssueSchema);
 const offerSummarySchema = z.object({
@@ -36,6 +38,12 @@ export function parseOfferList(snapshot: DocumentSnapshot): Offer[] {
   return snapshot.exists ? offersSchema.parse(decompressJson(snapshot.get('content'))) : [];
 }
 
+/** Drops issues from the end, where the least urgent are, until the rest fit in a document. */
+function compressIssues(issues: OfferIssue[]): Buffer {
+const content = compressJson(issues);
+return content.length <= MAX_CONTENT_BYTES ? content : compressIssues(issues.slice(0, Math.floor(issues.length / 2)));
+}
+
 export function writeOfferList(
   context: UserContext,
   transaction: Transaction,
@@ -46,7 +54,7 @@ export function writeOfferList(
     content: compressJson(offers),
   });
   transaction.set(getSyncedCollection(context, 'issueLists').doc(summary.marketplace), {
-    content: compressJson(issues),
+    content: compressIssues(issues),
   });
 }
 

@@ -71,8 +71,7 @@ async function syncOffersAndSkuSales(
   return listings;
 }
 
-/** Copies sales, offers and issues from Amazon. A part that Amazon fails to return keeps its last copy. */
-export async function syncSeller(linkedContext: SellerContext): Promise<void> {
+async function syncAllParts(linkedContext: SellerContext): Promise<void> {
   const marketplaces = await syncMarketplaces(linkedContext);
   const context = { ...linkedContext, marketplaces };
   // Sales come first because they take one request per marketplace, and Home waits for them.
@@ -89,5 +88,15 @@ export async function syncSeller(linkedContext: SellerContext): Promise<void> {
   if (listings.some(Boolean)) {
     await handleSellerSynced(context);
     await context.taskQueue.enqueueTask('checkSellerOffers', { uid: context.uid });
+  }
+}
+
+/** Copies sales, offers and issues from Amazon. A part that Amazon fails to return keeps its last copy. */
+export async function syncSeller(context: SellerContext): Promise<void> {
+  try {
+    await syncAllParts(context);
+  } catch (error) {
+    await setSyncStatus(context, 'failed');
+    throw error;
   }
 }

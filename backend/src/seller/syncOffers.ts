@@ -17,12 +17,10 @@ import { createOfferAudit, mergeOfferAudits } from './offerAudits';
 import { getOfferListReference, parseOfferList, writeOfferList } from './offerStore';
 import { selectMainListing, toSubmission } from './ownListing';
 
-/** These limits keep each list of a marketplace within one document. */
-const MAX_ISSUE_COUNT = 2_000;
-const MAX_ISSUE_MESSAGE_LENGTH = 700;
+/** Keeps the offers of a marketplace within one document. */
 const MAX_TITLE_LENGTH = 200;
 
-/** Both maps are by ASIN, and answer undefined for a listing that has none. */
+/** Accepts the undefined ASIN of a listing without a summary, and has no value for it. */
 type ByAsin<Value> = ReadonlyMap<string | undefined, Value>;
 
 async function readCatalogItems(
@@ -100,7 +98,7 @@ function listOpenIssues(listing: OwnListing, item: CatalogItem | undefined): Off
     .map((issue) => ({
       ...issue,
       ...describeListing(listing, item),
-      message: issue.message.slice(0, MAX_ISSUE_MESSAGE_LENGTH),
+      
     }));
 }
 
@@ -165,7 +163,7 @@ export async function syncOffers(
         issueCount: issues.length,
       },
       offers: mergeStoredAudits(offers, storedOffers, syncedAtMs),
-      issues: issues.slice(0, MAX_ISSUE_COUNT),
+      issues,
     });
   });
   return listings;

@@ -1,8 +1,10 @@
 import type { RuleId } from '../audit';
+import { parseProductInput } from '../product-id';
 import { foldText } from '../text';
 import { getRevenueSortKey, type Offer } from './offers';
 
-export const MAX_OFFER_SEARCH_LENGTH = 200;
+/** Long enough for a pasted product link. */
+export const MAX_OFFER_SEARCH_LENGTH = 2_000;
 const MAX_SCORE = 100;
 
 /** The offers of one ASIN, or of one SKU that has no ASIN. The first has the most to gain. */
@@ -50,14 +52,20 @@ export function groupOffersByProduct(offers: readonly Offer[]): SellerProduct[] 
   return groupOffers(offers, ({ asin, sku }) => asin ?? `SKU ${sku}`);
 }
 
+/** Also makes an umlaut and its spelling with "e" equal, so that "gruen" finds "grün". */
+function foldSearchText(text: string): string {
+return foldText(text).replace(/([aou])e/g, '$1');
+}
+
 /** Keeps the products whose titles, ASIN and SKUs contain every word of `searchText`. */
 export function searchProducts(products: SellerProduct[], searchText: string): SellerProduct[] {
-  const words = foldText(searchText).match(/[^\s,;]+/g);
+  const productInput = parseProductInput(searchText);
+const words = productInput.kind === 'asin' ? [foldSearchText(productInput.asin)] : foldSearchText(searchText).match(/\p{L}+|\p{N}+/gu);
   if (!words) {
     return products;
   }
   return products.filter(({ offers }) => {
-    const text = foldText(
+    const text = foldSearchText(
       offers.map(({ title, asin = '', sku }) => `${title} ${asin} ${sku}`).join(' '),
     );
     return words.every((word) => text.includes(word));

@@ -9,26 +9,28 @@ import { getPagingProps } from '../../src/components/seller/getPagingProps';
 import { ProductCard } from '../../src/components/seller/ProductCard';
 import { FindingFilter, ProductSearch } from '../../src/components/seller/ProductFilters';
 import { useMarketplaceParameter } from '../../src/hooks/seller/useMarketplaceParameter';
+import { useOpenOfferCheck } from '../../src/hooks/seller/useOpenOfferCheck';
 import { useProductList } from '../../src/hooks/seller/useProductList';
-
-/** An offer outside the catalogue cannot be checked; its issue says why. */
-function openOffer({ asin, marketplace, isInCatalog }: Offer): void {
-  router.push(
-    isInCatalog
-      ? { pathname: '/check', params: { asin, marketplace } }
-      : { pathname: '/issues', params: { marketplace } },
-  );
-}
 
 export default function OffersRoute(): ReactNode {
   const { t } = useTranslation();
   const list = useProductList(useMarketplaceParameter());
-  const productCount = list.query.data?.pages[0]?.totalCount ?? 0;
+  const { openCheck, pendingOffer } = useOpenOfferCheck();
+const productCount = list.query.data?.pages[0]?.totalCount ?? 0;
   const hasProvisionalScore = list.products.some(({ offers }) =>
     offers.some(({ audit }) => audit?.isProvisional),
   );
-  return (
-    <ListScreen
+  
+function openOffer(offer: Offer): void {
+if (offer.isInCatalog) {
+openCheck(offer);
+} else {
+// It cannot be checked; its issue says why.
+router.push({ pathname: '/issues', params: { marketplace: offer.marketplace } });
+}
+}
+
+return (<ListScreen
       title={t('seller.offers.title')}
       onRefresh={list.query.refetch}
       listHeader={
@@ -47,7 +49,7 @@ export default function OffersRoute(): ReactNode {
         ...getPagingProps(list.query),
         data: list.products,
         keyExtractor: ({ key }) => key,
-        renderItem: ({ item }) => <ProductCard product={item} onSelectOffer={openOffer} />,
+        renderItem: ({ item }) => <ProductCard product={item} pendingOffer={pendingOffer} onSelectOffer={openOffer} />,
         ListEmptyComponent: <EmptyProductList list={list} />,
       }}
     />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useOpenOfferCheck } from '../../hooks/seller/useOpenOfferCheck';
 import { spacing } from '../../theme';
 import { AppText, Button, Card, Column, Notice, ProductThumbnail, Row, Tag } from '../common';
 import { openSellerCentral } from './openSellerCentral';
@@ -10,7 +11,8 @@ import { openSellerCentral } from './openSellerCentral';
 export function IssueCard({ issue }: { issue: OfferIssue }): ReactNode {
   const { t } = useTranslation();
   const { asin, marketplace, suppression, severity } = issue;
-  const topic = getIssueTopic(issue);
+  const { openCheck, pendingOffer } = useOpenOfferCheck();
+const topic = getIssueTopic(issue);
   const tone = suppression || severity === 'error' ? 'error' : 'warning';
   return (
     <Card stripeTone={tone} style={styles.card}>
@@ -58,7 +60,7 @@ export function IssueCard({ issue }: { issue: OfferIssue }): ReactNode {
           <Button
             size="small"
             label={t('seller.issues.actions.check')}
-            onPress={() => router.push({ pathname: '/check', params: { asin, marketplace } })}
+            isLoading={pendingOffer === issue} onPress={() => openCheck(issue)}
           />
         )}
       </Row>

@@ -2,10 +2,11 @@ import { MARKETPLACE_DETAILS } from '@shelfgrade/core/marketplaces';
 import type { Offer, SellerProduct } from '@shelfgrade/core/seller';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
+import { ActivityIndicator, Divider } from 'react-native-paper';
 import { useFindingText } from '../../hooks/audit/useFindingText';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { useLanguage } from '../../hooks/common/useLanguage';
+import type { OfferIdentity } from '../../hooks/seller/useOpenOfferCheck';
 import { createStyles, spacing } from '../../theme';
 import {
   AppText,
@@ -35,20 +36,14 @@ function FindingSummary({ offer: { audit, isInCatalog } }: { offer: Offer }): Re
     : finding;
 }
 
-function OfferRow({
-  offer,
-  showsSku,
-  onPress,
-}: {
-  offer: Offer;
-  showsSku: boolean;
-  onPress: () => void;
-}): ReactNode {
+interface OfferRowProps { offer: Offer; showsSku: boolean; isPending: boolean; onPress: () => void }
+
+function OfferRow({ offer, showsSku, isPending, onPress }: OfferRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { marketplace, sales, audit } = offer;
   return (
-    <Touchable onPress={onPress}>
+    <Touchable aria-busy={isPending} onPress={onPress}>
       <Row style={useStyles().offer}>
         <Column fill gap="none">
           <AppText variant="label">
@@ -79,7 +74,7 @@ function OfferRow({
         </Column>
         {audit?.isProvisional && <Tag label={t('seller.offers.provisional')} />}
         {audit && <ScoreRing score={audit.score} size={40} />}
-        <Icon name="chevron-forward" size={16} />
+        {isPending ? <ActivityIndicator size={16} /> : <Icon name="chevron-forward" size={16} />}
       </Row>
     </Touchable>
   );
@@ -89,14 +84,14 @@ interface ProductCardProps {
   product: SellerProduct;
   /** Draws an outline, for a card on a surface of its own colour. */
   isOutlined?: boolean;
-  onSelectOffer: (offer: Offer) => void;
+  /** The offer whose check is being opened. */
+pendingOffer?: OfferIdentity;
+onSelectOffer: (offer: Offer) => void;
 }
 
 export function ProductCard({
   product: { offers },
-  isOutlined,
-  onSelectOffer,
-}: ProductCardProps): ReactNode {
+  isOutlined, pendingOffer, onSelectOffer }: ProductCardProps): ReactNode {
   const styles = useStyles();
   const language = useLanguage();
   const { title, thumbnailUrl, asin, sku } =
@@ -119,7 +114,7 @@ export function ProductCard({
       {offers.map((offer) => (
         <Fragment key={`${offer.marketplace} ${offer.sku}`}>
           <Divider />
-          <OfferRow offer={offer} showsSku={!hasOneSku} onPress={() => onSelectOffer(offer)} />
+          <OfferRow offer={offer} showsSku={!hasOneSku} isPending={offer === pendingOffer} onPress={() => onSelectOffer(offer)} />
         </Fragment>
       ))}
     </Card>

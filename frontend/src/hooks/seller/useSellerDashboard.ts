@@ -9,7 +9,7 @@ import { useApi } from '../../context/ApiContext';
 import type { ApiOutputs } from '../../services/apiClient';
 import { PERSISTED_QUERY } from '../../services/queryClient';
 
-const PENDING_SYNC_POLL_INTERVAL_MS = 2_000;
+const PENDING_SYNC_POLL_INTERVAL_MS = 3_000;
 
 export type Dashboard = ApiOutputs['getSellerDashboard'];
 

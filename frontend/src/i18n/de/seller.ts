@@ -22,8 +22,7 @@ export const seller: typeof english = {
     completed: 'Verkäuferkonto verknüpft',
     failedTitle: 'Ihr Konto wurde nicht verknüpft',
     renewalTitle: 'Amazon-Verknüpfung bestätigen',
-    renewalMessage:
-      'Amazon bittet einmal im Jahr um Ihre Zustimmung. Das Verkäuferkonto wird mit {{email}} verknüpft.',
+    renewalMessage: 'Ein weiterer Schritt bei Amazon verknüpft Ihr Verkäuferkonto für ein Jahr mit {{email}}.',
     renewalAction: 'Weiter zu Amazon',
   },
   home: {

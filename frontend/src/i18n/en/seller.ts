@@ -18,8 +18,7 @@ export const seller = {
     completed: 'Seller account linked',
     failedTitle: 'Your account wasn’t linked',
     renewalTitle: 'Confirm your Amazon link',
-    renewalMessage:
-      'Amazon asks for your consent once a year. The seller account will be linked to {{email}}.',
+    renewalMessage: 'One more step on Amazon’s page links your seller account to {{email}} for a year.',
     renewalAction: 'Continue to Amazon',
   },
   home: {

@@ -22,8 +22,7 @@ export const seller: typeof english = {
     completed: 'Compte vendeur associé',
     failedTitle: 'Votre compte n’a pas été associé',
     renewalTitle: 'Confirmez votre association à Amazon',
-    renewalMessage:
-      'Amazon demande votre accord une fois par an. Le compte vendeur sera associé à {{email}}.',
+    renewalMessage: 'Une dernière étape sur la page d’Amazon associe votre compte vendeur à {{email}} pour un an.',
     renewalAction: 'Continuer sur Amazon',
   },
   home: {
