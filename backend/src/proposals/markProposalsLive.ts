@@ -1,5 +1,5 @@
 import type { Listing } from '@shelfgrade/core/listing';
-import { matchesChanges } from '@shelfgrade/core/proposals';
+import { containsEdit } from '@shelfgrade/core/proposals';
 import { runUserTransaction } from '../account/userStore';
 import type { UserContext } from '../dependencies';
 import { getProposalCollection, parseStoredProposal } from './proposalStore';
@@ -18,12 +18,12 @@ export async function markProposalsLive(
   }
   await runUserTransaction(context, async (transaction) => {
     for (const snapshot of (await transaction.get(pendingQuery)).docs) {
-      const { sku, marketplace, status, changes } = parseStoredProposal(snapshot);
+      const { sku, marketplace, status, before, after } = parseStoredProposal(snapshot);
       const listing = listings.find(
         (entry) => entry.sku === sku && entry.listing.marketplace === marketplace,
       )?.listing;
       const isRevert = status === 'revertSubmitted';
-      if (listing && matchesChanges(listing, changes, isRevert ? 'before' : 'after')) {
+      if (listing && containsEdit(listing, isRevert ? before : after)) {
         transaction.update(snapshot.ref, { status: isRevert ? 'reverted' : 'live' });
       }
     }

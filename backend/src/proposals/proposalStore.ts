@@ -1,3 +1,4 @@
+import { TEXT_FIELDS } from '@shelfgrade/core/audit';
 import { AppError } from '@shelfgrade/core/errors';
 import { proposalSchema, type Proposal } from '@shelfgrade/core/proposals';
 import { DAY_MS } from '@shelfgrade/core/time';
@@ -9,7 +10,8 @@ import type { UserContext } from '../dependencies';
 const UNAPPLIED_RETENTION_MS = 30 * DAY_MS;
 
 const storedProposalSchema = proposalSchema.extend({
-  sellerId: z.string(),
+  /** The attribute values that "Revert" restores. */
+  previousTexts: z.partialRecord(z.enum(TEXT_FIELDS), z.array(z.string())),
   /** The hash of the listing's texts when the proposal was built. */
   listingHash: z.string(),
   /** Set while one request sends the proposal, so that no other does. */

@@ -1,2 +1,2 @@
-export * from './changes';
+export * from './listingEdit';
 export * from './proposal';

@@ -1,6 +1,10 @@
 import { z } from 'zod';
+import { listingSchema } from '../listing';
 import { marketplaceSchema } from '../marketplaces';
-import { fieldChangeSchema } from './changes';
+
+const editedFieldsSchema = listingSchema
+  .pick({ title: true, highlights: true, bullets: true, description: true, searchTerms: true })
+  .partial();
 
 /** A change to one listing of the seller's. Only the seller's "Apply" sends it to Amazon. */
 export const proposalSchema = z.object({
@@ -9,9 +13,9 @@ export const proposalSchema = z.object({
   marketplace: marketplaceSchema,
   productTitle: z.string(),
   thumbnailUrl: z.string().optional(),
-  /** The assistant's reply that made the proposal. Undefined for one from the listing editor. */
-  messageId: z.string().optional(),
-  changes: z.array(fieldChangeSchema),
+  /** Both hold the edited fields only. */
+  before: editedFieldsSchema,
+  after: editedFieldsSchema,
   scoreBefore: z.number(),
   scoreAfter: z.number(),
   status: z.enum(['proposed', 'submitted', 'live', 'revertSubmitted', 'reverted']),

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ProposalScreen } from '../../../src/components/proposals/ProposalScreen';
+
+export default function ProposalRoute(): ReactNode {
+  const { proposalId } = useLocalSearchParams<{ proposalId: string }>();
+  return <ProposalScreen proposalId={proposalId} />;
+}
