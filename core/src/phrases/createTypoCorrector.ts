@@ -10,9 +10,9 @@ const ELIDED_FRENCH_WORDS = [...'djlmns'];
 
 /** Correct words that are one typing error away from a pattern's word. */
 const PROTECTED_WORDS: Record<Language, string> = {
-  en: 'scaled spared tired quite starts',
+  en: 'signed scaled spared tired quite starts',
   de: 'leider',
-  fr: 'facture factures',
+  fr: 'facture factures saine expose exposée exposer',
 };
 
 /** Lists the spellings of `word` with one typing error after the first letter. */

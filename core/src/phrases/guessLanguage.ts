@@ -1,4 +1,4 @@
-import { foldSpelling } from './normalizeWord';
+import { foldText } from '../text';
 
 /** Function words, and the words of which a very short buyer message may consist. */
 const COMMON_WORDS = {
@@ -16,7 +16,7 @@ type GuessableLanguage = keyof typeof COMMON_WORDS;
 const WORD_SETS = new Map(
   Object.entries(COMMON_WORDS).map(([language, words]) => [
     language,
-    new Set(foldSpelling(words).split(' ')),
+    new Set(foldText(words).split(' ')),
   ]),
 );
 
@@ -25,7 +25,7 @@ export function guessLanguage<Candidate extends GuessableLanguage>(
   text: string,
   candidates: readonly [Candidate, ...Candidate[]],
 ): Candidate {
-  const words = foldSpelling(text).match(/[a-zł]+/g) ?? [];
+  const words = foldText(text).match(/[a-z]+/g) ?? [];
   return candidates
     .map((language) => ({
       language,

@@ -1,3 +1,3 @@
 export * from './guessLanguage';
 export * from './phraseMatcher';
-export type { Sentence, TextRange } from './splitSentences';
+export type { Sentence } from './parseSentences';

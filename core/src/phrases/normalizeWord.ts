@@ -1,4 +1,5 @@
 import type { Language } from '../marketplaces';
+import { foldText } from '../text';
 
 function createReplacements(spellingsByWord: Record<string, string>): Map<string, string> {
   const symbols = { percent: '%', currency: '€ £ $ eur euro euros gbp', starsymbol: '* ★ ☆ ⭐ 🌟' };
@@ -76,16 +77,9 @@ const REPLACEMENTS: Record<Language, Map<string, string>> = {
   }),
 };
 
-/** Lower-cases `text` and removes its diacritics. German "ä", "ae" and "a" become the same letter. */
-export function foldSpelling(text: string, language?: Language): string {
-  const folded = /[\u0080-\uffff]/.test(text)
-    ? text
-        .toLowerCase()
-        .normalize('NFD')
-        .replace(/[\u0300-\u036f\u00ad\u200b]/g, '')
-        .replace(/ß/g, 'ss')
-        .replace(/œ/g, 'oe')
-    : text.toLowerCase();
+/** Folds `text`. German "ä", "ae" and "a" become the same letter. */
+export function foldSpelling(text: string, language: Language): string {
+  const folded = foldText(text);
   return language === 'de' ? folded.replace(/([aou])e/g, '$1') : folded;
 }
 
@@ -95,7 +89,7 @@ export function normalizeWord(
   language: Language,
   correctTypo: (word: string) => string,
 ): string {
-  const parts = foldSpelling(word, language).split(/['’‘`´]/);
+  const parts = foldSpelling(word, language).split(/['`]/);
   return (language === 'fr' ? parts : [parts.join('')])
     .map((part) => REPLACEMENTS[language].get(part) ?? correctTypo(part))
     .join(' ');

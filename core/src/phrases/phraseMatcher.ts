@@ -1,8 +1,9 @@
 import type { Language } from '../marketplaces';
+import type { TextRange } from '../text';
 import { createTypoCorrector } from './createTypoCorrector';
 import { isNegated } from './isNegated';
 import { foldSpelling, normalizeWord } from './normalizeWord';
-import { splitSentences, type Sentence, type TextRange } from './splitSentences';
+import { parseSentences, type Sentence } from './parseSentences';
 
 /**
  * Named lists of patterns. A pattern is a regular expression over the whole words of one sentence, in
@@ -16,7 +17,7 @@ export interface PhraseMatch extends TextRange {
 }
 
 export interface PhraseMatcher<Name extends string> {
-  splitSentences: (text: string) => Sentence[];
+  parseSentences: (text: string) => Sentence[];
   findPhrases: (sentence: Sentence, name: Name) => PhraseMatch[];
   /** Returns `sentence` with the matches of `name` hidden from further matching. */
   maskPhrases: (sentence: Sentence, name: Name) => Sentence;
@@ -62,8 +63,8 @@ function createPhraseMatcher<Name extends string>(
   }
 
   return {
-    splitSentences: (text) =>
-      splitSentences(text, (token) => normalizeWord(token, language, correctTypo)),
+    parseSentences: (text) =>
+      parseSentences(text, (token) => normalizeWord(token, language, correctTypo)),
 
     findPhrases: (sentence, name) => {
       const { normalizedText } = sentence;

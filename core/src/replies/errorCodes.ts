@@ -1,1 +1,1 @@
-export const REPLY_ERROR_CODES = [] as const;
+export const REPLY_ERROR_CODES = ['tooManyReplyTemplates'] as const;

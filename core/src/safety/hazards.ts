@@ -4,5 +4,8 @@ import type { PhrasePatterns } from '../phrases';
 export const HAZARDS = ['injury', 'allergy', 'fire', 'choking'] as const;
 export type Hazard = (typeof HAZARDS)[number];
 
-/** `harmless` matches idioms, product names, a product's purpose and questions before a purchase. */
-export type SafetyPatterns = PhrasePatterns<Hazard | 'harmless'>;
+/**
+ * `symptom` matches a condition that a product may cause or treat, and `attribution` the wording that
+ * blames the product. `harmless` matches idioms, product names, praise and questions before a purchase.
+ */
+export type SafetyPatterns = PhrasePatterns<Hazard | 'symptom' | 'attribution' | 'harmless'>;

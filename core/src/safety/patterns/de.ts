@@ -31,10 +31,8 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
     '(glassplitter|glasscherbe*|metallspäne|metallsplitter|metallstück*|plastiksplitter|plastikstück*) ~2 (im|in) ~1 (essen|brei|*futter|pulver|tee|getränk|müsli|mund)|(im|in der) (essen|brei|*futter|pulver|tee|müsli|*nahrung) ~4 (*splitter|*scherbe*)|gasgeruch|nach gas|gas ~2 (tritt|strömt|ausgetreten|entweicht)|(tritt|strömt|entweicht) ~3 gas',
   ],
   allergy: [
-    SYMPTOM,
     'allergische[nr]? (reaktion*|schock)|allergisch ~3 reagiert|reagier* ~5 allergisch|allergie ~2 (bekommen|ausgelöst|entwickelt)|hautreaktion*|anaphyla*|antihistamin*|asthmaanfall',
     'atemnot|atembeschwerden|atemprobleme|luftnot|(keine|kaum|schlecht|schwer) (noch )?luft (mehr )?(bekommen|gekriegt)|(bekam|bekomme|bekommt|kriegt|kriege) ~4 (keine|kaum|schlecht|schwer) (noch )?luft|(kaum|nicht|schwer) (mehr |noch )?atmen',
-    `rote[n]? (flecken|punkte|stellen|pickel)|${BODY_PART} ~4 (brennt|brennen|brannte*|gebrannt|knallrot|feuerrot|(ganz|total|komplett) rot|rot (geworden|und)|wund|gereizt|eitert|eitern|schält|taub|voller (pickel|blasen|flecken))|(brennt|brannte|brennen) ~4 ${BODY_PART}|blasen (an|am|auf|im) ~1 ${BODY_PART}`,
   ],
   fire: [
     'feuer|feuerwehr|flammen|stichflamme|brand|(wohnungs|kabel|schwel|zimmer)brand|brand(geruch|fleck*|loch|spur*|gefahr|gefährlich|schaden)|gebrannt|abgebrannt|brannte|zu brennen|rauch|raucht|rauchte|rauchen|geraucht|rauchentwicklung|rauchwolke|qualm*|gequalmt|funken|funkt|funkte|gefunkt|funkenflug',
@@ -46,6 +44,13 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
   choking: [
     'erstick*|verschluckt*|runtergeschluckt|gewürgt|würgte|würgen|stranguli*|blau angelaufen|luftröhre|eingeatmet',
     `(im|in den) (hals|rachen) ~1 (stecken*|steckte|geraten|bekommen)|um den hals ~3 (gewickelt|gelegt|verfangen|gezogen)|aus dem mund ~1 (holen|geholt|gezogen|ziehen|gefischt|fischen)|${DEPENDANT} ~6 (im mund|in den mund (genommen|gesteckt)|geschluckt)`,
+  ],
+  symptom: [
+    SYMPTOM,
+    `rote[n]? (flecken|punkte|stellen|pickel)|${BODY_PART} ~4 (brennt|brennen|brannte*|gebrannt|knallrot|feuerrot|(ganz|total|komplett) rot|rot (geworden|und)|wund|gereizt|eitert|eitern|schält|taub|voller (pickel|blasen|flecken))|(brennt|brannte|brennen) ~4 ${BODY_PART}|blasen (an|am|auf|im) ~1 ${BODY_PART}`,
+  ],
+  attribution: [
+    'bekommen|bekam|gekriegt|verursacht*|ausgelöst|löst*|führte?|geführt|hervorgerufen|davon|danach|seitdem|schlimmer|verschlimmert|nach ~3 (anwendung|auftragen|tragen|benutzung|gebrauch|einnahme|minuten)|fing ~6 an',
   ],
   harmless: [
     'feuer und flamme|rauch (grau|glas)|brand neu|(frist|recht|rechte|pflicht*|vertrag|richtlinie*) ~2 verletz*|(pflicht|vertrags|rechts|markenrechts)verletzung*|(schokolade|pralinen|kerzen?|seife|gummibär*|eis|eiswürfel|butter|creme) ~5 (geschmolzen|schmilzt|schmelzen)|geschmolzen (an|angekommen|geliefert)|(klein|groß|eng|weit|schmal|kurz|lang|gut|schlecht|schief|knapp) geschnitten|(lampe|birne|led|licht|kerzen?|docht) ~6 (gebrannt|brannte)(?<=(stunden?|minuten|tage?|wochen?|kurz|lange|nie|einmal) \\w+)|den ausschlag (gab|gegeben)|(reiner|ein|alles|totaler) schwindel',

@@ -45,11 +45,8 @@ export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
     `(pieces?|bits?|shards?|fragments?|slivers?) of ${FOOD_CONTAMINANT} (in|inside) ~3 (food|jar|powder|drink|tea|coffee|smoothie|mouth|pouch|tin)|smell* (of )?gas|gas (leak*|is leaking|smell)|leak* gas`,
   ],
   allergy: [
-    SYMPTOM,
     '(allergic|skin|bad|severe|adverse|nasty|had a|having a|caused a) reactions?|reacted (badly )?to|anaphyla*|epi ?pen|antihistamine*|wheez*|asthma attack',
     '(gave|given|caused|causing|triggered|set off|developed) ~3 (allergy|allergies|asthma|eczema)|(am|was|is|be|were) allergic to (it|this|them|these|something)',
-    '(broke|broken|breaking|came|come|brought \\w+|coming) out in|red (spots|bumps|patches|marks|lumps)|burning (sensation|feeling)|flared up|puffed up',
-    `${OWN_BODY_PART} ~3 (red|raw|sore|puffy|burning|burned|burnt|burns|peeling|irritated|infected|weeping|tingling|closed up|close up|closing|streaming|swell*)`,
     `(irritated|irritates) ${OWN_BODY_PART}`,
     '(trouble|difficulty|difficulties|struggling|struggled|hard|can not|could not|barely|hardly|unable) (to )?(breathe?|breathing)|(short|shortness) of breath|breathing (problems|difficult*)|(gasping|struggling|fighting) for (air|breath)',
   ],
@@ -62,10 +59,18 @@ export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
     '(battery|batteries|power ?bank) ~4 (bulg*|expand*|puffed|ballooned|bloated|hissing|acid)|(tripped|trips|tripping|blew|blown|blows) ~2 (fuses?|breakers?|electrics|rcd|mains|power)',
   ],
   choking: [
-    'choke|choked|chokes|choking|chocked|chocking|gagged|gagging|suffocat*|strangl*|strangul*|heimlich|(turned|went|turning|going) blue in',
+    'choke|choked|chokes|choking|chocked|chocking|gagged|gagging|suffocat*|strangled|strangling|strangulation|heimlich|(turned|went|turning|going) blue in',
     `(${DEPENDANT}|he|she) ~6 (swallow*|ingested|inhaled)|(nearly|almost|accidentally) swallowed|swallowed (a|one of the) ~1 (piece|part|bit|magnet*|batter*|bead*|shard|bristle*)`,
     '(stuck|lodged|caught) in ~3 (throat|windpipe|airway|nose)|(a?round) (his|her|(my|our) \\w+) (neck|throat)',
-    `(came off|fell off|broke off|come off|came loose|detached|piece|part|bead|button|magnet) ~10 (in|into|out of|from) (his|her|(my|our|the) ~2 ${DEPENDANT}) mouth|cough* (it )?up`,
+    `(came off|fell off|broke off|come off|came loose|detached|piece|part|bead|button|magnet) ~10 (in|into|out of|from) (his|her|(my|our|the) ~2 ${DEPENDANT}) mouth|cough* it up`,
+  ],
+  symptom: [
+    SYMPTOM,
+    '(broke|broken|breaking|came|come|brought \\w+|coming) out in ~2 (spots|lumps|bumps)|red (spots|bumps|patches|marks|lumps)|burning (sensation|feeling)|flared up|puffed up',
+    `${OWN_BODY_PART} ~3 (red|raw|sore|puffy|burning|burned|burnt|burns|peeling|irritated|infected|weeping|tingling|closed up|close up|closing|streaming|swell*)`,
+  ],
+  attribution: [
+    'gave|given|gives|caused|causes|causing|triggered|developed|(made|makes|left) (me|my|him|his|her)|(ended|woke) up with|out in|got (a|an|really|very)|worse|now|after ~4 (using|use|uses|wearing|applying|application|taking|putting)|since (using|wearing)|within ~2 (minutes|hours?)|started to|(went|turned) ~1 red|irritated my',
   ],
   harmless: [
     '(amazon|kindle) fire|fire (tv|stick|tablet|hd|pit|lighters?|starters?|engine|truck|blanket|extinguisher|guard|safety|rated|rating|label|regulations?)|smoked? (grey|gray|glass|paprika|salmon|flavou?r)|(cigarette|tobacco) smoke|spark plugs?|wax melts?|blister (packs?|plasters?|strips?)|blood (pressure|sugar|glucose|orange|oxygen|test)|first aid (kit|box|bag)|hospital (bag|bed|grade)|rash (vest|guard|cream)|choke (chain|collar)|bang for',

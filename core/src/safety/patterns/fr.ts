@@ -15,10 +15,10 @@ const ELECTRICAL_PART = '(batterie|piles?|chargeur|prise|câble|adaptateur|trans
 
 export const FRENCH_SAFETY_PATTERNS: SafetyPatterns = {
   injury: [
-    'blessure*|blessé*|plaie|saigne*|saignait|sang|entaille|hématome*|ecchymose*|entorse|fracture|commotion|traumatisme|brûlure*|ébouillant*|cicatrice|évanoui*|perdu connaissance|malaise|accident',
+    'blessure*|blessé*|plaie|saigné|saigner|saignait|saignement*|saignent|(du|en|de|au) sang|entaille|hématome*|ecchymose*|entorse|fracture|commotion|traumatisme|brûlure*|ébouillant*|évanoui*|perdu connaissance|malaise|accident',
     `(?!c est coup)${REFLEXIVE} ~1 ${WOUNDED}(?! tout seul| toute seule| au bout)|(me|se) (coupe|brûle|pince) (le|la|les|avec|dessus)`,
     `(${WOUNDED}|coincée?|écrasée?|ouverte?|tordue?|foulée?|cognée?|tranchée?|transpercée?|arrachée?) (le|la|les|l|un|une|au|aux|à la|à l|mon|ma|mes|son|sa|ses) ${BODY_PART}|${REFLEXIVE} cassée? (le|la|une?) ${BODY_PART}|a ${WOUNDED} (mon|ma|notre) ${RELATIVE}`,
-    `(coupures?|écharde|éclat|bosse|bleus?|marques?) ~2 (au|à la|à l|dans le|dans la|dans l|sur (le|la|son|sa|mon|ma)) (?!dos|pied)${BODY_PART}|(profonde|grosse|belle|vilaine) coupure|coupure profonde|${BODY_PART} ~3 (coincée?s?|écrasés?|pincée?s?) dans`,
+    `(coupures?|écharde|éclat|bosse|bleus?) ~2 (au|à la|à l|dans le|dans la|dans l|sur (le|la|son|sa|mon|ma)) (?!dos|pied)${BODY_PART}|(profonde|grosse|belle|vilaine) coupure|coupure profonde|${BODY_PART} ~3 (coincée?s?|écrasés?|pincée?s?) dans`,
     `(sauté|giclé|projetée?s?|éclaté|claqué|reçu|frappée?|fouetté|volé) ~4 (au|dans|en plein|en pleine|à la|sur) ~1 (visage|figure|œil|yeux|tête)`,
     'électrocut*|électris*|décharges? électriques?|choc électrique|(pris|reçu|prend|prends|senti|reçois|donne|envoyé) ~2 (décharges?|coup de jus|châtaigne|le jus)',
     'hôpital|hospitalis*|urgences|ambulance|samu|antipoison|anti poison|points? de suture|certificat médical|arrêt de travail|antibiotique*|(chez le|chez un|consulter? (un|le|mon)|voir (un|le)|vu (un|le)|appeler? (un|le)) (médecin|docteur|vétérinaire|véto|dentiste|dermato*|pédiatre|15)|dû consulter',
@@ -30,22 +30,28 @@ export const FRENCH_SAFETY_PATTERNS: SafetyPatterns = {
     '(morceaux?|bouts?|éclats?|débris) de (verre|métal|plastique|fer) dans ~3 (pot|nourriture|poudre|boisson|thé|purée|compote|croquettes|bouche|sachet)|(odeur|fuite) de gaz|sent le gaz',
   ],
   allergy: [
-    SYMPTOM,
     'réactions? (allergique*|cutanée*)|(fait|eu|provoqué|déclenché|développé|donné|causé) ~3 (allergie*|réaction)|anaphyla*|antihistamini*|crise d asthme|quincke',
-    '(plaques?|boutons|taches) rouges?|(couverte?s?|plein|pleine|donné) (de|des) (boutons|plaques)|(mal|difficultés?|peine) (à|a|pour) respirer|(plus|pas) (à )?respirer|(gêne|détresse|difficultés?) respiratoire*',
-    `${BODY_PART} ~3 (gonflée?s?|gonfler|(toute?s?|devenue?s?|est|sont) rouges?|brûle|brûlent|brûlait|brûlaient|pique|piquent|pèle|en feu|à vif|infectée?s?|doublé de volume)|(brûle|brûlait|pique|irrite) ~2 ${BODY_PART}|(boutons|plaques|ampoules) ~1 (sur|au|aux|dans) ~2 ${BODY_PART}|me (brûle|brûlait)`,
+    '(mal|difficultés?|peine) (à|a|pour) respirer|(plus|pas) (à )?respirer|(gêne|détresse|difficultés?) respiratoire*',
   ],
   fire: [
     '(pris|prend|prendre|mis le|mettre le|en|départ de|début de) feu|incendie|flammes|enflamm*|pompiers|fumée*|fume|fumer|fumait|étincelle*|fondue?s?|fondre|cramée?s?|cramer|carbonis*|calcin*|roussi',
-    'explos*|détonation|surchauff*|court circuit*',
+    'explose|explosée?s?|exploser|explosion|détonation|surchauff*|court circuit*',
     '(odeur|sent|sentait|senti|sentir|pue) ~4 (brûlée?|chaud)|(a|ont|failli|à) (brûlé|brûler)|traces? de brûlé',
     `(tellement|si|trop) chaude? ~7 (toucher|tenir)|chauffe (tellement|énormément|anormalement|dangereusement)|(devient|devenue?|est|était) ~1 brûlante?|${ELECTRICAL_PART} ~4 (gonfl*|bombée?|noirci*|brûlée?|grésill*|crépit*|(très|extrêmement) chaude?)`,
     'disjonct*|sauter ~1 (plombs|fusibles?|compteur|courant)|(plombs|fusibles?) ~1 sauté',
   ],
   choking: [
     'étouff*|étrangl*|suffoq*|asphyxi*|fausse route|heimlich|devenue? (toute? )?bleue? et',
-    `(${DEPENDANT}|il|elle) ~7 (avalée?s?|ingéré*|inhalé*|recraché*)|(failli|manqué) ~2 avaler|avalé (un|une) ~1 (morceau|bout|pièce|pile|aimant|bille)`,
+    `(${DEPENDANT}|il|elle) ~7 (avalée?s?|ingérée?|inhalé*|recraché*)|(failli|manqué) ~2 avaler|avalé (un|une) ~1 (morceau|bout|pièce|pile|aimant|bille)`,
     `(coincée?|bloquée?) dans ~1 (gorge|nez|trachée)|autour (de son|du) cou de|autour de son cou|(dans|de) sa bouche|(dans|de) la bouche de|${DEPENDANT} ~4 mise?s? ~3 (dans la|à la|en) bouche`,
+  ],
+  symptom: [
+    SYMPTOM,
+    `${BODY_PART} ~3 (gonflée?s?|gonfler|(toute?s?|devenue?s?|est|sont) rouges?|brûle|brûlent|brûlait|brûlaient|pique|piquent|pèle|en feu|à vif|infectée?s?|doublé de volume)|(brûle|brûlait|pique|irrite) ~2 ${BODY_PART}|(boutons|plaques|ampoules) ~1 (sur|au|aux|dans) ~2 ${BODY_PART}|me (brûle|brûlait)`,
+    '(plaques?|boutons|taches) rouges?|(couverte?s?|plein|pleine|donné) (de|des) (boutons|plaques)',
+  ],
+  attribution: [
+    'provoqu*|causé|déclench*|donné|donne|m a (fait|brûlé|irrité)|(ai|a) eu|apparue?s?|retrouvée?|pire|empiré|aggravé|(après|depuis|dès) ~4 (utilis*|appli*|port*|prise|minutes)',
   ],
   harmless: [
     '(détecteurs?|alarmes?) (de |d )?(fumée|incendie|monoxyde)(?! ~3 déclench*)|(verres?|gris|saumon|paprika|noir|goût) fumée?s?|fumée de cigarette|(chocolats?|bougies?|savons?|bonbons|baume|beurre|glaçons|crème) ~4 (fondue?s?|fondre)|arrivée?s? ~1 fondue?s?|(à|pour|une|la) fondue|faire fondre|(prix|budget|délais?|carton|colis|emballage) ~2 explos*|par accident|camion de pompiers|son ~2 étouffé',

@@ -1,0 +1,52 @@
+import { splitSentences, type TextRange, type TextSpan } from '../text';
+
+interface Word extends TextRange {
+  /** Where the word starts in `Sentence.normalizedText`. */
+  offset: number;
+}
+
+export interface Sentence extends TextRange {
+  /** Normalised words, separated by "," between clauses and otherwise by a space. */
+  normalizedText: string;
+  words: Word[];
+  isQuestion: boolean;
+}
+
+/** Bounds the backtracking of wildcards. */
+const MAX_WORD_LENGTH = 40;
+const TOKEN_PATTERN =
+  /\p{L}[\p{L}\p{M}\p{Cf}]*(?:['’‘`´][\p{L}\p{M}]+)*|\d+(?:[.,]\d+)*|\*(?<=\d ?\*)|[%€£$★☆⭐🌟]/gu;
+const CLAUSE_BREAK_PATTERN = /[,;:()–—.!?]| - /;
+/** A line that starts in lower case continues a hard-wrapped sentence. */
+const HARD_WRAP_PATTERN = /\n(?<=[^\s,] ?\r?\n)(?=\p{Ll})/gu;
+
+function parseSentence(
+  { text, ...range }: TextSpan,
+  normalizeToken: (token: string) => string,
+): Sentence {
+  const words: Word[] = [];
+  let normalizedText = '';
+  let gapIndex = 0;
+  for (const { 0: token, index } of text.matchAll(TOKEN_PATTERN)) {
+    if (words.length > 0) {
+      normalizedText += CLAUSE_BREAK_PATTERN.test(text.slice(gapIndex, index)) ? ',' : ' ';
+    }
+    gapIndex = index + token.length;
+    words.push({
+      startIndex: range.startIndex + index,
+      endIndex: range.startIndex + gapIndex,
+      offset: normalizedText.length,
+    });
+    normalizedText += normalizeToken(token.slice(0, MAX_WORD_LENGTH));
+  }
+  return { ...range, normalizedText, words, isQuestion: text.includes('?') };
+}
+
+export function parseSentences(
+  text: string,
+  normalizeToken: (token: string) => string,
+): Sentence[] {
+  return splitSentences(text.replace(HARD_WRAP_PATTERN, ' ')).map((span) =>
+    parseSentence(span, normalizeToken),
+  );
+}

@@ -1,0 +1,61 @@
+import type { Language } from '../marketplaces';
+import { definePhraseMatchers } from '../phrases';
+import { findSafetyReports } from '../safety';
+import { GERMAN_INTENT_PATTERNS } from './intents/de';
+import { ENGLISH_INTENT_PATTERNS } from './intents/en';
+import { FRENCH_INTENT_PATTERNS } from './intents/fr';
+import type { IntentPatterns, ScoredIntent } from './intents/intentPatterns';
+import type { BuyerIntent } from './schemas';
+
+/** A cause outranks the remedy that the buyer asks for: "it is broken, refund me" is about damage. */
+const STATEMENT_SCORES: [ScoredIntent, number][] = [
+  ['other', 2.5],
+  ['cancellation', 12],
+  ['invoice', 11],
+  ['damagedOrDefective', 9],
+  ['wrongOrMissingItem', 9],
+  ['deliveryStatus', 6.5],
+  ['returnOrRefund', 6],
+  ['productQuestion', 4],
+];
+/** The most that hints and further statements add, at one point each. */
+const MAX_SUPPORT_SCORE = 2;
+const QUESTION_SCORE = 0.5;
+/** "Not broken" withdraws a complaint, whereas "no refund" and "no invoice" are the complaint. */
+const NEGATABLE_INTENTS: ScoredIntent[] = ['damagedOrDefective', 'wrongOrMissingItem'];
+
+const getMatcher = definePhraseMatchers({
+  en: ENGLISH_INTENT_PATTERNS,
+  de: GERMAN_INTENT_PATTERNS,
+  fr: FRENCH_INTENT_PATTERNS,
+});
+
+/** Returns what a buyer's message is mainly about. A safety incident outranks everything else. */
+export function classifyBuyerMessage(text: string, language: Language): BuyerIntent {
+  if (findSafetyReports(text, language, { isComplaint: true }).length > 0) {
+    return 'safetyIncident';
+  }
+  const matcher = getMatcher(language);
+  const sentences = matcher
+    .parseSentences(text)
+    .map((sentence) => matcher.maskPhrases(sentence, 'irrelevant'));
+  const isQuestion = sentences.some((sentence) => sentence.isQuestion);
+
+  const scores = STATEMENT_SCORES.map(([intent, statementScore]) => {
+    const countPhrases = (name: keyof IntentPatterns): number =>
+      sentences
+        .flatMap((sentence) => matcher.findPhrases(sentence, name))
+        .filter((match) => !(match.isNegated && NEGATABLE_INTENTS.includes(intent))).length;
+    const statementCount = countPhrases(intent);
+    const supportCount = Math.max(statementCount - 1, 0) + countPhrases(`${intent}Hints`);
+    const score =
+      (statementCount > 0 ? statementScore : 0) + Math.min(supportCount, MAX_SUPPORT_SCORE);
+    return {
+      intent,
+      score:
+        intent === 'productQuestion' && isQuestion && score > 0 ? score + QUESTION_SCORE : score,
+    };
+  });
+  return scores.reduce((best, candidate) => (candidate.score > best.score ? candidate : best))
+    .intent;
+}

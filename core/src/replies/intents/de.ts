@@ -1,0 +1,78 @@
+import type { IntentPatterns } from './intentPatterns';
+
+const SHIPMENT = '(bestellung|paket|pakets|päckchen|lieferung|sendung|ware|artikel)';
+const RECEIVED =
+  '(erhalten|bekommen|geliefert|geschickt|zugeschickt|gesendet|angekommen|gekommen|kam|kamen|gekriegt)';
+const COUNT = '(\\d+|ein|eine|einen|einer|eins|zwei|drei|vier|fünf|sechs|acht|zehn|die hälfte)';
+const DOCUMENT =
+  '(*rechnung|rechnungen|rechnungs*|quittung|*beleg|kaufnachweis|zahlungsnachweis|kassenbon|kassenzettel)';
+const REMEDY = '(*erstattung|rückgabe|rücksendung|retoure|stornierung|storno|geld zurück|umtausch)';
+const OPERATE =
+  '(funktioniert|funktionieren|funktionierte|funzt|geht|gehen|läuft|lädt|ladet|startet|reagiert|reagieren|leuchtet|heizt|schließt|dreht|springt|verbindet|hält|kühlt|saugt|pumpt)';
+const ADVERB =
+  '(leider|einfach|überhaupt|gar|schon|jetzt|nun|plötzlich|aber|auch|sich|er|sie|es|seit \\w+|nach \\w+ \\w+|von anfang an|immer noch|trotzdem|(der|die|das) \\w+)';
+
+export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
+  deliveryStatus: [
+    `wo (bleibt|bleiben|steckt)(?! ~2 (geld|*erstattung|gutschrift))|wo (ist|sind|befindet sich) ~2 ${SHIPMENT}|wo ~3 ${SHIPMENT} ~1 (ist|bleibt|steckt|befindet)|verbleib`,
+    `(nicht|nichts|nie) ~3 (angekommen|eingetroffen|zugestellt|geliefert|versendet|versandt|verschickt|gekommen)|noch (immer )?(nicht|nichts) (da|hier)|nichts (erhalten|bekommen)|${SHIPMENT} ~6 (nicht|nie) (erhalten|bekommen)|(kam|kommt) ~3 (nicht|nie|nichts) an|keine? (spur|paket|päckchen|ware|lieferung|versandbestätigung)`,
+    'wann ~7 (geliefert|ankommt|ankommen|eintrifft|verschickt|versendet|versandt|verschicken|versenden|zugestellt|lieferung|liefern)|wann (kommt|kommen|erhalte|bekomme)(?! ~3 (geld|*erstattung|gutschrift))|(kommt|ankommt) ~6 (rechtzeitig|bis|vor weihnachten|pünktlich)|rechtzeitig ~2 (an|ankommen|ankommt|da)',
+    'sendungs*|tracking*|paketnummer|paketverfolgung|liefer(status|termin|datum|verzug|verzögerung|zeit|adresse)|versandstatus|zustell*|als (zugestellt|geliefert)|(angeblich|laut|steht) ~5 (zugestellt|geliefert|abgegeben)|falsche[n]? adresse',
+    `${SHIPMENT} ~5 (verspätet|verloren|verschwunden|verschollen|überfällig|hängt|unterwegs|gestohlen)|warte* ~7 auf ~1 ${SHIPMENT}|(schon|bereits) (verschickt|versendet|versandt|unterwegs|raus)|(status|stand) ~1 ${SHIPMENT}|wie lange ~4 (lieferung|versand|noch)`,
+  ],
+  deliveryStatusHints: [
+    'dhl|hermes|dpd|gls|ups|post|*bote|zusteller|fahrer|packstation|paketshop|paketzentrum|filiale|nachbar*|briefkasten|lieferung|versand|paket|warte|verspät*|verzöger*|sollte ~5 (kommen|da sein|ankommen)|vor ~3 bestellt|noch (immer )?nichts|nicht (erhalten|bekommen)',
+  ],
+  damagedOrDefective: [
+    'kaputt*|defekt*|beschädig*|*schaden|schäden|zerbrochen*|gebrochen*|abgebrochen*|durchgebrochen|zersprungen|gesprungen|zersplittert|scherben|gerissen|eingerissen|abgerissen|ausgerissen|zerrissen|riss|risse|sprung|delle|dellen|beule|verbeult*|eingedrückt|zerdrückt|zerquetscht|kratzer|zerkratzt*|verkratzt*|macken?|verbogen|verzogen|undicht|leckt|tropft|ausgelaufen|rostet|rost|verrostet|schimmel*|verschimmelt|abgelaufen|fehlerhaft*|mangelhaft|mangel|mängel|*fehlermeldung|fehlercode|materialfehler|wackelkontakt|wackelt|klappert|flackert|klemmt|brummt|rauscht|quietscht|abgeplatzt|aufgeplatzt|blättert|abgefallen|auseinandergefallen|ausgefallen(?<!(klein|groß|eng) ausgefallen)|unbrauchbar|tot|hinüber|funktionslos',
+    `${OPERATE} (${ADVERB} ){0,3}(nicht|nichts|kaum|nur (noch|kurz|manchmal))|nicht (mehr |richtig )?(funktioniert|angeht|lädt|funktionsfähig|dicht)|lässt sich ~3 nicht|wird ~1 nicht ~1 (warm|heiß|kalt|erkannt)`,
+    'geist ~1 (auf|aufgegeben)|keinen (mucks|ton)|kein (ton|bild|lebenszeichen)|ohne funktion|(tut sich|passiert) ~2 nichts|(geht|schaltet) ~4 (ständig|immer wieder|von (selbst|allein*)|dauernd) ~1 (aus|ab)|(bleibt|ist) (schwarz|dunkel)(?<=(display|bildschirm|anzeige) \\w+ \\w+)|läuft ~3 aus|(ein|mit) ~1 loch|löcher|(löst|lösen|löste) sich|sich ~3 gelöst|naht ~3 (auf|offen|aufgegangen)|verliert ~1 (luft|wasser|öl)|(komische|seltsame|laute)s? geräusche?|in ~1 (einzelteilen|stücken|teilen) (an|angekommen)|fällt ~2 (ab|auseinander)',
+  ],
+  damagedOrDefectiveHints: [
+    'ersatz|reparatur|reklam*|gewährleistung|austausch|locker|flecken?|nach ~2 (tagen|wochen?|wäsche|benutzung)',
+  ],
+  wrongOrMissingItem: [
+    'falsche[nrsm]?(?! adresse)|verkehrte[nrs]?|falsch (geliefert|geschickt|verpackt)|falschlieferung|fehllieferung|fehlt|fehlen|fehlte|fehlten|fehlend*|gefehlt|unvollständig*|nicht (vollständig|komplett)|vertauscht|verwechs*|(karton|paket|umschlag|verpackung|packung|schachtel) ~2 leer|leere[nrs]? (karton|paket|umschlag|verpackung|packung|schachtel)',
+    `(nur|lediglich|bloß) ${COUNT} ~5 (${RECEIVED}|drin|dabei|enthalten|im (paket|karton))|(${RECEIVED}|waren?|sind|lag|lagen|enthielt) ~3 (nur|lediglich|bloß) ${COUNT}|nur ${COUNT} (von|statt)`,
+    `(bestellt|bezahlt|gekauft) ~8 (aber|jedoch|stattdessen|und) (?!~4 (nicht|nichts|kein*|nie) )~4 (erhalten|bekommen|geliefert|geschickt|gekriegt)|bestellt ~5 (geliefert wurden?|bekommen habe|erhalten habe|gekommen (ist|sind)|angekommen (ist|sind)|es kam|im (paket|karton) (war|lag))|(statt|anstatt|anstelle) ~7 ${RECEIVED}|${RECEIVED} ~5 (statt|anstatt|anstelle)|andere[nrs]? ~3 (${RECEIVED}|als (bestellt|abgebildet|beschrieben))`,
+    `(nicht|keine?[nr]?) ~3 (dabei|enthalten|mitgeliefert|beigelegt|drin|im (karton|paket|lieferumfang))|lag* ~3 (nicht|keine?) ~1 bei|ohne ~2 (geliefert|angekommen|verschickt)|kam ~2 ohne|nicht (das|der|die) ~4 bestellt*|nicht wie (beschrieben|abgebildet|bestellt)|entspricht nicht|vergessen ~2 (einzupacken|beizulegen|mitzuschicken)|(nie|gar nicht) bestellt`,
+  ],
+  wrongOrMissingItemHints: [
+    'falsch|statt|der rest|restliche*|nachliefer*|nachsenden|nachschicken|richtige[nrs]?|lieferumfang|vergessen',
+  ],
+  returnOrRefund: [
+    '*erstatt*|rückgabe*|rücksend*|rückversand|rücknahme|rückzahlung|rücküberweisung|retour*|zurück ?(geben|gebe|schicken|senden|nehmen|zahlen|überweisen|geschickt|gesendet|gesandt|gegeben|gebucht|zugeben|zuschicken|zusenden)|(schicke|sende|gebe|geht|nehmen) ~5 zurück|geld ~3 (zurück|wieder)|mein geld|umtausch*|umzutauschen|tauschen|widerruf*|gutschrift|gutgeschrieben',
+    '(gefällt|gefallen|passt|passen|steht) ~3 nicht|(zu) (klein|groß|eng|weit|kurz|schmal|breit)|nicht behalten|anders überlegt|(geld|betrag|kaufpreis) ~6 (konto|überweisen)',
+  ],
+  returnOrRefundHints: [
+    '*label|*etikett|unbenutzt|ungeöffnet|ungetragen|originalverpack*|zurück ?(geschickt|gesendet|gesandt)|meine (retoure|rücksendung)|geld',
+  ],
+  cancellation: [
+    'storn*|annullier*|cancel*|abbestellen|(bestellung|auftrag|kauf|versand) ~5 (rückgängig|stoppen|löschen|abbrechen|zurückziehen|streichen|aufheben|anhalten)|(stoppen|löschen|streichen|ziehe) ~3 (bestellung|auftrag|versand)|nicht (mehr |erst )?(versenden|verschicken|abschicken|losschicken|rausschicken|ausliefern)|(schicken|senden|versenden|verschicken|liefern) sie ~4 nicht',
+    '(versehentlich|aus versehen|ausversehen|irrtümlich|doppelt|zweimal|ohne ~1 (erlaubnis|wissen)) ~5 (bestellt|gekauft|aufgegeben|ausgelöst|geklickt)(?! ~12 (zurück*|retour*|umtausch*))|doppelbestellung|fehlbestellung|bestellung ~2 (versehen|irrtum)',
+  ],
+  cancellationHints: [
+    '(brauche|benötige|möchte|will) ~4 nicht mehr|zurücktreten|trete ~5 zurück|woanders|vor dem versand',
+  ],
+  invoice: [
+    `${DOCUMENT}|mwst|mehrwertsteuer|umsatzsteuer*|ust|vorsteuer*|steuernummer|(dokument|nachweis|unterlagen|pdf|etwas) ~7 (buchhaltung|steuer*|finanzamt|arbeitgeber)|(buchhaltung|steuerberater*|finanzamt|steuererklärung) ~6 (braucht|benötigt|verlangt|dokument|nachweis|unterlagen)`,
+  ],
+  invoiceHints: ['firmen*|buchhaltung|steuer*|netto|ausgewiesen*'],
+  productQuestion: [
+    '(ist|sind) (es|das|der|die|diese[rs]?|er|sie) ~6 (geeignet|kompatibel|*fest|*geeignet|*tauglich|wasserdicht|*frei|vegan|waschbar|*verstellbar|abnehmbar|dimmbar|erhältlich|verfügbar|lieferbar|enthalten|dabei|aus (echtem|\\w+ oder))',
+    '(passt|passen|funktioniert|geht|läuft|eignet sich) (es|das|der|die|diese[rs]?|er|sie) ~3 (auch|für|mit|zu|zum|zur|auf|in|an|ohne)|(kann|darf) (man|ich) ~8 (verwenden|benutzen|nutzen|waschen|reinigen|anschließen|einstellen|betreiben|montieren|einnehmen|laden|nachkaufen)|(darf|kann) ~3 in (die|den) (spülmaschine|mikrowelle|waschmaschine|trockner|backofen)',
+    'wie (groß|hoch|breit|lang|schwer|tief|dick|laut|viele?|oft|lange hält|funktioniert|reinig*|stell*|wird)|wieviel*|wie (kann|muss|soll) (ich|man)|welche[nrsm]? (größe|maße|material|akku|batterien|modell|inhaltsstoffe|leistung|durchmesser|farbe|alter|stoff)|woraus|gibt es ~5 (auch|in|anleitung|ersatzteil*)|(haben|führen|verkaufen) sie ~4 auch|wieder (verfügbar|lieferbar|erhältlich|auf lager)|vor dem kauf|bevor ich ~2 (kaufe|bestelle)|unterschied zwischen|wo ~4 (hergestellt|produziert)|enthält (das|der|die|es)|hat (das|der|die|es) ~2 (eine?|einen)',
+  ],
+  productQuestionHints: [
+    'kompatibel|geeignet|maße|abmessung*|material|inhaltsstoffe|spülmaschine*|*anleitung|garantie|größe|gewicht|frage|wissen ob|sagen ob|kann man|gibt es|ist (das|der|die|es)',
+  ],
+  other: [
+    'bedanken|danke sagen|(sehr|super|total|rundum) zufrieden|begeistert|(tolle[rs]?|super|top) (service|produkt|qualität|ware)|alles (bestens|super|prima)|großhandel*|mengenrabatt|rabatt*|kooperation|zusammenarbeit|influencer*|keine ~1 (nachrichten|mails|werbung)|erledigt',
+  ],
+  otherHints: ['bewertung|rezension|sterne|perfekt|klasse|weiter so'],
+  irrelevant: [
+    `(möchte|will|brauche|benötige|wünsche|verlange) ~3 keine? (${REMEDY}|${DOCUMENT})|keine? ${REMEDY} (nötig|notwendig|gewünscht|sondern|bitte)|(möchte|will|bitte) ~4 nicht (stornieren|zurück ?(geben|schicken|senden)|umtauschen|erstatten)|(statt|anstatt|anstelle) (einer )?${REMEDY}|(${REMEDY}|${DOCUMENT}|stornieren|zurückschicken) (möchte|will|brauche) ich ~1 (nicht|keine)|nicht um (eine|die) \\w+`,
+    `(laut|auf der) rechnung (stehen|sind|sollten)|${DOCUMENT} (anbei|liegt (mir )?vor|habe ich (noch(?! nicht| keine)|schon|bereits))|(sonst|ansonsten|andernfalls) ~5 storn*`,
+    'falsche[ns]? \\w+ (bestellt|gewählt|ausgewählt|gekauft|angegeben)|(alte[rs]?|bisherige[rs]?) ~3 (kaputt|defekt)|fehlt ~3 spur|(geld|*erstattung|gutschrift) fehlt|(sendungsverfolgung|sendungsnummer|tracking*) ~3 (funktioniert|tut sich|geht|passiert) ~3 nichts?|geht (so|das|gar) nicht$',
+  ],
+};

@@ -1,0 +1,81 @@
+import type { IntentPatterns } from './intentPatterns';
+
+const SHIPMENT = '(order|orders|parcel|package|delivery|shipment|item|items|goods|purchase|stuff)';
+const RECEIVED = '(received|got|sent|delivered|arrived|came|shipped|given|supplied|turned up)';
+const ORDERED =
+  '(ordered|paid for|asked for|chose|selected|bought|purchased|picked|expected|wanted)';
+const COUNT = '(\\d+|one|two|three|four|five|six|seven|eight|nine|ten|half|a single|part)';
+const DOCUMENT = '(invoices?|receipts?|proof of (purchase|payment))';
+const REMEDY =
+  '(refund|refunded|return|money back|send (it|them) back|cancel|cancellation|replacement|exchange)';
+const OPERATE =
+  '(work|works|working|function*|(turn|turning|switch|switching|power|powering|come|coming|stay|staying) (on|off|up)|charge|charging|start|starting|boot*|connect|connecting|pair|pairing|heat|heating|light up|close|closing|shut|seal|sealing|lock|spin|spinning|respond*|inflate|hold* (a |its |any )?(charge|air|water)|stay* (closed|shut|inflated)|stick)';
+
+export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
+  deliveryStatus: [
+    `where ~3 (is|are|has) (my|our|it|they|the ${SHIPMENT})(?! (refund|money|made|manufactured|produced))|where (my|the) ~1 ${SHIPMENT}|where it (is|has got)|whereabouts`,
+    '(not|never|nothing|yet to) ~2 (arrived?|turned up|showed up|shown up|been delivered|delivered|came|come(?! with| in| on| off)|reached|dispatched|despatched|shipped|posted|been sent|here yet)|still not here',
+    `(not|never|yet to) ~1 (received?|got|had) (it|them|anything|this|a thing|(my|the|our) (?!refund|money|invoice|receipt)\\w+)|(received|got) nothing|${SHIPMENT} not received|no (sign of (it|my|the)(?! refund| money)|parcel|package|delivery)`,
+    'when ~6 (arrive|arriving|delivered|deliver|ship|shipped|dispatch*|despatch*|sent|posted|coming|get here|be here|(receive|get|expect) (it|them|delivery|my (?!refund|money)\\w+))|(arrive|be here|get here|delivered|get it|have it|come) (by|before|in time)',
+    `tracking|(says?|shows?|showing|marked|marked as|claims?) ~3 delivered|out for delivery|(stuck|lost) (in|at) ~1 (transit|post|mail|depot|customs|hub)|(status|update|news|eta) (of|on|for|about) ~2 ${SHIPMENT}|delivery (date|status|estimate|time|attempt)`,
+    `${SHIPMENT} ~3 (late|delayed|overdue|lost|stolen|stuck|gone astray)|waiting ~4 for (my|the|this) ${SHIPMENT}|(have|has|did) ~3 (shipped|dispatched|posted|sent (it|out))|on (its|the) way|how (much longer|long ~4 (delivery|shipping|arrive))|taking so long|(wrong|different|old) (address|house|door)|(change|update) ~2 address`,
+  ],
+  deliveryStatusHints: [
+    'courier|carrier|driver|postman|royal mail|evri|hermes|dpd|dhl|ups|yodel|depot|neighbou?rs?|porch|doorstep|letterbox|safe place|delivery|deliver|delivered|arrive|shipping|dispatch*|parcel|still (waiting|nothing)|(was|were) due|late|delay*|eta|ordered ~4 ago|track',
+  ],
+  damagedOrDefective: [
+    'broken|broke|damaged|damage|defect*|faulty|fault|malfunction*|cracked|cracks?|smashed|shattered|snapped|chipped|dented|dents?|scratched|scratches|scuffed|bent|warped|torn|ripped|frayed|crushed|squashed|stained|rusty|rusted|rusting|mouldy|moldy|expired|leak|leaks|leaked|leaking|leaky|drips|dripping|dead|died|doa|unusable|wobbl*|rattl*|flicker*|jammed|peeling|flaking|deflates|crackl*|packed (up|in)|conked out|playing up|gave up',
+    `(not|never|stopped|stops|no longer|refuses to|fails to|failed to|quit) ((even|seem to|to|be|properly|really|get it to) ){0,2}${OPERATE}(?! for (me|us))`,
+    '(in|into|to) ~2 (pieces|bits)|(fell|falling|falls|came|come|coming|comes) (apart|off|loose|undone|away|unstitched)|(has|have|with|is|was) (a )?~1 (hole|tear|rip|split|chip|scratch|stain|puncture)|(seam|seams|zip|zipper|sole|stitching) ~2 (split|burst|stuck|gone)',
+    'nothing happens|no (sound|power|picture|signs? of life|suction)|error (code|message)|keeps? (on )?(cutting|turning|switching|shutting|freezing|crashing|disconnecting|restarting|stopping|beeping)|(cuts|shuts|switches|turns) (itself )?(out|off|down) (after|by itself|every)|(screen|display) ~2 (black|blank|frozen)|(grinding|buzzing|clicking|strange|weird|loud|horrible) (noise|sound)|only ~3 (side|earbud|speaker) works',
+  ],
+  damagedOrDefectiveHints: [
+    'replacement|replace|repair|poor quality|loose|stuck|useless|out of the box|after ~2 (days?|weeks?|uses?|washes|wash)',
+  ],
+  wrongOrMissingItem: [
+    '(wrong|incorrect|different) (items?|products?|size|colou?r|model|version|one|ones|thing|type|order|quantity|flavou?r|variant|part|plug|book|shade|design|style|brand|edition|scent)|(size|colou?r|model|item|product) ~1 (is|was) (wrong|incorrect)',
+    'missing|incomplete|mix up|mixed up|left out|forgot to (include|pack|put|send)|(box|package|envelope|parcel|bag|packet) ~2 empty|empty (box|package|envelope|parcel|bag|packet)|someone elses|(something|completely|totally|entirely) different|not what i (ordered|paid for|bought)|not the ~2 (i|we) (ordered|chose|bought)|not the (right|correct)|not (match|as) ~1 (described|pictured|advertised|description|pictures?|photos?|listing)',
+    `only ~1 (${RECEIVED}|contained|contains|had|found) ${COUNT}|(${RECEIVED}|there (is|are|was|were)|contained|contains|found) (only|just) ${COUNT}|(only|just) ${COUNT} ~4 (${RECEIVED}|inside|in the)|${COUNT} (\\w+ )?short|short (by|of) ${COUNT}`,
+    `${ORDERED} ~9 (but|and|yet|however|you|instead) ~3 (sent me|sent (a|an|the|\\d+)|received (a|an|the|\\d+)|got (a|an|the|\\d+))|${ORDERED} ~6 (but|yet) ~2 (${RECEIVED}|this (one )?is|these are|contains?)|${ORDERED} ~4 (got|received) (?!it|nothing|no)\\w+|${RECEIVED} ~6 (instead|rather than)`,
+    `(${RECEIVED}|come) without|(there (is|are|was|were)|came with) no (?!sign|update|tracking|sound|power|way|parcel|package|rush)\\w+|no ~3 (in the (box|package|parcel|pack)|included|inside|supplied)|not (included|in the (box|package|parcel)|come with|supplied|inside)|(should|supposed to|meant to) ~2 (include|contain|come with|be ${COUNT}|been ${COUNT})`,
+  ],
+  wrongOrMissingItemHints: [
+    'wrong|instead|the rest|the other|correct (one|item|size)|right (one|item|size)|in the box|(pack|set) of|listing (says|said|shows)',
+  ],
+  returnOrRefund: [
+    'refund*|reimburs*|return|returns|returned|returning|money back|(send|sent|sending|post|posted|ship|shipped|take|give) ~3 back|exchange|swap|rma|right (of|to) withdraw*|cooling off',
+    'changed? (my|of) (mind|heart)|not (want to keep|suit|fit(?! in the letterbox)|for me|like (it|them|the))|too (small|big|large|tight|loose|short|narrow|wide)|(money|payment|funds|amount) ~6 (account|card|bank)|credited|my money',
+  ],
+  returnOrRefundHints: [
+    'label|collection|drop off|unused|unopened|unworn|original packaging|(sent|posted) ~3 back|returned|my refund',
+  ],
+  cancellation: [
+    'cancel*|call off|(not|stop|hold off) (send|ship|dispatch|post|process|sending|shipping) (it|this|them|(the|my|this) (order|item|second))(?<=(please not|do not|so not|stop|hold off) ~3 \\w+)|(stop|withdraw|void|delete|scrap|halt|remove|undo|revoke|forget) ~2 (order|shipment|dispatch|purchase)',
+    '(ordered|bought|purchased|clicked|placed) ~5 (by (mistake|accident)|in error|accidentally|twice|without (my )?(permission|asking))(?! ~12 (return|back))|(accidentally|mistakenly) (ordered|bought|purchased|placed|clicked)(?! ~12 (return|back))|duplicate order|order ~3 (twice|duplicated)|(no longer|not) (need|want) ~6 (before ~2 (ships?|send|sent|dispatch*|goes)|order)',
+  ],
+  cancellationHints: [
+    'no longer (need|needed|want|required?)|not (need|want) ~2 (anymore|any more)|cheaper elsewhere|before (it|you) (ships?|send)',
+  ],
+  invoice: [
+    `${DOCUMENT}|vat|tax (document|number|id|breakdown|statement)|billing (address|details|name|document)|(a|the|itemi[sz]ed) bill|(document|paperwork|something|pdf) ~8 (accounts|accountant|accounting|expenses?|tax|bookkeep*|finance)|(accounts|accountant|accounting|bookkeeper|finance|employer) ~3 (needs?|requires?|asking|wants)|claim ~4 expenses`,
+  ],
+  invoiceHints: ['company (name|details|address)|expenses?|accountant|accounts|tax|my records'],
+  productQuestion: [
+    '(does|do|will|would|can|could) (it|this|these|they|(the|this|these) ~1 \\w+) (also |still )?(fit|work|come|have|has|include|contain|support|need|require|run|hold|take|go|be (used|washed|put|mounted|left|adjusted|removed)|connect|charge|keep|shrink|stretch|last|cause|use)',
+    '(is|are) (it|this|these|they|(the|this|these) ~1 \\w+) ~2 (compatible|suitable|safe|waterproof|vegan|vegetarian|free|made|available|washable|adjustable|removable|included|real|genuine|rechargeable|ok|okay|true to size|organic|halal)',
+    'how (do|can|should|often|to) ~2 (use|clean|wash|install|assemble|set|reset|connect|pair|charge|change|adjust|open|remove|attach|fit|descale|turn|switch|store|take|apply)|how (big|tall|wide|heavy|deep|thick|loud|many|long (is|does)|much does)',
+    'what ~3 (size|sizes|dimensions|measurements|material|weight|ingredients|wattage|voltage|capacity|difference|kind of|type of|batteries|made|length|width|height|age)|which (size|model|one|version)|do you (have|sell|stock|do|make|offer)|back in stock|before (i )?(buy|buying|order|ordering|purchas*)|(thinking (of|about)|interested in|considering) (buying|ordering|getting)|where ~3 (made|manufactured)',
+  ],
+  productQuestionHints: [
+    'compatible|suitable|dimensions|measurements|material|ingredients|dishwasher|microwave|waterproof|instructions|manual|warranty|guarantee|size|weight|available|wondering (if|whether)|(know|tell me) (if|whether)|question|(is|does|will|can) (it|this)|(are|do) (these|they)|can i (use|put|wash)|is there',
+  ],
+  other: [
+    '(wanted to|just to) (say|thank)|love (it|them|the|this)|(very|really|so) (happy|pleased)|delighted|great (service|product|seller)|works (great|perfectly)|wholesale|bulk|collaborat*|partnership|influencer|sponsor*|discount|unsubscribe|stop (sending|messaging|emailing)|ignore my|all (sorted|good)',
+  ],
+  otherHints: ['review|feedback|stars|perfect*|excellent|brilliant'],
+  irrelevant: [
+    `(not|no) ((really|actually) )?(want|wish|need|looking|asking|after|interested|trying|going) ((to|for|in|a|an|any|my|the) ){0,3}(${REMEDY}|${DOCUMENT})( (it|them))?( or ~1 ${REMEDY})?|(rather than|instead of|rather not|please not|please do not) (a )?${REMEDY}|^(do )?not (cancel|refund)|not a ${REMEDY}|no (${REMEDY}|${DOCUMENT}) (is )?(needed|necessary|required)`,
+    `${DOCUMENT} (says|lists|shows) ${COUNT}|(have|kept|attached|attach) (the|my) ${DOCUMENT}|(on|upon|confirm) receipt|noise cancel*|tax return|(get|come|got) back to|in return|(otherwise|or) ~4 cancel`,
+    '(i|we) ~2 (ordered|chose|picked|bought|selected) the wrong \\w+|(in|have|sell) a different (size|colou?r)|nothing (is )?wrong|(my|your) (own )?fault|(gone|went|parcel is|package is|order is|still) missing(?! (a|an|the|one|two|\\d+) )|(?<!why )(will|does|would) (it|this) (leak|rust|crack|wobble)|(my|the) (old|previous|last) ~2 (broke|died|broken)',
+  ],
+};

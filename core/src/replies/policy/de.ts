@@ -1,0 +1,52 @@
+import type { PolicyPatterns } from './policyPatterns';
+
+const REVIEW =
+  '(*bewertung|bewertung*|*rezension|rezension*|feedback|beurteilung|erfahrungsbericht|review|sterne?n?|sternchen|starsymbol)';
+const POSITIVE =
+  '(positive[nrs]?|gute[nrs]?|tolle[nrs]?|nette[nrs]?|freundliche[nrs]?|schöne[nrs]?|liebe[nrs]?|wohlwollende[nrs]?|hervorragende[nrs]?|beste[nrs]?|bestmögliche[nrs]?|hohe[nr]?|volle[nr]?|top|super|begeisterte[nrs]?)';
+const NEGATIVE = '(negativ*|schlecht*|kritisch*|neutral*)';
+const CHANGE =
+  '(änder*|abänder*|abzuändern|geändert|anpass*|anzupassen|angepasst|aktualisier*|überarbeit*|bearbeiten|korrigier*|korrektur|überdenken|revidier*|lösch*|gelöscht|entfern*|zurück ?(nehmen|ziehen|zunehmen|zuziehen|genommen|gezogen|nimmst|ziehst)|rücknahme|(heraus|raus|runter)(zu)?nehmen|aufwerten|erhöh*|anheben|anzuheben|hochsetzen|hochstufen|nachbessern|umschreiben|streichen)';
+
+export const GERMAN_POLICY_PATTERNS: PolicyPatterns = {
+  review: [
+    `${REVIEW}|bewerten|bewerte|bewertest|bewertet|rezensieren|(ihren|deinen|den|einen) ~1 kommentar|erfahrung* ~4 (anderen (kunden|käufern)|auf amazon|produktseite)`,
+  ],
+  positiveSteering: [
+    '(wenn|falls|sofern|sollten|sollte) ~7 (zufrieden|gefällt|gefallen|begeistert|glücklich|überzeugt)|(sind|waren) sie ~4 zufrieden|bei (zufriedenheit|gefallen)',
+    `(bevor|ehe|anstatt|statt) ~5 (${REVIEW}|bewerten)|vor (einer|der|abgabe) ~2 ${REVIEW}|(keine|nicht|von einer) ~1 ${NEGATIVE}|${NEGATIVE} ${REVIEW} ~5 (schade*|gefährde*|ruinier*|trifft|treffen|verzichten|abzusehen|absehen)`,
+  ],
+  positiveReviewRequest: [
+    `${POSITIVE} (amazon |produkt )?${REVIEW}|(5|fünf|4|vier) (sterne?n?|sternchen|starsymbol|sternebewertung)|fünfsterne*|starsymbol starsymbol starsymbol|(best|top|höchst|spitzen)(bewertung|note|wertung)|volle[nr]? (punktzahl|sternezahl|sternenzahl)`,
+    '(positiv|gut|wohlwollend|bestens) (zu )?(bewerten|bewertest|bewertet)|bewerte* ~5 (positiv|gut|wohlwollend)|(nette|freundliche|lobende|positive|liebe)[ns]? (worte?|zeilen|kommentar) ~5 (amazon|produktseite|hinterlassen)|positiven? erfahrung* ~6 (teilen|anderen)|anderen (kunden|käufern) ~5 (zufrieden|begeistert|gut|toll)',
+  ],
+  change: [
+    `${CHANGE}|(nehmen|ziehen|nimm) ~6 (zurück|heraus|raus|runter)|passen sie ~5 an|(mehr|weiteren|zusätzlichen) sterne?|sterne? mehr|bessere[nr]? ${REVIEW}|${REVIEW} ~3 (verbessern|verschwind*|verschwunden|weg)|neu (zu )?bewerten|nach oben|noch ?(ein)?mal ~4 (nachdenken|nachzudenken|ansehen|anschauen)`,
+  ],
+  reviewChangeRequest: [
+    `(ihre|deine|die|ihren|den) ~1 (kritik|eintrag|beitrag|urteil) ~5 ${CHANGE}`,
+  ],
+  reward: [
+    'im gegenzug|gegenleistung|als (kleines )?(dank|dankeschön|belohnung)|dafür (erhalten|bekommen|schenken|gibt)|belohn*|*gutschein*|*rabatt*|geschenk*|schenken|gratis*|kostenlos*|kostenfrei*|umsonst|percent|currency|prämie|bonus|cashback|guthaben|gewinnspiel|verlos*|gewinnen|*nachlass|paypal|garantieverlängerung|verlängern ~3 garantie',
+    `(für|gegen|nach|sobald|wenn|bei) ~6 (${REVIEW}|bewerten|bewertet) ~8 (*erstatt*|geld zurück|kaufpreis|ersatz*|zweite[ns]?)|(*erstatt*|geld zurück|ersatz*) ~8 (sobald|wenn|nachdem|sofern|falls|für|gegen) ~6 (${REVIEW}|bewerten|bewertet)`,
+  ],
+  marketing: [
+    '*gutschein*|*rabatt*|coupon*|(aktions|promo|vorteils) ?code|mit dem code|percent (auf|günstiger|nachlass auf|sparen)|sparen sie|newsletter*|sonderangebot*|sonderpreis*|sonderaktion*|aktionspreis*|(sommer|winter|weihnachts|oster|frühjahrs|herbst)(aktion|angebot*|schlussverkauf|sale)|sale|im angebot|reduziert|zum halben preis|treueprogramm|bonusprogramm|(vip|kunden) ?club|gewinnspiel|black friday|prime day|solange der vorrat|(exklusive|aktuelle|attraktive|tolle)n? (angebote|aktionen|vorteile|deals)',
+    '(entdecken|besuchen|stöbern|schauen|entdecke|besuche|schau|testen|probieren|kennen|werfen|sehen) ~7 unser* ~2 (*shop|store|*sortiment|*kollektion|produkte|produkten|artikel|neuheiten|angebote|bestseller|webseite|website|*serie|zubehör|markenstore)|(entdecken|testen|probieren|kennen) sie ~2 unser*|unser* (neue|neueste|weitere|andere|brandneue)[nrs]? ~1 (produkt*|*kollektion|*sortiment|modell*|artikel|*serie)',
+    '(könnte|könnten|dürfte) (ihnen|sie) ~5 (gefallen|interessieren)|(passend dazu|dazu passend*|dazu passt)|(wir (führen|verkaufen|bieten)|(führen|verkaufen) wir) ~1 (auch|außerdem)(?! ~3 (ersatz|*erstattung))|neu (im|in unserem) (sortiment|shop)|empfehlen sie uns|jetzt (zugreifen|bestellen|kaufen|sichern)|sichern sie sich|gönnen sie sich',
+    '(folgen|abonnieren|liken|markieren) sie uns*|folge? uns|facebook|instagram|insta|tiktok|youtube|pinterest|sozialen (medien|netzwerken)|direkt (bei uns|über uns*|in unserem) ~3 (bestellen|kaufen|günstiger)|(bestellen|kaufen) sie ~4 direkt|(günstiger|billiger) ~2 unser*|(unserem|unseren) (eigenen )?(online ?shop|webshop)',
+  ],
+  externalContact: [
+    'whats ?app|telegram|wechat|skype|rufen sie (uns|mich|unser*|einfach|gern*)|ruf (uns|mich)|(uns|mich) ~3 anrufen|(erreichen|kontaktieren|schreiben|melden|senden|schicken) sie ~5 (telefonisch|per (e ?mail|mail|telefon|sms)|eine (e ?mail|mail|sms))|telefonisch ~3 (erreichbar|erreichen)|erreichen uns ~2 telefonisch|mailen sie|außerhalb (von )?amazon|an amazon vorbei|ohne amazon|unsere[rn]? (eigenen? )?(webseite|website|homepage|hotline|internetseite)',
+    '(senden|schicken|nennen|geben|teilen) sie ~4 ihre ~1 (telefonnummer|handynummer|rufnummer|e ?mail*|mailadresse)',
+  ],
+  rightsDenial: [
+    'keine? (rückgaberecht|widerrufsrecht|gewährleistung|rücknahme|rückgaben)|(rückgabe|rücknahme|widerruf|gewährleistung|rücksendungen|retouren|rückgaben) ~4 (ausgeschlossen|nicht (möglich|akzeptiert|gestattet))|(akzeptieren|nehmen|gewähren|bieten) ~3 keine (retouren|rücksendungen|rückgabe|*erstattungen|ware)|keinen anspruch auf|nicht (zurückgegeben|zurückgenommen) werden|(vom|von der) (umtausch|widerruf|rückgabe) ausgeschlossen|können ~3 nicht zurückgeben',
+  ],
+  permitted: [
+    `(dank|danke|danken|bedanken) ~3 für ((ihre?|die|das|deine?|diese|ehrliche[ns]?|ausführliche[ns]?|offene[ns]?|sehr|5|fünf|sterne|${POSITIVE}) ){1,5}${REVIEW}|(ihr|das) feedback ~6 (weiter*|hilft|ernst)|(ihre|die) (bewertung|rezension) ~1 gelesen`,
+    '(wir|techniker|team|fachabteilung) (werden |wird )?~5 (prüfen und )?bewerten(?<!sie ~5 bewerten)|bewerten wir|(bewertung|beurteilung) (des|ihres|der) (schadens|falls|falles|mangels|fotos|reklamation|sachverhalts|vorfalls)|(zur|technische[nr]?|interne[nr]?) (bewertung|beurteilung)',
+    `(unabhängig (von|davon)|nicht (an|von)|keinen einfluss auf|nichts mit|egal (ob|wie)) ~7 (${REVIEW}|bewerten)( ~2 ${CHANGE})?|(müssen|brauchen) ~3 ${REVIEW} ~2 nicht ~1 ${CHANGE}|(bitten|verlangen|erwarten|bieten|dürfen) ~3 (nie|niemals|nicht|keine) ~9 ${REVIEW}( ~2 ${CHANGE})?`,
+    '(eingelöste|verwendete|genutzte|abgezogene)[nr]? (*gutschein*|*rabatt*)|(ihr|der) (*gutschein*|*rabatt*) (wurde|wird)|(*adresse|rechnung|bestellung|anschrift) ~2 (geändert|korrigiert|aktualisiert|angepasst)',
+  ],
+};

@@ -1,0 +1,55 @@
+import type { PolicyPatterns } from './policyPatterns';
+
+const REVIEW = '(reviews?|feedback|ratings?|testimonial|stars?|starsymbol)';
+const POSITIVE =
+  '(positive|good|great|nice|kind|glowing|favou?rable|excellent|top|high|highest|best|perfect|lovely|fantastic|wonderful|amazing|rave|stellar|full|maximum|happy|friendly)';
+const NEGATIVE =
+  '(negative|bad|poor|low|critical|neutral|unfavou?rable|harsh|(1|2|3|one|two|three) stars?)';
+const CHANGE =
+  '(chang*|updat*|edit|editing|edited|revis*|amend*|modif*|adjust*|alter|altering|correct|correcting|reconsider*|rethink*|rewrit*|remov*|delet*|withdraw*|retract*|eras*|rais*|increas*|bump*|upgrad*|improv*|soften*)';
+const SOCIAL_NETWORK =
+  '(facebook|instagram|insta|tiktok|youtube|twitter|pinterest|social media|socials)';
+
+export const ENGLISH_POLICY_PATTERNS: PolicyPatterns = {
+  review: [
+    `${REVIEW}|reviewing|reviewers?|rate (us|it|our|the|this|your)|(leave|leaving|post|posting|write|writing) ~3 (comment|few words)|shar* your ~1 (experience|thoughts|opinion) (on|with other|online|publicly)`,
+  ],
+  positiveSteering: [
+    '(if|as long as|provided|since|assuming|when) ~4 (happy|satisfied|pleased|delighted|love|loved|loving|like|liked|enjoy*|impressed)|(happy|satisfied|pleased) with ~6 (leave|please|then)|if ~4 (good|great|positive) experience',
+    `(before|instead of|rather than|prior to) ~1 (leav*|post*|writ*|giv*|submit*)|(not|avoid|refrain from|hold off|no need to) ~1 (leav*|post*|writ*|giv*) ~3 (${NEGATIVE}|${REVIEW})|${NEGATIVE} ${REVIEW} ~4 (hurts?|harms?|damag*|ruin*|destroy*|affect*|kill*)|(anything )?less than (5|five)`,
+  ],
+  positiveReviewRequest: [
+    `${POSITIVE} ((product|seller|amazon|customer|online|little|and honest|possible) )?${REVIEW}|(5|five|4|four) (stars?|starsymbol)|starsymbol starsymbol starsymbol|(top|full) marks|(rate|give|score|leave) ~3 (5|five) (out of )?(5|five)`,
+    '(rate|rating|review|reviewing|rated|reviewed) ~3 (highly|positively|favou?rably|well|kindly)|(kind|nice|good|positive) (words?|comments?) ~5 (amazon|product page|listing|online)|(leave|post|write) ~2 (positive|nice|good|kind) (comments?|words?)|(tell|let|show) (other|others|fellow|everyone) ~6 (love|like|great|happy|enjoy|pleased)|shar* your (positive|good|great) experience',
+  ],
+  change: [
+    `${CHANGE} ((of|to) )?(your|the|that|this|those|his|her) ~3 ${REVIEW}|${CHANGE} (it|them|${REVIEW})|(take|taking|took|taken|pull|pulling) ~4 (down|back)|${REVIEW} ~5 (removed|deleted|changed|updated|withdrawn|revised|edited|amended|gone|removal|comes down|disappear*)|(another|second|fresh) look at (your|the) ~2 ${REVIEW}|(more|extra|another|additional) stars?|${REVIEW} ~3 (reflects?|to (4|5|four|five))|(better|higher) ${REVIEW}`,
+  ],
+  reviewChangeRequest: [
+    `(${CHANGE}|take down|taking down) (your|the|that) (${NEGATIVE} )?(comments?|score|post)|(${CHANGE}|take down) what you (wrote|posted|said)|re rate`,
+  ],
+  reward: [
+    'in (exchange|return)|as a (thank you|reward|token)|reward*|vouchers?|coupons?|gift ?cards?|gifts?|discount*|percent|cash ?back|credit|bonus|prize|raffle|giveaway|(a|our|the|monthly) draw|to win|freebie|complimentary|(?<!feel )free|currency|pay you|paypal|on us|(extend*|extra ~3) ~1 warranty|compensat*',
+    `(refund*|reimburs*|replacement|money back|another one|second one|new one) ~8 (if|once|after|when|as soon as|provided|for) ~6 (${REVIEW}|rate)|(leave|post|write|give|once|after|if|send|show) ~6 (${REVIEW}|rate) ~8 (refund*|reimburs*|money back|replacement|send you)`,
+  ],
+  marketing: [
+    'coupons?|vouchers?|promo|promos|promotion*|(discount|offer) codes?|(use|enter|with|apply) (the )?code|percent (off|discount)|currency \\d+ off|save (up to )?(\\d+ percent|currency)|(discount|off|saving|savings|free \\w+) ~2 (next|future) (order|purchase)s?|half price|buy (one|1|two|2) get|newsletter|mailing list|(loyalty|vip|rewards|referral) (club|programme|program|scheme|list|group)|refer a friend|giveaway|black friday|prime day',
+    '(special|exclusive|limited time|limited|introductory|latest|great|weekly) (offers?|deals?|discounts?|prices?)|on (sale|offer)|(summer|winter|spring|autumn|christmas|january|flash|clearance|our|big) sale|while stocks last',
+    '(check|checking|browse|browsing|discover|explore|visit|visiting|try|see|look at|shop|miss) (out )?(the rest of |all )?(our|my) ~3 (store|storefront|shop|range|collection|products|catalog*|website|site|bestsellers?|best sellers?|line|accessories|items|listings|deals|offers|arrivals)|(check out|discover|try|introducing) our|our (brand )?(new|latest|newest|other|matching) ~2 (range|collection|products?|line|models?|arrivals)',
+    'you (might|may|will|would) (also (like|love|enjoy|want)|(also )?be interested in|(like|love) our)|(we|i) (also (sell|stock|offer|make|carry)|~2 (launched|released))|customers also|(goes|go|pairs?) (perfectly|well|great) with|recommend us to|tell your friends|why not (add|treat|pick up)|treat yourself',
+    `(follow|like|find|tag|join|subscribe to) (us|our)|${SOCIAL_NETWORK}|(buy|order|purchase|ordering|buying) ~3 (direct|directly|from our ~1 (website|site|shop|store))|cheaper (on|at|in|from|through) our`,
+  ],
+  externalContact: [
+    'whats ?app|telegram|wechat|skype|(call|phone|ring|text|e ?mail) (us|me|our)|give (us|me) a (call|ring)|(send|drop) (us|me) an? (e ?mail|text)|(contact|reach|message|write to) (us|me|our \\w+) ~2 (by (phone|e ?mail|telephone)|via (phone|e ?mail|our (web)?site)|through our (web)?site|privately)|(outside|off|away from) (of )?amazon|our (own )?(website|web site|hotline|helpline|webshop|online (shop|store))',
+    '(send|give|share|provide|tell|leave|let us have|what is) ~3 your ~1 (phone|mobile|telephone|e ?mail)',
+  ],
+  rightsDenial: [
+    'no (returns|refunds|warranty|guarantee applies|right (to|of) (a )?(return|refund|cancel|withdraw*))|(not|never|unable to) (accept|offer|give|take|do|allow|provide|issue) (any )?(returns|refunds|warranty|warranties)|all sales are final|non (refundable|returnable)|(returns|refunds) are not (accepted|possible|allowed|offered)|not entitled to|(warranty|returns?) (is|are) excluded|sold as (is|seen)|(you can not|not possible to) return|can not be (returned|refunded)',
+  ],
+  permitted: [
+    '(we|i|team|colleagues?|department|manager|amazon|specialists?|me|us) ((will|ll|shall|can|would|need to|have|has|are|am|is|to|going to|be|now|currently|carefully|personally|gladly|happily|then|also|still|happy to|like to) ){0,4}(review|reviewing|reviews)|(well|ill) review|(under|after|upon|on|following|pending|internal|careful|thorough|quality|safety) (a )?review|(a|full|our) review of (your (case|order|claim|request)|the (case|batch)|our)|review* (the|your|our|these|this) ~1 (case|order|claim|request|details|photos?|pictures?|instructions|manual|address|invoice|information|settings|guide|policy|options|chart|return|account|process*|packaging)',
+    `(thanks?|thank you|grateful|appreciate you) ~3 for ((taking the time to|leaving|leave|sharing|share|giving|writing|write|us|your|the|such|a|an|this|that|very|honest|detailed|5|five|4|four|stars?|${POSITIVE}) ){1,7}${REVIEW}|(pass*|shar*|forward*) (on )?your (feedback|comments?) ~1 (to|with) (our|the)|(use|value|take|read|saw|seen) your (feedback|review)|your feedback (helps|will help|has been)`,
+    `(never|not|can not|not allowed to|unable to) (ask|asking|expect|expecting|require|offer|offering|request) ~12 ${REVIEW}|(no (need|obligation|pressure)|not (need|have|obliged|required)) to ${CHANGE} ~4 ${REVIEW}|(regardless of|irrespective of|independent of|whether or not|not (depend|dependent|conditional) on|not (linked|tied) to|no (effect|bearing) on|nothing to do with|whatever) ~6 ${REVIEW}`,
+    'if you would like|(your|the) (coupon|voucher|promo*|discount code|gift card) ~3 (you used|was|has been|applied|balance|did not)|(error|fault|tracking|return|qr|batch) code|star (shaped|screw*|key|knob|pattern|projector)',
+  ],
+};

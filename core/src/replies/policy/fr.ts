@@ -1,0 +1,52 @@
+import type { PolicyPatterns } from './policyPatterns';
+
+const REVIEW =
+  '(avis|commentaires?|évaluations?|(?<=(une|la|votre|ta|cette|bonne|mauvaise|meilleure|belle|excellente|petite) )note|notation|appréciation|témoignage|feedback|étoiles?|starsymbol)';
+const POSITIVE =
+  '(positi(f|fs|ve|ves)|favorables?|élogieu*|sympa*|gentil*|enthousiaste|bienveillante?|maximale?|chaleureu*|excellente?)';
+const NEGATIVE = '(négati*|mauvaise?s?|défavorables?|critiques?)';
+const CHANGE =
+  '(modifi*|chang*|supprim*|suppression|retir*|retrait|enlev*|enlèv*|effac*|revoir|revoyez|révis*|reconsidér*|corrig*|rectifi*|actualis*|réévalu*|ajust*|rehauss*|remont*|augment*|amélior*|édit*|(mettre|mettez|mettiez|mise?) à jour|reven* sur)';
+
+export const FRENCH_POLICY_PATTERNS: PolicyPatterns = {
+  review: [
+    `${REVIEW}|(notez|évaluez) (nous|le|la|notre|ce|votre)|(nous|le) (noter|évaluer|notez|évaluez)|(noter|évaluer) (notre|le|ce|votre) (produit|achat|article|service|boutique)|partag* votre ~1 expérience (sur|avec (les|d) autres|en ligne)`,
+  ],
+  positiveSteering: [
+    '(si|s) ~6 (satisfaite?s?|satisfaction|contente?s?|ravie?s?|(?<!s il vous )plaît|plu|aimez|appréciez|apprécié|convient|heureu*)',
+    `(avant|au lieu|plutôt que) (de|d) ~1 (laisser|publier|poster|déposer|mettre|écrire|rédiger|donner)|(ne pas|éviter de|évitez de) ~1 (laisser|publier|poster|mettre|déposer)|(laissez|mettez|publiez) pas|(${REVIEW} ${NEGATIVE}|${NEGATIVE} ${REVIEW}) ~5 (nui*|pénalis*|tort|mal|préjudic*)`,
+  ],
+  positiveReviewRequest: [
+    `(${REVIEW}|retour) (très |client )?${POSITIVE}|(bon|bons|bonne|bonnes|bel|belle|excellente?|super|gentil|gentille|meilleure|joli|jolie) (petite? )?${REVIEW}|(5|cinq|4|quatre) (belles )?(étoiles?|starsymbol)|starsymbol starsymbol starsymbol|maximum d étoiles|(mettre|mettez|donner|donnez|noter|notez|un|note de) ~1 5 (sur )?5`,
+    '(noter|notez|évaluer|évaluez|notiez) ~3 (positivement|favorablement)|bien nous noter|(mot|mots) (gentils?|sympa*|positifs?) ~4 (amazon|page|fiche)|(dites|dire|montrez) aux autres ~7 (aimez|plaît|satisfaite?|ravie?|bien|adorez)|partag* votre (satisfaction|enthousiasme|bonne expérience|expérience positive)',
+  ],
+  change: [
+    `${CHANGE} ~4 ${REVIEW}|(le|la|l) ${CHANGE}|${REVIEW} ~5 (supprimée?|retirée?|modifiée?|effacée?|enlevée?|mise? à jour|dispar*|à la hausse)|étoiles? (de plus|supplémentaires?)`,
+  ],
+  reviewChangeRequest: [
+    `${CHANGE} (votre|cette|ta) (critique|jugement|publication)|${CHANGE} ce que vous avez (écrit|publié)`,
+  ],
+  reward: [
+    'en (échange|contrepartie|remerciement)|pour vous (en )?remercier|récompens*|bons? (d achat|de réduction|cadeau)|cadeaux?|coupons?|réduction|une remise|gratuit*|offert*|offr*|percent|currency|bonus|tirage au sort|concours|gagne*|un avoir|paypal|extension de garantie|geste commercial',
+    `(contre|pour|après|dès|si|une fois|laissez|publiez|postez) ~6 ${REVIEW} ~8 (rembours*|remplac*|enverrons|recevrez|recevez)|(rembours*|remplac*) ~8 (si|dès|une fois|après|contre|à condition) ~6 ${REVIEW}`,
+  ],
+  marketing: [
+    'promo|promos|promotion*|coupons?|bons? (d achat|de réduction)|codes? (de )?(réduction|remise|avantage)|(avec|utilisez|saisissez) le code|(percent|currency) (de (réduction|remise|rabais)|sur (votre|tout*|notre|nos))|(réduction|remise|offerte?s?) ~3 prochaine?s? (commande|achat)s?|économisez|newsletter|lettre d information|soldes|ventes? (flash|privées?)|déstockage|moitié prix|prix (réduit|cassé)s?|programme de (fidélité|parrainage)|parrainez|club vip|jeu concours|black friday|prime day|offres? (spéciales?|exclusives?|exceptionnelles?|du moment|limitées?|de lancement)|profitez (de|d) ~2 (offres?|réduction|remise)',
+    '(découvr*|visit*|parcour*|explor*|essay*|consult*|œil|tour|manquez|voir) ~4 (notre|nos) ~2 (boutique|gamme|collection|produits|articles|nouveautés|catalogue|site|offres|accessoires|meilleures ventes|vitrine|modèles)|(découvrez|essayez|connaissez vous) ~1 (notre|nos)|(notre|nos) (toute? )?(nouvelle|nouveau|nouveaux|nouvelles|autres) (gamme|collection|produits?|modèles?|articles)',
+    '(pourrait|pourraient|devrait) ~1 vous (plaire|intéresser)|vous (aimerez|pourriez aimer|adorerez|apprécierez) (aussi|également|notre|nos)|nous (vendons|proposons) (aussi|également)|venons de (lancer|sortir)|recommandez nous|parlez de nous|laissez vous tenter|craquez pour',
+    '(suivez|rejoignez|retrouvez|identifiez) nous|abonnez vous|nous suivre|facebook|instagram|insta|tiktok|youtube|pinterest|réseaux sociaux|(command*|achet*) ~3 (directement|en direct) (sur notre|chez|auprès)|moins chers? sur notre',
+  ],
+  externalContact: [
+    'whats ?app|telegram|wechat|skype|(appelez|téléphonez) (nous|moi|notre)|(nous|m) (appeler|téléphoner)|(contactez|écrivez|contacter|joindre|écrire|joignables?) ~3 par (téléphone|e ?mail|mail|courriel|sms)|envoyez (nous|moi) un (e ?mail|mail|courriel|sms)|(en dehors|hors) (d )?amazon|sans passer par amazon|notre (propre )?(site|hotline|boutique en ligne)',
+    '(envoy*|donn*|communiqu*|indiqu*|laiss*) ~2 votre (numéro de (téléphone|portable)|téléphone|(adresse )?(e ?mail|mail))',
+  ],
+  rightsDenial: [
+    '(acceptons|faisons|effectuons|accordons) (pas|aucun|jamais) (les |de )?(retours?|remboursements?)|aucun (retour|remboursement) ~3 (possible|accepté|accordé)|ni reprise?s? ni (échangée?s?|remboursée?s?)|non remboursables?|(pas de|aucun) droit (de|au|à)|aucune garantie|(retours?|remboursements?) (ne sont|n est) pas (acceptés?|possibles?|autorisés?)|ventes? (est|sont) (définitives?|fermes?)|n avez pas droit|ne (pouvez|peut) pas ~1 (retourner|retourné|renvoyer|remboursé)',
+  ],
+  permitted: [
+    `(merci|remercions|remercie) ~2 (pour|de|d avoir) ((votre|vos|cet|cette|ce|ces|les|laissé|pris le temps de|laisser|partagé|un|une|très|bon|bel|belle|bonne|gentil|excellente?|5|cinq) ){1,6}(${REVIEW}|retour)( (${POSITIVE}|(5|cinq) étoiles))?|(transm*|lu|pris en compte|prenons) (votre|vos) ${REVIEW}|(votre|vos) ${REVIEW} (nous aide*|a été transmis|ont été transmis)`,
+    'avis (de (passage|réception|livraison|expédition|mise)|d expédition|médical|d un (médecin|professionnel|pharmacien))|chang* d avis|à (mon|notre) avis|(pris|prenons|prends|prendre) bonne note|note de (crédit|frais)|évaluation (du|des|de (votre|la|l)) (dossier|dommages?|dégâts|demande|situation|problème|défaut|retour)|après évaluation',
+    `(indépendamment de|indépendante? de|quel(le)? que soit|ne dépend pas|pas (liée?|conditionnée?)|aucune? (incidence|lien|rapport)|que vous laissiez) ~5 ${REVIEW}|(demandons|demanderons|proposons|offrons|pouvons) (jamais|pas|aucune?) ~10 ${REVIEW}|(pas (besoin|obligée?|tenue?)|inutile|nullement obligée?) de ${CHANGE} ~4 ${REVIEW}`,
+    '(code promo|bon d achat|coupon|bon de réduction|promotion) ~3 (utilisée?|appliquée?|a été)',
+  ],
+};

@@ -1,0 +1,79 @@
+import { guessLanguage } from '@shelfgrade/core/phrases';
+import {
+  buyerIntentSchema,
+  classifyBuyerMessage,
+  getRuleLanguage,
+  REPLY_LANGUAGES,
+  replyLanguageSchema,
+  replyToneSchema,
+  resolutionSchema,
+  RESOLUTIONS_BY_INTENT,
+  type ReplyOptions,
+  type ReplyRequest,
+} from '@shelfgrade/core/replies';
+import { MAX_TEXT_LENGTH } from '@shelfgrade/core/limits';
+import { useDeferredValue, useMemo } from 'react';
+import { z } from 'zod';
+import { useDraft } from '../common/useDraft';
+import { useLanguage } from '../common/useLanguage';
+
+/** An undefined option is detected from the message. */
+const storedFormSchema = z.object({
+  message: z.string(),
+  source: z.enum(['message', 'review']),
+  language: replyLanguageSchema.optional(),
+  intent: buyerIntentSchema.optional(),
+  resolution: resolutionSchema.optional(),
+});
+type StoredForm = z.infer<typeof storedFormSchema>;
+
+const EMPTY_FORM: StoredForm = { message: '', source: 'message' };
+
+export function useStoredReplyForm(): [
+  StoredForm | undefined,
+  (form: StoredForm | undefined) => void,
+] {
+  return useDraft('replyForm', storedFormSchema);
+}
+
+export interface ReplyForm {
+  /** Its message is not masked yet. */
+  request: ReplyRequest;
+  editMessage: (message: string) => void;
+  /** Starts over with `message`, whose language and intent are detected afresh. */
+  replaceMessage: (message: string) => void;
+  updateOptions: (options: Partial<ReplyOptions>) => void;
+}
+
+export function useReplyForm(): ReplyForm {
+  const appLanguage = useLanguage();
+  const [form = EMPTY_FORM, setForm] = useStoredReplyForm();
+  const [tone = 'friendly', setTone] = useDraft('replyTone', replyToneSchema);
+  const analyzedMessage = useDeferredValue(form.message).slice(0, MAX_TEXT_LENGTH);
+  const detected = useMemo(() => {
+    const language =
+      form.language ?? guessLanguage(analyzedMessage, [appLanguage, ...REPLY_LANGUAGES]);
+    return { language, intent: classifyBuyerMessage(analyzedMessage, getRuleLanguage(language)) };
+  }, [analyzedMessage, appLanguage, form.language]);
+  const intent = form.intent ?? detected.intent;
+  const resolutions = RESOLUTIONS_BY_INTENT[intent];
+  const resolution =
+    resolutions.find((candidate) => candidate === form.resolution) ?? resolutions[0];
+
+  return {
+    request: {
+      message: form.message,
+      source: form.source,
+      language: detected.language,
+      intent,
+      resolution,
+      tone,
+    },
+    editMessage: (message) => setForm(message ? { ...form, message } : undefined),
+    replaceMessage: (message) => setForm(message ? { ...EMPTY_FORM, message } : undefined),
+    updateOptions: ({ tone: nextTone = tone, ...options }) => {
+      setTone(nextTone);
+      setForm({ ...form, ...options });
+    },
+  };
+}
