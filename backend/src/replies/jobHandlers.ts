@@ -1,3 +1,16 @@
-import type { JobHandler } from '../jobs/defineJobHandler';
+import { BUYER_REPLY_JOB, maskReplyRequest, REPLY_RETENTION_DAYS } from '@shelfgrade/core/replies';
+import { recordAcademyAction } from '../academy/recordAcademyAction';
+import { defineJobHandler, type JobHandler } from '../jobs/defineJobHandler';
+import { draftReply } from './draftReply';
 
-export const replyJobHandlers: JobHandler[] = [];
+export const replyJobHandlers: JobHandler[] = [
+  defineJobHandler(BUYER_REPLY_JOB, {
+    retentionDays: REPLY_RETENTION_DAYS,
+    sanitizeInput: (request) => maskReplyRequest(request).maskedRequest,
+    getSubject: ({ message }) => message.replace(/\s+/g, ' '),
+    run: async (context, request) => ({
+      output: await draftReply(context, request),
+      onStored: () => recordAcademyAction(context, { type: 'replyDrafted', key: request.message }),
+    }),
+  }),
+];

@@ -1,6 +1,7 @@
 import type { TextRange } from '../text';
 import { fillBlanks } from './blanks';
 import { findEmailAddresses, findPhoneNumbers, ORDER_ID_PATTERN } from './contactDetails';
+import type { ReplyRequest } from './schemas';
 
 function getOrderIdBlank(orderIndex: number): string {
   return orderIndex === 0 ? '[ORDER_ID]' : `[ORDER_ID_${orderIndex + 1}]`;
@@ -13,8 +14,8 @@ function replaceRanges(text: string, ranges: TextRange[], replacement: string): 
 }
 
 /** Replaces order IDs, e-mail addresses and phone numbers with blanks. It is idempotent. */
-export function maskPersonalData(text: string): { maskedText: string; orderIds: string[] } {
-  const orderIds = new Set<string>();
+export function maskPersonalData(text: string, knownOrderIds: string[] = []): { maskedText: string; orderIds: string[] } {
+  const orderIds = new Set(knownOrderIds);
   const partlyMaskedText = replaceRanges(text, findEmailAddresses(text), '[EMAIL]').replace(
     ORDER_ID_PATTERN,
     (_, ...groups: string[]) => {
@@ -26,6 +27,12 @@ export function maskPersonalData(text: string): { maskedText: string; orderIds: 
     maskedText: replaceRanges(partlyMaskedText, findPhoneNumbers(partlyMaskedText), '[PHONE]'),
     orderIds: [...orderIds],
   };
+}
+
+export function maskReplyRequest(request: ReplyRequest): { maskedRequest: ReplyRequest; orderIds: string[] } {
+  const message = maskPersonalData(request.message);
+  const note = maskPersonalData(request.note ?? '', message.orderIds);
+  return { maskedRequest: { ...request, message: message.maskedText, note: note.maskedText || undefined }, orderIds: note.orderIds };
 }
 
 /** Puts the `orderIds` that `maskPersonalData` returned back into `text`. */

@@ -51,6 +51,12 @@ export const RESOLUTIONS_BY_INTENT: Record<BuyerIntent, [Resolution, ...Resoluti
   other: ['answer', 'askForDetails'],
 };
 
+/** Returns `preferredResolution` if it suits `intent`, and otherwise the intent's default. */
+export function selectResolution(intent: BuyerIntent, preferredResolution: Resolution | undefined): Resolution {
+  const resolutions = RESOLUTIONS_BY_INTENT[intent];
+  return resolutions.find((resolution) => resolution === preferredResolution) ?? resolutions[0];
+}
+
 export const REPLY_TONES = ['friendly', 'formal', 'brief'] as const;
 export const replyToneSchema = z.enum(REPLY_TONES);
 export type ReplyTone = z.infer<typeof replyToneSchema>;
@@ -64,7 +70,9 @@ export function getRuleLanguage(language: ReplyLanguage): Language {
   return languageSchema.catch('en').parse(language);
 }
 
-const replyOptionsSchema = z.strictObject({
+export const replySourceSchema = z.enum(['message', 'review']);
+
+export const replyOptionsSchema = z.strictObject({
   language: replyLanguageSchema,
   intent: buyerIntentSchema,
   resolution: resolutionSchema,
@@ -75,10 +83,14 @@ export type ReplyOptions = z.infer<typeof replyOptionsSchema>;
 const replyRequestSchema = replyOptionsSchema
   .extend({
     message: z.string().trim().min(1).max(MAX_TEXT_LENGTH),
-    source: z.enum(['message', 'review']),
+    source: replySourceSchema,
+/** What the seller wants the reply to say, in any language. */
+note: z.string().trim().max(MAX_TEXT_LENGTH).optional(),
   })
   .refine(({ intent, resolution }) => RESOLUTIONS_BY_INTENT[intent].includes(resolution));
 export type ReplyRequest = z.infer<typeof replyRequestSchema>;
+
+export const fallbackReasonSchema = z.enum(['aiUnavailable', 'aiQuotaExceeded', 'aiOutputRejected']);
 
 const replyDraftSchema = z.object({
   /** Its message is masked. */
@@ -86,7 +98,7 @@ const replyDraftSchema = z.object({
   /** Has no signature: the app appends the current one. */
   text: z.string(),
   /** Why the text is a built-in template. Undefined when the model wrote it. */
-  fallbackReason: z.enum(['aiUnavailable', 'aiQuotaExceeded', 'aiOutputRejected']).optional(),
+  fallbackReason: fallbackReasonSchema.optional(),
   /** True when the seller, the wording rules or the model took the message for a safety incident. */
   hasSafetyReport: z.boolean(),
 });

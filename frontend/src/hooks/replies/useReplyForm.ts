@@ -5,10 +5,9 @@ import {
   getRuleLanguage,
   REPLY_LANGUAGES,
   replyLanguageSchema,
-  replyToneSchema,
+  replySourceSchema, replyToneSchema,
   resolutionSchema,
-  RESOLUTIONS_BY_INTENT,
-  type ReplyOptions,
+  selectResolution,
   type ReplyRequest,
 } from '@shelfgrade/core/replies';
 import { MAX_TEXT_LENGTH } from '@shelfgrade/core/limits';
@@ -20,7 +19,8 @@ import { useLanguage } from '../common/useLanguage';
 /** An undefined option is detected from the message. */
 const storedFormSchema = z.object({
   message: z.string(),
-  source: z.enum(['message', 'review']),
+  source: replySourceSchema,
+note: z.string().optional(),
   language: replyLanguageSchema.optional(),
   intent: buyerIntentSchema.optional(),
   resolution: resolutionSchema.optional(),
@@ -39,10 +39,9 @@ export function useStoredReplyForm(): [
 export interface ReplyForm {
   /** Its message is not masked yet. */
   request: ReplyRequest;
+  /** An empty message resets the form. */
   editMessage: (message: string) => void;
-  /** Starts over with `message`, whose language and intent are detected afresh. */
-  replaceMessage: (message: string) => void;
-  updateOptions: (options: Partial<ReplyOptions>) => void;
+  updateOptions: (options: Partial<Omit<ReplyRequest, 'message' | 'source'>>) => void;
 }
 
 export function useReplyForm(): ReplyForm {
@@ -56,21 +55,18 @@ export function useReplyForm(): ReplyForm {
     return { language, intent: classifyBuyerMessage(analyzedMessage, getRuleLanguage(language)) };
   }, [analyzedMessage, appLanguage, form.language]);
   const intent = form.intent ?? detected.intent;
-  const resolutions = RESOLUTIONS_BY_INTENT[intent];
-  const resolution =
-    resolutions.find((candidate) => candidate === form.resolution) ?? resolutions[0];
+const resolution = selectResolution(intent, form.resolution);
 
   return {
     request: {
       message: form.message,
-      source: form.source,
+      source: form.source, note: form.note,
       language: detected.language,
       intent,
       resolution,
       tone,
     },
     editMessage: (message) => setForm(message ? { ...form, message } : undefined),
-    replaceMessage: (message) => setForm(message ? { ...EMPTY_FORM, message } : undefined),
     updateOptions: ({ tone: nextTone = tone, ...options }) => {
       setTone(nextTone);
       setForm({ ...form, ...options });

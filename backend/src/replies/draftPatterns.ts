@@ -1,0 +1,35 @@
+import { definePhraseMatchers } from '@shelfgrade/core/phrases';
+
+export const COMMITMENTS = ['refund', 'fullRefund', 'replacement', 'cancellation', 'goodwill'] as const;
+export type Commitment = (typeof COMMITMENTS)[number];
+export type DraftPhrase = Commitment | 'date' | 'stopUse';
+
+export const getDraftMatcher = definePhraseMatchers<DraftPhrase>({
+  en: {
+    refund: ['refund*|reimburs*|money back|credit (you|your)'],
+    fullRefund: ['full refund|refund* ~3 (in full|fully|(full|whole|entire) (amount|price))|fully refund*'],
+    replacement: ['(send|sending|sent|ship|shipping|dispatch*|offer|arrang*|provide|receive|get) ~4 (replacement|new (one|item|unit)|another (one|item|unit))|replacement ~3 (sent|way|dispatched|shipped)|(we|i) ~3 (replace|exchange|resend|repair)'],
+    cancellation: ['(we|i) ((will|have|now) ){1,2}(cancel|cancelled)|order (has been|will be|is) cancelled'],
+    goodwill: ['compensat*|goodwill|discount|store credit|a (free |small )?gift|no need to (return|send)|not (need|have) to (return|send)'],
+    date: ['(mon|tues|wednes|thurs|fri|satur|sun)day|today|tonight|tomorrow|(next|this|end of the) (week|month)|(within|in|take|takes) ~4 (hours|days|weeks)'],
+    stopUse: ['(stop|not|discontinue|cease|no longer|refrain from|avoid) ~1 (use|using|wear*|tak*|apply*|giv*|consum*)'],
+  },
+  de: {
+    refund: ['*erstatt*|geld zurück|gutschrift|gutschreiben|rückzahlung|zurück(zahlen|überweisen)'],
+    fullRefund: ['(volle|vollständige|komplette|gesamte)n? (*erstattung|betrag|kaufpreis)|(vollständig|komplett) *erstatt*'],
+    replacement: ['ersatz|ersatz(lieferung|gerät|artikel|produkt|sendung)|(senden|schicken|liefern) ~4 neue[ns]?|wir ~1 (ersetzen|tauschen|reparieren)|(ersetzen|tauschen|reparieren) wir'],
+    cancellation: ['wir stornieren|stornieren wir|(haben|wurde|wird|ist) ~3 storniert'],
+    goodwill: ['entschädig*|kulanz*|preisnachlass|wiedergutmachung|kleines geschenk|(müssen|brauchen) ~4 nicht zurück*'],
+    date: ['montag|dienstag|mittwoch|donnerstag|freitag|samstag|sonntag|heute|(?<!guten )morgen|übermorgen|(nächste|diese|kommende)[nr]? woche|(innerhalb|in|binnen) ~4 (stunden|*tagen?|wochen)'],
+    stopUse: ['(verwenden|benutzen|nutzen|tragen|nehmen|wenden) sie ~7 (nicht|keinesfalls)|nicht (mehr |weiter )?(zu )?(verwenden|benutzen|nutzen|tragen|einzunehmen|anzuwenden)|(nutzung|verwendung|gebrauch|anwendung) ~4 (ein|einzustellen|beenden)'],
+  },
+  fr: {
+    refund: ['rembours*|recrédit*'],
+    fullRefund: ['rembours* ~2 (intégral*|total*|complet)|intégralement rembours*'],
+    replacement: ['(article|produit|appareil|exemplaire) de remplacement|(un|au) (remplacement|échange)|nous ~2 (remplaç*|échang*|répar*)|(envoy*|enverr*|expédi*) ~2 (nouveau|nouvel|nouvelle)'],
+    cancellation: ['nous (annulons|avons annulé|allons annuler)|commande (a été|sera|est) annulée'],
+    goodwill: ['dédommag*|indemnis*|geste commercial|un avoir|petit cadeau|(inutile|pas besoin) de ~2 (renvoyer|retourner)'],
+    date: ['lundi|mardi|mercredi|jeudi|vendredi|samedi|dimanche|aujourd hui|demain|semaine prochaine|cette semaine|(sous|dans|d ici) ~4 (heures|jours|semaines)'],
+    stopUse: ['(cess*|arrêt*|ne plus|ne pas) ~5 (utilis*|porter|prendre|appliquer|servir|consommer)|utilisez plus'],
+  },
+});
