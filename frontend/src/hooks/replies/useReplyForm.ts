@@ -5,7 +5,8 @@ import {
   getRuleLanguage,
   REPLY_LANGUAGES,
   replyLanguageSchema,
-  replySourceSchema, replyToneSchema,
+  replySourceSchema,
+  replyToneSchema,
   resolutionSchema,
   selectResolution,
   type ReplyRequest,
@@ -20,7 +21,7 @@ import { useLanguage } from '../common/useLanguage';
 const storedFormSchema = z.object({
   message: z.string(),
   source: replySourceSchema,
-note: z.string().optional(),
+  note: z.string().optional(),
   language: replyLanguageSchema.optional(),
   intent: buyerIntentSchema.optional(),
   resolution: resolutionSchema.optional(),
@@ -28,6 +29,16 @@ note: z.string().optional(),
 type StoredForm = z.infer<typeof storedFormSchema>;
 
 const EMPTY_FORM: StoredForm = { message: '', source: 'message' };
+
+const COMPARED_LENGTH = 20;
+
+/** One edit leaves the start or the end of a text unchanged. */
+function isEditOf(previousText: string, text: string): boolean {
+  return (
+    text.startsWith(previousText.slice(0, COMPARED_LENGTH)) ||
+    text.endsWith(previousText.slice(-COMPARED_LENGTH))
+  );
+}
 
 export function useStoredReplyForm(): [
   StoredForm | undefined,
@@ -39,7 +50,7 @@ export function useStoredReplyForm(): [
 export interface ReplyForm {
   /** Its message is not masked yet. */
   request: ReplyRequest;
-  /** An empty message resets the form. */
+  /** A different or empty message resets the options and the note. */
   editMessage: (message: string) => void;
   updateOptions: (options: Partial<Omit<ReplyRequest, 'message' | 'source'>>) => void;
 }
@@ -55,18 +66,20 @@ export function useReplyForm(): ReplyForm {
     return { language, intent: classifyBuyerMessage(analyzedMessage, getRuleLanguage(language)) };
   }, [analyzedMessage, appLanguage, form.language]);
   const intent = form.intent ?? detected.intent;
-const resolution = selectResolution(intent, form.resolution);
+  const resolution = selectResolution(intent, form.resolution);
 
   return {
     request: {
       message: form.message,
-      source: form.source, note: form.note,
+      source: form.source,
+      note: form.note,
       language: detected.language,
       intent,
       resolution,
       tone,
     },
-    editMessage: (message) => setForm(message ? { ...form, message } : undefined),
+    editMessage: (message) =>
+      setForm({ ...(isEditOf(form.message, message) ? form : EMPTY_FORM), message }),
     updateOptions: ({ tone: nextTone = tone, ...options }) => {
       setTone(nextTone);
       setForm({ ...form, ...options });

@@ -15,6 +15,12 @@ export const photos: typeof english = {
     cameraDenied:
       'Shelfgrade braucht die Kamera, um Ihr Produkt zu fotografieren. Erlauben Sie den Zugriff in den Einstellungen oder wählen Sie ein Foto aus der Galerie.',
   },
+  recent: {
+    title: 'Letzte Ergebnisse',
+    failed: 'Fehlgeschlagen',
+    running: 'Läuft',
+    showMore: 'Mehr anzeigen',
+  },
   errors: {
     photoUnreadable: 'Die Datei ist beschädigt oder kein Foto. Wählen Sie eine andere.',
     photoTooLarge:

@@ -5,18 +5,48 @@ export const replies: typeof english = {
   sources: { message: 'Nachricht des Käufers', review: 'Rezension des Käufers' },
   messagePlaceholder: 'Kopieren Sie die Nachricht in Seller Central und fügen Sie sie hier ein.',
   pasteMessage: 'Nachricht einfügen',
-  clipboardEmpty: 'Es gibt keinen Text zum Einfügen. Kopieren Sie zuerst die Nachricht.',
   clearMessage: 'Nachricht leeren',
   messageCleared: 'Nachricht geleert',
   showWholeMessage: 'Ganze Nachricht anzeigen',
-  privacy: 'E-Mail-Adressen, Telefon- und Bestellnummern bleiben auf Ihrem Telefon. Die Nachricht löschen wir nach {{count}} Tagen.',
-  reviewNote: 'Amazon erlaubt keine Antwort auf Rezensionen. Dieser Entwurf ist für einen Käufer, der Ihnen geschrieben hat.',
+  privacy:
+    'E-Mail-Adressen, Telefon- und Bestellnummern bleiben auf Ihrem Telefon. Die Nachricht löschen wir nach {{count}} Tagen.',
+  reviewNote:
+    'Amazon erlaubt keine Antwort auf Rezensionen. Dieser Entwurf ist für einen Käufer, der Ihnen geschrieben hat.',
   topic: 'Anliegen',
-  intents: { deliveryStatus: 'Lieferung', damagedOrDefective: 'Beschädigt oder defekt', wrongOrMissingItem: 'Falsch oder unvollständig', returnOrRefund: 'Rückgabe oder Erstattung', cancellation: 'Stornierung', invoice: 'Rechnung', productQuestion: 'Produktfrage', safetyIncident: 'Sicherheitsvorfall', other: 'Sonstiges' },
+  intents: {
+    deliveryStatus: 'Lieferung',
+    damagedOrDefective: 'Beschädigt oder defekt',
+    wrongOrMissingItem: 'Falsch oder unvollständig',
+    returnOrRefund: 'Rückgabe oder Erstattung',
+    cancellation: 'Stornierung',
+    invoice: 'Rechnung',
+    productQuestion: 'Produktfrage',
+    safetyIncident: 'Sicherheitsvorfall',
+    other: 'Sonstiges',
+  },
   language: 'Sprache',
-  languages: { ...common.languages, it: 'Italienisch', es: 'Spanisch', nl: 'Niederländisch', sv: 'Schwedisch', pl: 'Polnisch' },
+  languages: {
+    ...common.languages,
+    it: 'Italienisch',
+    es: 'Spanisch',
+    nl: 'Niederländisch',
+    sv: 'Schwedisch',
+    pl: 'Polnisch',
+  },
   resolution: 'Was bieten Sie an?',
-  resolutions: { shareTracking: 'Sendungsdaten', traceParcel: 'Nachforschung', replacement: 'Ersatz', refund: 'Erstattung', partialRefund: 'Teilerstattung', acceptReturn: 'Rückgabe annehmen', confirmCancellation: 'Stornieren', alreadyShipped: 'Schon versendet', sendInvoice: 'Rechnung anhängen', answer: 'Auskunft', askForDetails: 'Nachfragen' },
+  resolutions: {
+    shareTracking: 'Sendungsdaten',
+    traceParcel: 'Nachforschung',
+    replacement: 'Ersatz',
+    refund: 'Erstattung',
+    partialRefund: 'Teilerstattung',
+    acceptReturn: 'Rückgabe annehmen',
+    confirmCancellation: 'Stornieren',
+    alreadyShipped: 'Schon versendet',
+    sendInvoice: 'Rechnung anhängen',
+    answer: 'Auskunft',
+    askForDetails: 'Nachfragen',
+  },
   tone: 'Ton',
   tones: { friendly: 'Freundlich', formal: 'Förmlich', brief: 'Knapp' },
   note: 'Etwas ergänzen? (optional)',
@@ -29,18 +59,21 @@ export const replies: typeof english = {
   fallbacks: {
     aiUnavailable: 'Die KI antwortet nicht, daher sehen Sie eine Vorlage.',
     aiQuotaExceeded: 'Ihre KI-Anfragen für heute sind verbraucht, daher sehen Sie eine Vorlage.',
-    aiOutputRejected: 'Der KI-Entwurf hat unsere Prüfung nicht bestanden, daher sehen Sie eine Vorlage.',
+    aiOutputRejected:
+      'Der KI-Entwurf hat unsere Prüfung nicht bestanden, daher sehen Sie eine Vorlage.',
   },
   yourReply: 'Ihre Antwort',
   quote: '„{{text}}“',
   rules: {
-    positiveReviewRequest: 'Amazon verbietet, um gute Rezensionen zu bitten oder nur Zufriedene zu fragen.',
+    positiveReviewRequest:
+      'Amazon verbietet, um gute Rezensionen zu bitten oder nur Zufriedene zu fragen.',
     reviewChangeRequest: 'Amazon verbietet die Bitte, eine Rezension zu ändern oder zu löschen.',
     incentive: 'Amazon verbietet jede Gegenleistung für eine Rezension.',
     marketing: 'Amazon verbietet Werbung und Gutscheine in Käufernachrichten.',
     link: 'Amazon verbietet Links, die für die Bestellung nicht nötig sind.',
     contactDetails: 'Amazon verbietet Kontaktdaten. Führen Sie das Gespräch auf Amazon.',
-    rightsDenial: 'Das kann dem Käufer sein gesetzliches Widerrufs- oder Gewährleistungsrecht absprechen.',
+    rightsDenial:
+      'Das kann dem Käufer sein gesetzliches Widerrufs- oder Gewährleistungsrecht absprechen.',
   },
   noViolations: 'Kein Verstoß gegen Amazons Nachrichtenregeln gefunden.',
   wordingUnchecked: 'In dieser Sprache prüfen wir Ihre Änderungen nur auf Links und Kontaktdaten.',
@@ -64,8 +97,10 @@ export const replies: typeof english = {
     title: 'Sicherheitsvorfall: Das ist jetzt zu tun',
     reply: 'Antworten Sie sofort. Der Käufer soll das Produkt nicht mehr benutzen und aufbewahren.',
     record: 'Halten Sie Bestellung, Charge, Fotos und Hergang fest.',
-    stock: 'Prüfen Sie die Charge. Pausieren Sie das Angebot, wenn weitere Stücke betroffen sein können.',
-    report: 'Informieren Sie Hersteller, Amazon und Ihre Versicherung. Melden Sie ein gefährliches Produkt unverzüglich: in der EU über das Safety Business Gateway, im Vereinigten Königreich bei Trading Standards.',
+    stock:
+      'Prüfen Sie die Charge. Pausieren Sie das Angebot, wenn weitere Stücke betroffen sein können.',
+    report:
+      'Informieren Sie Hersteller, Amazon und Ihre Versicherung. Melden Sie ein gefährliches Produkt unverzüglich: in der EU über das Safety Business Gateway, im Vereinigten Königreich bei Trading Standards.',
   },
   templates: {
     title: 'Vorlagen und Signatur',
@@ -81,14 +116,16 @@ export const replies: typeof english = {
     name: 'Name',
     nameRequired: 'Geben Sie der Vorlage einen Namen.',
     text: 'Text',
-    textHint: 'Lücken stehen in eckigen Klammern. [ORDER_ID] und Ihre Signatur werden automatisch eingesetzt.',
+    textHint:
+      'Lücken stehen in eckigen Klammern. [ORDER_ID] und Ihre Signatur werden automatisch eingesetzt.',
     textRequired: 'Schreiben Sie den Text der Vorlage.',
     unsaved: 'Ihre Änderungen sind nicht gespeichert.',
     discard: 'Verwerfen',
     delete: '„{{name}}“ löschen',
     deleteMessage: 'Die Vorlage wird endgültig gelöscht.',
     emptyTitle: 'Noch keine Vorlagen',
-    emptyMessage: 'Speichern Sie Antworten, die Sie oft senden. Sie funktionieren ohne KI und offline.',
+    emptyMessage:
+      'Speichern Sie Antworten, die Sie oft senden. Sie funktionieren ohne KI und offline.',
   },
   signature: {
     label: 'Signatur',
@@ -97,5 +134,8 @@ export const replies: typeof english = {
     save: 'Signatur speichern',
     saved: 'Signatur gespeichert',
   },
-  errors: { tooManyReplyTemplates: 'Sie haben bereits {{limit}} Vorlagen. Löschen Sie eine, um eine weitere zu speichern.' },
+  errors: {
+    tooManyReplyTemplates:
+      'Sie haben bereits {{limit}} Vorlagen. Löschen Sie eine, um eine weitere zu speichern.',
+  },
 };

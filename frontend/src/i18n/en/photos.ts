@@ -13,6 +13,12 @@ export const photos = {
     cameraDenied:
       'Shelfgrade needs the camera to photograph your product. Allow it in your phone’s settings, or choose a photo from your gallery.',
   },
+  recent: {
+    title: 'Recent results',
+    failed: 'Failed',
+    running: 'In progress',
+    showMore: 'Show more',
+  },
   errors: {
     photoUnreadable: 'That file is damaged or isn’t a photo. Choose another one.',
     photoTooLarge: 'That photo is larger than {{limit}} KB. Crop it or choose another one.',

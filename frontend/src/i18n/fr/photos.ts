@@ -15,6 +15,12 @@ export const photos: typeof english = {
     cameraDenied:
       'Shelfgrade a besoin de l’appareil photo pour photographier votre produit. Autorisez-le dans les réglages ou choisissez une photo dans la galerie.',
   },
+  recent: {
+    title: 'Résultats récents',
+    failed: 'Échec',
+    running: 'En cours',
+    showMore: 'Afficher plus',
+  },
   errors: {
     photoUnreadable: 'Ce fichier est endommagé ou n’est pas une photo. Choisissez-en un autre.',
     photoTooLarge: 'Cette photo dépasse {{limit}} Ko. Recadrez-la ou choisissez-en une autre.',

@@ -5,18 +5,48 @@ export const replies: typeof english = {
   sources: { message: 'Message de l’acheteur', review: 'Avis de l’acheteur' },
   messagePlaceholder: 'Copiez le message dans Seller Central et collez-le ici.',
   pasteMessage: 'Coller le message',
-  clipboardEmpty: 'Aucun texte à coller. Copiez d’abord le message de l’acheteur.',
   clearMessage: 'Effacer le message',
   messageCleared: 'Message effacé',
   showWholeMessage: 'Afficher tout le message',
-  privacy: 'Les adresses e-mail et les numéros de téléphone ou de commande restent sur votre téléphone. Nous supprimons le message après {{count}} jours.',
-  reviewNote: 'Amazon ne permet pas de répondre à un avis. Ce brouillon s’adresse à un acheteur qui vous a écrit.',
+  privacy:
+    'Les adresses e-mail et les numéros de téléphone ou de commande restent sur votre téléphone. Nous supprimons le message après {{count}} jours.',
+  reviewNote:
+    'Amazon ne permet pas de répondre à un avis. Ce brouillon s’adresse à un acheteur qui vous a écrit.',
   topic: 'Sujet',
-  intents: { deliveryStatus: 'Livraison', damagedOrDefective: 'Abîmé ou défectueux', wrongOrMissingItem: 'Erroné ou manquant', returnOrRefund: 'Retour ou remboursement', cancellation: 'Annulation', invoice: 'Facture', productQuestion: 'Question produit', safetyIncident: 'Incident de sécurité', other: 'Autre' },
+  intents: {
+    deliveryStatus: 'Livraison',
+    damagedOrDefective: 'Abîmé ou défectueux',
+    wrongOrMissingItem: 'Erroné ou manquant',
+    returnOrRefund: 'Retour ou remboursement',
+    cancellation: 'Annulation',
+    invoice: 'Facture',
+    productQuestion: 'Question produit',
+    safetyIncident: 'Incident de sécurité',
+    other: 'Autre',
+  },
   language: 'Langue',
-  languages: { ...common.languages, it: 'Italien', es: 'Espagnol', nl: 'Néerlandais', sv: 'Suédois', pl: 'Polonais' },
+  languages: {
+    ...common.languages,
+    it: 'Italien',
+    es: 'Espagnol',
+    nl: 'Néerlandais',
+    sv: 'Suédois',
+    pl: 'Polonais',
+  },
   resolution: 'Que proposez-vous ?',
-  resolutions: { shareTracking: 'Infos de suivi', traceParcel: 'Recherche du colis', replacement: 'Remplacement', refund: 'Remboursement', partialRefund: 'Remboursement partiel', acceptReturn: 'Accepter le retour', confirmCancellation: 'Annuler la commande', alreadyShipped: 'Déjà expédiée', sendInvoice: 'Joindre la facture', answer: 'Une réponse', askForDetails: 'Demander des précisions' },
+  resolutions: {
+    shareTracking: 'Infos de suivi',
+    traceParcel: 'Recherche du colis',
+    replacement: 'Remplacement',
+    refund: 'Remboursement',
+    partialRefund: 'Remboursement partiel',
+    acceptReturn: 'Accepter le retour',
+    confirmCancellation: 'Annuler la commande',
+    alreadyShipped: 'Déjà expédiée',
+    sendInvoice: 'Joindre la facture',
+    answer: 'Une réponse',
+    askForDetails: 'Demander des précisions',
+  },
   tone: 'Ton',
   tones: { friendly: 'Cordial', formal: 'Formel', brief: 'Bref' },
   note: 'Une précision ? (facultatif)',
@@ -34,7 +64,8 @@ export const replies: typeof english = {
   yourReply: 'Votre réponse',
   quote: '« {{text}} »',
   rules: {
-    positiveReviewRequest: 'Amazon interdit de demander un bon avis ou de ne solliciter que les clients satisfaits.',
+    positiveReviewRequest:
+      'Amazon interdit de demander un bon avis ou de ne solliciter que les clients satisfaits.',
     reviewChangeRequest: 'Amazon interdit de demander la modification ou le retrait d’un avis.',
     incentive: 'Amazon interdit toute contrepartie à un avis.',
     marketing: 'Amazon interdit la publicité et les bons de réduction dans les messages.',
@@ -43,7 +74,8 @@ export const replies: typeof english = {
     rightsDenial: 'Cela peut priver l’acheteur de son droit légal de rétractation ou de garantie.',
   },
   noViolations: 'Rien de contraire aux règles de messagerie d’Amazon n’a été relevé.',
-  wordingUnchecked: 'Dans cette langue, seuls les liens et coordonnées sont vérifiés dans vos modifications.',
+  wordingUnchecked:
+    'Dans cette langue, seuls les liens et coordonnées sont vérifiés dans vos modifications.',
   blanks: {
     remaining_one: '{{count}} champ à compléter',
     remaining_other: '{{count}} champs à compléter',
@@ -62,10 +94,12 @@ export const replies: typeof english = {
   editsDiscarded: 'Modifications abandonnées',
   safety: {
     title: 'Incident de sécurité : que faire',
-    reply: 'Répondez sans attendre. Demandez à l’acheteur de ne plus utiliser le produit et de le conserver.',
+    reply:
+      'Répondez sans attendre. Demandez à l’acheteur de ne plus utiliser le produit et de le conserver.',
     record: 'Consignez la commande, le lot, les photos et les circonstances.',
     stock: 'Contrôlez ce lot. Suspendez l’offre si d’autres unités peuvent être touchées.',
-    report: 'Prévenez le fabricant, Amazon et votre assureur. Signalez sans délai un produit dangereux : dans l’UE via le Safety Business Gateway, au Royaume-Uni auprès de Trading Standards.',
+    report:
+      'Prévenez le fabricant, Amazon et votre assureur. Signalez sans délai un produit dangereux : dans l’UE via le Safety Business Gateway, au Royaume-Uni auprès de Trading Standards.',
   },
   templates: {
     title: 'Modèles et signature',
@@ -81,7 +115,8 @@ export const replies: typeof english = {
     name: 'Nom',
     nameRequired: 'Donnez un nom au modèle.',
     text: 'Texte',
-    textHint: 'Mettez les champs à compléter entre crochets. [ORDER_ID] et votre signature sont ajoutés pour vous.',
+    textHint:
+      'Mettez les champs à compléter entre crochets. [ORDER_ID] et votre signature sont ajoutés pour vous.',
     textRequired: 'Rédigez le texte du modèle.',
     unsaved: 'Vos modifications ne sont pas enregistrées.',
     discard: 'Abandonner',
@@ -97,5 +132,8 @@ export const replies: typeof english = {
     save: 'Enregistrer la signature',
     saved: 'Signature enregistrée',
   },
-  errors: { tooManyReplyTemplates: 'Vous avez déjà {{limit}} modèles. Supprimez-en un pour en enregistrer un autre.' },
+  errors: {
+    tooManyReplyTemplates:
+      'Vous avez déjà {{limit}} modèles. Supprimez-en un pour en enregistrer un autre.',
+  },
 };
