@@ -30,7 +30,10 @@ module.exports = ({ projectRoot }) => {
       bundleIdentifier: APPLICATION_ID,
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APPLICATION_ID,
@@ -42,8 +45,8 @@ module.exports = ({ projectRoot }) => {
         monochromeImage: getAssetPath('adaptive-icon.png'),
         backgroundColor: BRAND_COLOR,
       },
+      // DETECT_SCREEN_CAPTURE must stay: expo-screen-capture needs it to load on Android 14.
       blockedPermissions: [
-        'android.permission.DETECT_SCREEN_CAPTURE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.READ_MEDIA_IMAGES',
         'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',

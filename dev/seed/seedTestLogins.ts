@@ -5,7 +5,7 @@ import { seedAssistant } from './seedAssistant';
 import { seedChecks } from './seedChecks';
 import { seedReplies } from './seedReplies';
 import { seedReviews } from './seedReviews';
-import { seedSeller } from './seedSeller';
+import { runOfferChecks, seedSeller } from './seedSeller';
 import { seedUnitCosts } from './seedUnitCosts';
 import { TEST_LOGINS } from './testLogins';
 
@@ -17,6 +17,7 @@ export async function seedTestLogins(
 
   const seller = await createDevUser(dependencies, standInUrl, TEST_LOGINS.linkedSeller);
   await seedSeller(seller);
+  await runOfferChecks(seller);
   await seedChecks(seller);
   await seedReviews(seller);
   await seedReplies(seller);

@@ -10,7 +10,7 @@ type DailyUsage = z.infer<typeof dailyUsageSchema>;
 
 export function getUsageReference(
   context: UserContext,
-  resource: 'ai' | 'jobs',
+  resource: 'ai' | 'jobs' | 'photos',
 ): DocumentReference {
   return getUserCollection(context, 'usage').doc(resource);
 }

@@ -4,13 +4,17 @@ import { z } from 'zod';
 export const attributesSchema = z.record(z.string(), z.unknown());
 export type Attributes = z.infer<typeof attributesSchema>;
 
-export const textAttributeSchema = z.array(
-  z.object({
-    value: z.string(),
-    language_tag: z.string().optional(),
-    marketplace_id: z.string().optional(),
-  }),
-);
+const textEntrySchema = z.object({
+  value: z.string(),
+  language_tag: z.string().optional(),
+  marketplace_id: z.string().optional(),
+});
+
+/** Amazon's model leaves attributes untyped, so entries that are not text are skipped. */
+export const textAttributeSchema = z
+  .array(z.unknown())
+  .catch([])
+  .transform((entries) => entries.flatMap((entry) => textEntrySchema.safeParse(entry).data ?? []));
 
 /** Returns the values of a text attribute for `marketplace`, in that marketplace's language. */
 export function getAttributeTexts(

@@ -4,6 +4,7 @@ import {
   signInAsync,
   type AppleAuthenticationCredential,
 } from 'expo-apple-authentication';
+import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { OAuthProvider } from 'firebase/auth';
 import type { PlatformSignIn } from '../authentication';
@@ -29,7 +30,10 @@ export function createAppleSignIn(firebaseApiKey: string): PlatformSignIn {
   async function revokeAuthorizationCode(token: string, idToken: string): Promise<void> {
     const response = await fetch(`${REVOKE_TOKEN_URL}?key=${firebaseApiKey}`, {
       method: 'POST',
-      headers: { 'content-type': 'application/json' },
+      headers: {
+        'content-type': 'application/json',
+        'x-ios-bundle-identifier': Constants.expoConfig?.ios?.bundleIdentifier ?? '',
+      },
       body: JSON.stringify({ providerId: 'apple.com', tokenType: 'CODE', token, idToken }),
     });
     if (!response.ok) {
