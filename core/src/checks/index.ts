@@ -6,3 +6,4 @@ export * from './listingDraft';
 export * from './listingFields';
 export * from './listingForm';
 export * from './quoteExcerpts';
+export * from './listing-text/selectMarketplace';

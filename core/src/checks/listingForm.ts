@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { MAX_LISTING_BULLET_COUNT } from '../listing';
-import { LANGUAGES } from '../marketplaces';
 import { parseDecimal } from '../numbers';
 import { parseBullets, type ListingText } from './listing-text/parseListingText';
 
@@ -15,11 +14,10 @@ export const listingFormErrorSchema = z.enum([
 ]);
 const ERRORS = listingFormErrorSchema.enum;
 
-/** Returns the values that `text` has with either decimal separator. */
-function getNumberReadings(text: string): number[] {
-  return LANGUAGES.map((language) => parseDecimal(text, language)).flatMap((result) =>
-    result.kind === 'number' ? [result.value] : [],
-  );
+/** A rating has no thousands, so either separator is decimal in any language. */
+function parseRating(text: string): number {
+  const result = parseDecimal(text, 'en');
+  return result.kind === 'number' ? result.value : NaN;
 }
 
 const blankAsUndefinedSchema = z.string().transform((text) => text.trim() || undefined);
@@ -32,14 +30,14 @@ const bulletsSchema = z
     (bullets) => bullets.every(({ length }) => length <= MAX_TEXT_LENGTH),
     ERRORS.textTooLong,
   );
-// A count has no decimals, so "1,234" and "1.234" both mean 1234; a rating has no thousands.
+// A count has no decimals, so "1,234" and "1.234" both mean 1234.
 const countSchema = z
   .string()
-  .transform((text) => Math.max(...getNumberReadings(text)))
-  .pipe(z.int(ERRORS.invalidCount).min(0));
+  .regex(/^\d{1,3}(?:[.,\s]?\d{3}){0,2}$/, ERRORS.invalidCount)
+  .transform((text) => Number(text.replace(/\D/g, '')));
 const ratingSchema = z
   .string()
-  .transform((text) => Math.min(...getNumberReadings(text)))
+  .transform(parseRating)
   .pipe(z.number(ERRORS.invalidRating).min(1).max(5));
 
 /** Turns typed text into listing fields. A blank input is unknown. */

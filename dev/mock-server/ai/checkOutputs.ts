@@ -19,10 +19,15 @@ const requestSchema = z.object({ listing: listingSchema });
 /** Returns the fixed rewrite of a sample product, unless edits have removed one of its facts. */
 function findSampleRewrite(listing: Listing): Required<SampleText> | undefined {
   const { language } = MARKETPLACE_DETAILS[listing.marketplace];
-  const titleStart = listing.title.toLowerCase().split(' ').slice(0, 3).join(' ');
+  const hasSameProduct = ({ title }: SampleText): boolean =>
+    title
+      .toLowerCase()
+      .split(/[ ,]+/)
+      .slice(0, 3)
+      .every((word) => listing.title.toLowerCase().includes(word));
   return SAMPLE_REWRITES.flatMap((rewrites) => (language ? [rewrites[language]] : [])).find(
     (text) =>
-      text.title.toLowerCase().startsWith(titleStart) &&
+      hasSameProduct(text) &&
       validateGeneratedListing({ ...listing, ...text }, getListingText(listing)).length === 0,
   );
 }

@@ -48,4 +48,43 @@ const steelBottle: Rewrites = {
   },
 };
 
-export const SAMPLE_REWRITES = [steelBottle];
+const deskLamp: Rewrites = {
+  en: {
+    title: 'Norvik LED Desk Lamp for Study and Work, 10 W',
+    highlights: 'Bright light, modern look, suits every room',
+    bullets: [
+      'Bright: the 10 W LED lights up your whole desk',
+      'For study and work: light where you read and write',
+      'Modern look: a design that suits every room',
+    ],
+    description:
+      'The Norvik desk lamp gives bright LED light from 10 W. Use it for studying or working; its modern look suits every room.',
+    searchTerms: 'table light task reading office',
+  },
+  de: {
+    title: 'Norvik LED Schreibtischlampe zum Lernen, 10 W',
+    highlights: 'Helles Licht, modernes Design',
+    bullets: [
+      'Hell: die LED mit 10 W leuchtet Ihren Schreibtisch aus',
+      'Zum Lernen: Licht dort, wo Sie lesen und schreiben',
+      'Modernes Design: passt auf jeden Schreibtisch',
+    ],
+    description:
+      'Die Norvik Schreibtischlampe gibt mit 10 W helles LED-Licht. Sie eignet sich zum Lernen und hat ein modernes Design.',
+    searchTerms: 'tischlampe leuchte tischleuchte leselampe büro',
+  },
+  fr: {
+    title: 'Norvik Lampe de Bureau LED pour étudier et travailler, 10 W',
+    highlights: 'Très lumineuse, style moderne, pour chaque pièce',
+    bullets: [
+      'Lumineuse : la LED de 10 W éclaire tout votre bureau',
+      'Pour étudier et travailler : la lumière là où vous lisez et écrivez',
+      'Style moderne : elle trouve sa place dans chaque pièce',
+    ],
+    description:
+      'La lampe de bureau Norvik offre une lumière LED vive avec 10 W. Elle sert à étudier comme à travailler, et son style moderne convient à chaque pièce.',
+    searchTerms: 'luminaire table lecture éclairage',
+  },
+};
+
+export const SAMPLE_REWRITES = [steelBottle, deskLamp];

@@ -59,6 +59,33 @@ describe('a draft', () => {
     });
   });
 
+  it('keeps six unmarked bullet points that an empty line sets apart', () => {
+    expect(parseListingText(`${title}\n\nA\nB\nC\nD\nE\nF`).bullets).toHaveLength(6);
+  });
+
+  it('starts the description at a line that is far longer than those above it', () => {
+    const longText = description.repeat(12);
+
+    expect(parseListingText(`${title}\nCold\nLight\n${longText}`)).toEqual({
+      title,
+      bullets: ['Cold', 'Light'],
+      description: longText,
+    });
+  });
+
+  it('keeps a second list as the description', () => {
+    expect(parseListingText(`${title}\n• Cold\n• Light\n\n- Steel\n- 340 g`).description).toBe(
+      '- Steel\n- 340 g',
+    );
+  });
+
+  it('keeps a bullet point that names the brand', () => {
+    expect(parseListingText(`${title}\nBullets:\nBrand: Norvik\nSize: 750 ml`).bullets).toEqual([
+      'Brand: Norvik',
+      'Size: 750 ml',
+    ]);
+  });
+
   it('joins a bullet point that wraps onto a second line', () => {
     expect(parseListingText(`${title}\nBullets:\n- Cold for\n24 hours\n- Light`).bullets).toEqual([
       'Cold for 24 hours',

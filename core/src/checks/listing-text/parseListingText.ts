@@ -1,11 +1,10 @@
+import { MAX_BULLET_LENGTH, RECOMMENDED_BULLET_COUNT } from '../../audit';
 import type { Listing } from '../../listing';
 import { findPageHeader } from './pageHeader';
 import { hasTitleLabel, splitSections } from './sections';
 
-const USUAL_BULLET_COUNT = 5;
-/** More or longer lines than these are paragraphs of a description. */
+/** More lines than these are a description. */
 const MAX_UNMARKED_BULLET_COUNT = 10;
-const MAX_UNMARKED_BULLET_LENGTH = 700;
 /** A document's own heading, date and author may precede the title label. */
 const MAX_PREAMBLE_LINE_COUNT = 10;
 /** Emojis and check marks are no markers: they are part of the text, and the audit reports them. */
@@ -33,21 +32,28 @@ function findBulletsEndIndex(lines: string[]): number {
     const endIndex = lines.findIndex((line, index) => index >= startIndex && isEnd(line));
     return endIndex < 0 ? lines.length : endIndex;
   };
+  const paragraphEndIndex = findEndIndex((line) => line === '');
+  const paragraphLineCount = paragraphEndIndex - startIndex;
   if (isMarked(lines[startIndex] ?? '')) {
-    return findEndIndex((line) => line !== '' && !isMarked(line));
+    return findEndIndex((line) => (line === '' ? paragraphLineCount > 1 : !isMarked(line)));
   }
   if (textIndexes.length < 2) {
     return 0;
   }
-  const paragraphEndIndex = findEndIndex((line) => line === '');
-  const paragraphLineCount = paragraphEndIndex - startIndex;
-  const isSeparateList =
-    paragraphLineCount > 1 &&
-    paragraphLineCount < textIndexes.length &&
-    paragraphLineCount <= MAX_UNMARKED_BULLET_COUNT;
-  return Math.min(
-    isSeparateList ? paragraphEndIndex : (textIndexes[USUAL_BULLET_COUNT] ?? lines.length),
-    findEndIndex((line) => line.length > MAX_UNMARKED_BULLET_LENGTH),
+  const isSetApart = startIndex > 0 || paragraphLineCount < textIndexes.length;
+  if (isSetApart && paragraphLineCount > 1 && paragraphLineCount <= MAX_UNMARKED_BULLET_COUNT) {
+    return paragraphEndIndex;
+  }
+  const lengths = textIndexes
+    .slice(0, RECOMMENDED_BULLET_COUNT)
+    .map((index) => lines[index]?.length ?? 0);
+  // Nothing separates the two, but a description is far longer than the bullet points above it.
+  const descriptionIndex = lengths.findIndex(
+    (length, index) =>
+      index > 0 && length > Math.max(MAX_BULLET_LENGTH, 2 * Math.max(...lengths.slice(0, index))),
+  );
+  return (
+    textIndexes[descriptionIndex < 0 ? RECOMMENDED_BULLET_COUNT : descriptionIndex] ?? lines.length
   );
 }
 

@@ -90,7 +90,11 @@ function isSectionStart(
     const hasUnlabelledBullets = (sections.unlabelled ?? []).filter(Boolean).length > 1;
     return value === '' && !(currentName === 'description' && hasUnlabelledBullets);
   }
-  return name !== 'brand' || currentName !== 'description';
+  const isInsideText =
+    (currentName === 'bullets' || currentName === 'description') &&
+    sections[currentName]?.at(-1) !== '';
+  const isFirstLine = currentName === 'bullets' && !sections.bullets?.some(Boolean);
+  return name !== 'brand' || !(isInsideText || isFirstLine);
 }
 
 /** Groups `lines` under their field labels. */

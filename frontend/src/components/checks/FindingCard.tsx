@@ -1,13 +1,11 @@
-import { getFindingFix, type AuditContext, type Finding } from '@shelfgrade/core/audit';
-import type { Listing } from '@shelfgrade/core/listing';
 import type { Severity } from '@shelfgrade/core/rules';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFindingText } from '../../hooks/audit/useFindingText';
 import { MIN_TOUCH_SIZE, spacing, type Tone } from '../../theme';
 import { AppText, Card, Icon, Row, Tag, Touchable } from '../common';
-import { FindingDetails } from './FindingDetails';
+import { FindingDetails, type FindingProps } from './FindingDetails';
 
 export const SEVERITY_TONES: Record<Severity, Tone> = {
   high: 'error',
@@ -15,11 +13,7 @@ export const SEVERITY_TONES: Record<Severity, Tone> = {
   low: 'info',
 };
 
-interface FindingCardProps {
-  finding: Finding;
-  /** The audited listing and its context, from which the replacement text is computed. */
-  listing: Listing;
-  context?: AuditContext;
+interface FindingCardProps extends FindingProps {
   isInitiallyExpanded?: boolean;
 }
 
@@ -32,10 +26,7 @@ export function FindingCard({
   const { t } = useTranslation();
   const { getFindingText } = useFindingText();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const fix = useMemo(
-    () => (isExpanded ? getFindingFix(listing, finding, context) : undefined),
-    [isExpanded, listing, finding, context],
-  );
+
   return (
     <Card gap="none" stripeTone={SEVERITY_TONES[finding.severity]} style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
@@ -49,7 +40,7 @@ export function FindingCard({
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
         </Row>
       </Touchable>
-      {isExpanded && <FindingDetails finding={finding} listing={listing} fix={fix} />}
+      {isExpanded && <FindingDetails finding={finding} listing={listing} context={context} />}
     </Card>
   );
 }

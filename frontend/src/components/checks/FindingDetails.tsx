@@ -1,7 +1,7 @@
-import type { Finding, ListingFix } from '@shelfgrade/core/audit';
+import { getFindingFix, type AuditContext, type Finding } from '@shelfgrade/core/audit';
 import { getChangedEntries, getQuoteExcerpts } from '@shelfgrade/core/checks';
 import type { Listing } from '@shelfgrade/core/listing';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFindingText } from '../../hooks/audit/useFindingText';
 import { useListingLabels } from '../../hooks/checks/useListingLabels';
@@ -9,18 +9,20 @@ import { createStyles, radius, spacing } from '../../theme';
 import { AppText, Column, HighlightedText, Icon, Row } from '../common';
 import { CopyableEntry } from './ListingFields';
 
-interface FindingDetailsProps {
+export interface FindingProps {
   finding: Finding;
+  /** The audited listing and its context, from which the replacement text is computed. */
   listing: Listing;
-  fix: ListingFix | undefined;
+  context?: AuditContext;
 }
 
 /** A finding's reason, the text that it quotes, its fix with the replacement, and its source. */
-export function FindingDetails({ finding, listing, fix }: FindingDetailsProps): ReactNode {
+export function FindingDetails({ finding, listing, context }: FindingProps): ReactNode {
   const styles = useStyles();
   const { getFindingText, getSeverityName } = useFindingText();
   const { getEntryLabel } = useListingLabels();
   const text = getFindingText(finding);
+  const fix = useMemo(() => getFindingFix(listing, finding, context), [listing, finding, context]);
   return (
     <Column style={styles.container}>
       <AppText color="neutral">{text.reason}</AppText>

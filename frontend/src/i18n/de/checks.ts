@@ -43,6 +43,7 @@ export const checks: typeof english = {
     correct: 'Felder korrigieren oder ergänzen',
     submit: 'Diesen Text prüfen',
     clear: 'Alles leeren',
+    marketplaceSelected: 'Marktplatz passend zum Text gewählt: {{name}}',
     cleared: 'Text geleert',
   },
   inputs: {

@@ -41,6 +41,7 @@ export const checks = {
     correct: 'Correct or add fields',
     submit: 'Check this text',
     clear: 'Clear everything',
+    marketplaceSelected: 'Marketplace set to {{name}} to match the text',
     cleared: 'Text cleared',
   },
   inputs: {

@@ -10,17 +10,17 @@ export const checks: typeof english = {
   },
   form: {
     scan: 'Scanner un code-barres',
-    submit: 'Analyser la fiche',
+    submit: 'Vérifier la fiche',
     pasteInstead: 'Coller plutôt le texte de la fiche',
   },
   history: {
-    title: 'Analyses récentes',
-    emptyTitle: 'Aucune analyse pour l’instant',
+    title: 'Audits récents',
+    emptyTitle: 'Aucun audit pour l’instant',
     emptyMessage:
       'Copiez le lien d’un produit sur Amazon et collez-le ci-dessus. Vous obtenez un score sur 100 et une solution pour chaque problème.',
     remove: 'Retirer de l’historique',
     removeMessage:
-      'Toutes les analyses de ce produit et votre brouillon seront supprimés. La fiche sur Amazon reste inchangée.',
+      'Tous les audits de ce produit et votre brouillon seront supprimés. La fiche sur Amazon reste inchangée.',
   },
   paste: {
     title: 'Coller une fiche',
@@ -41,8 +41,9 @@ export const checks: typeof english = {
     bulletCount_one: '{{count}} puce',
     bulletCount_other: '{{count}} puces',
     correct: 'Corriger ou compléter les champs',
-    submit: 'Analyser ce texte',
+    submit: 'Vérifier ce texte',
     clear: 'Tout effacer',
+    marketplaceSelected: 'Site de vente choisi d’après le texte : {{name}}',
     cleared: 'Texte effacé',
   },
   inputs: {
@@ -67,7 +68,7 @@ export const checks: typeof english = {
       hint: 'Le texte sous « Description du produit »',
     },
     searchTerms: {
-      label: 'Termes de recherche',
+      label: 'Mots-clés',
       hint: '« Mots-clés génériques » dans Seller Central',
     },
     imageCount: {
@@ -86,12 +87,12 @@ export const checks: typeof english = {
   inputErrors: {
     titleRequired: 'Saisissez au moins le titre.',
     textTooLong: 'Un champ peut contenir {{textLimit, number}} caractères au maximum.',
-    tooManyBullets: 'Nous pouvons analyser {{bulletLimit}} puces au maximum.',
+    tooManyBullets: 'Nous pouvons vérifier {{bulletLimit}} puces au maximum.',
     invalidRating: 'Saisissez une note de 1 à 5, par exemple 4,3.',
     invalidCount: 'Saisissez un nombre entier, par exemple 7.',
   },
   result: {
-    progress: 'Analyse de la fiche…',
+    progress: 'Audit de la fiche…',
     pastedText: 'Texte collé',
     grades: {
       good: 'Bonne fiche',
@@ -99,7 +100,7 @@ export const checks: typeof english = {
       poor: 'À corriger vite',
     },
     basis: 'Domaines évalués : {{assessedCount}} sur 6',
-    checkedAt: 'Analysée {{age}}',
+    checkedAt: 'Vérifiée {{age}}',
     recheck: 'Relancer',
     startHere: 'Commencez ici',
     fix: 'Corriger cette fiche',
@@ -110,22 +111,22 @@ export const checks: typeof english = {
     noWordingRules:
       'Nos règles de formulation couvrent le français, l’anglais et l’allemand. Sur ce site, nous avons vérifié les longueurs, les caractères et les quantités, mais pas les allégations.',
     failedParts:
-      'Amazon n’a pas tout transmis cette fois ({{parts}}). Relancez l’analyse dans quelques minutes pour un résultat complet.',
+      'Amazon n’a pas tout transmis cette fois ({{parts}}). Relancez l’audit dans quelques minutes pour un résultat complet.',
     parts: {
       competitorTerms: 'fiches similaires',
       mainImage: 'image principale',
       reviewTopics: 'thèmes des avis',
     },
     method:
-      'Le titre, les images et les termes de recherche valent 20 points chacun, les puces et les avis 15, la description 10. Un domaine non évalué est écarté et les autres sont ramenés sur 100.',
-    reportFooter: 'Analysée avec Shelfgrade le {{date}}.',
+      'Le titre, les images et les mots-clés valent 20 points chacun, les puces et les avis 15, la description 10. Un domaine non évalué est écarté et les autres sont ramenés sur 100.',
+    reportFooter: 'Vérifiée avec Shelfgrade le {{date}}.',
     notFoundTitle: 'Produit introuvable',
     changeProduct: 'Changer de produit ou de site',
     noAccessTitle: 'Collez le texte ou associez votre compte',
     noAccessMessage:
       'Amazon ne transmet les fiches qu’aux comptes vendeur associés. Le texte collé fonctionne sans compte associé.',
     linkBenefit:
-      'Associez votre compte vendeur pour analyser toute fiche par ASIN, avec ses images et ses termes manquants.',
+      'Associez votre compte vendeur pour vérifier toute fiche par ASIN, avec ses images et ses mots-clés manquants.',
   },
   variations: {
     title: 'Choisissez une variante',
@@ -149,8 +150,8 @@ export const checks: typeof english = {
     omitted: 'Faute de place, à reprendre ailleurs si besoin :',
   },
   terms: {
-    title: 'Termes manquants',
-    copyAll: 'Copier tous les termes manquants',
+    title: 'Mots-clés manquants',
+    copyAll: 'Copier tous les mots-clés manquants',
     showAll: 'Afficher les {{termCount}}',
     addHint:
       'Les fiches similaires emploient ces termes. Touchez ceux qui décrivent votre produit.',
@@ -178,7 +179,7 @@ export const checks: typeof english = {
       other:
         'Amazon n’a pas transmis ce champ : il ne vous coûte aucun point. Saisissez-le pour un score plus complet.',
       searchTerms:
-        'Seul le vendeur d’une fiche peut lire ses termes de recherche masqués. Si c’est la vôtre, collez-les pour un score plus complet.',
+        'Seul le vendeur d’une fiche peut lire ses mots-clés masqués. Si c’est la vôtre, collez-les pour un score plus complet.',
       reviews:
         'Amazon ne transmet pas la note aux applications. Recopiez-la depuis la page produit pour un score plus complet.',
     },
@@ -188,11 +189,11 @@ export const checks: typeof english = {
       images: 'Ajouter le nombre d’images',
       bullets: 'Ajouter vos puces',
       description: 'Ajouter votre description',
-      searchTerms: 'Ajouter vos termes de recherche',
+      searchTerms: 'Ajouter vos mots-clés',
       reviews: 'Ajouter votre note',
     },
     explanation:
-      'Nous gardons ces données pour les prochaines analyses du produit. Rien n’est envoyé à Amazon.',
+      'Nous gardons ces données pour les prochains audits du produit. Rien n’est envoyé à Amazon.',
     submit: 'Actualiser le score',
   },
   changes: {
@@ -240,7 +241,7 @@ export const checks: typeof english = {
       'Votre brouillon est enregistré sur ce téléphone. Le modifier ne change rien sur Amazon.',
     reset: 'Rétablir le texte d’origine',
     noDraftTitle: 'Aucun brouillon sur ce téléphone',
-    noDraftMessage: 'Analysez une fiche, puis choisissez « Corriger cette fiche ».',
+    noDraftMessage: 'Vérifiez une fiche, puis choisissez « Corriger cette fiche ».',
   },
   rewrite: {
     start: 'Réécriture IA',

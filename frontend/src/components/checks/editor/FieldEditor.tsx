@@ -50,20 +50,21 @@ export function FieldEditor({
   const { getEntryLabel } = useListingLabels();
   const inputs = getInputs(draft.listing, field);
   const texts = inputs.map(({ text }) => text);
-  const findings = audit.findings.filter(({ finding }) => finding.field === field);
+  const findings = audit.result.findings.filter((finding) => finding.field === field);
   const setBullets = (bullets: string[]): void =>
     onChange(replaceDraftText(draft, { ...draft.listing, bullets }));
 
   /** A finding about single bullet points appears below the first of them. */
   const renderFindings = (bulletIndex: number | undefined): ReactNode =>
     findings
-      .filter(({ finding }) => finding.quotes[0]?.bulletIndex === bulletIndex)
-      .map(({ finding, fix }) => (
+      .filter((finding) => finding.quotes[0]?.bulletIndex === bulletIndex)
+      .map((finding) => (
         <FindingRow
           key={finding.id}
           finding={finding}
           listing={audit.listing}
-          fix={fix}
+          context={audit.context}
+          isFixable={audit.fixableIds.includes(finding.id)}
           onAccept={() => onChange(acceptDraftFix(draft, finding))}
         />
       ));
@@ -81,7 +82,7 @@ export function FieldEditor({
               minLines={field === 'description' ? 4 : 1}
               submitBehavior={field === 'description' ? 'newline' : 'blurAndSubmit'}
               autoCapitalize={field === 'searchTerms' ? 'none' : 'sentences'}
-              isInvalid={findings.some(({ finding }) => isBrokenBy(entry, finding))}
+              isInvalid={findings.some((finding) => isBrokenBy(entry, finding))}
               error={
                 entry.text.length > MAX_TEXT_LENGTH
                   ? t('errors.textTooLong', { limit: MAX_TEXT_LENGTH })

@@ -1,6 +1,4 @@
-import type { Finding, ListingFix } from '@shelfgrade/core/audit';
 import type { AcceptedFix } from '@shelfgrade/core/checks';
-import type { Listing } from '@shelfgrade/core/listing';
 import type { Severity } from '@shelfgrade/core/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +7,7 @@ import { useFindingText } from '../../../hooks/audit/useFindingText';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { AppText, Button, Column, Icon, Row, Touchable, type IconName } from '../../common';
 import { SEVERITY_TONES } from '../FindingCard';
-import { FindingDetails, OmittedPhrases } from '../FindingDetails';
+import { FindingDetails, OmittedPhrases, type FindingProps } from '../FindingDetails';
 
 const SEVERITY_ICONS: Record<Severity, IconName> = {
   high: 'alert-circle',
@@ -17,17 +15,15 @@ const SEVERITY_ICONS: Record<Severity, IconName> = {
   low: 'information-circle',
 };
 
-interface FindingRowProps {
-  finding: Finding;
-  listing: Listing;
-  fix: ListingFix | undefined;
+interface FindingRowProps extends FindingProps {
+  isFixable: boolean;
   onAccept: () => void;
 }
 
 /** A finding below its field. A tap shows its details, and its button accepts the fix. */
-export function FindingRow({ onAccept, ...detailProps }: FindingRowProps): ReactNode {
+export function FindingRow({ isFixable, onAccept, ...detailProps }: FindingRowProps): ReactNode {
   const { t } = useTranslation();
-  const { finding, fix } = detailProps;
+  const { finding } = detailProps;
   const { headline } = useFindingText().getFindingText(finding);
   const [isExpanded, setIsExpanded] = useState(false);
   return (
@@ -59,7 +55,7 @@ export function FindingRow({ onAccept, ...detailProps }: FindingRowProps): React
             </Column>
           </Row>
         </Touchable>
-        {fix && (
+        {isFixable && (
           <Button
             size="small"
             label={t('checks.editor.accept')}

@@ -18,7 +18,7 @@ export function FixAllCard({
 }: DraftProps & { audit: DraftAudit }): ReactNode {
   const { t } = useTranslation();
   const [previewedFix, setPreviewedFix] = useState<ListingFix>();
-  const count = audit.findings.filter(({ fix }) => fix).length;
+  const count = audit.fixableIds.length;
 
   function openPreview(): void {
     Keyboard.dismiss();

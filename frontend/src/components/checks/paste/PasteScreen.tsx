@@ -5,6 +5,7 @@ import {
   listingFormSchema,
   listingFormValuesSchema,
   parseListingText,
+  selectMarketplace,
   toListingFormValues,
   type ListingFormOutput,
 } from '@shelfgrade/core/checks';
@@ -73,6 +74,28 @@ export function PasteScreen(): ReactNode {
     }
   }
 
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setTextError(undefined);
+    // Only a new listing selects a marketplace, so that an edit never overrides the seller's choice.
+    const nextListing = parseListingText(nextText);
+    const isNewListing =
+      nextListing.title !== parsedListing.title &&
+      nextListing.bullets?.[0] !== parsedListing.bullets?.[0];
+    const nextMarketplace =
+      isNewListing || text === ''
+        ? selectMarketplace({ ...nextListing, marketplace })
+        : marketplace;
+    if (nextMarketplace !== marketplace) {
+      setMarketplace(nextMarketplace);
+      showToast(
+        t('checks.paste.marketplaceSelected', {
+          name: t(`common.marketplaces.${nextMarketplace}`),
+        }),
+      );
+    }
+  }
+
   function clearInputs(): void {
     setText(undefined);
     reset(EMPTY_VALUES);
@@ -120,14 +143,7 @@ export function PasteScreen(): ReactNode {
           ]}
         />
         {mode === 'text' ? (
-          <WholeTextField
-            text={text}
-            error={getError(textError)}
-            onChange={(nextText) => {
-              setText(nextText);
-              setTextError(undefined);
-            }}
-          />
+          <WholeTextField text={text} error={getError(textError)} onChange={changeText} />
         ) : (
           <>
             <AppText color="neutral">{t('checks.paste.fieldsHint')}</AppText>
