@@ -1,1 +1,16 @@
-export const REVIEW_ERROR_CODES = [] as const;
+export const REVIEW_ERROR_CODES = [
+  'tooManyReviews',
+  'reviewsTooLarge',
+  'reviewFileTooLarge',
+  'reviewWorkbookTooLarge',
+  'reviewFileEmpty',
+  'reviewFileUnsupported',
+  'reviewFileNotUtf8',
+  'reviewFileDamaged',
+  'reviewFileUnclosedQuote',
+  'reviewFileWithoutTextColumn',
+  'reviewFileNotOpened',
+  'noReviewTopics',
+  'noReturnTopics',
+  'noReturnCauses',
+] as const;

@@ -1,3 +1,3 @@
 export function createFakeDocumentPicker() {
-  return {};
+  return { selectDocument: jest.fn().mockResolvedValue({ status: 'cancelled' }) };
 }

@@ -1,0 +1,4 @@
+export * from './combineImports';
+export * from './mapReviewRows';
+export * from './parseReviewText';
+export * from './review';

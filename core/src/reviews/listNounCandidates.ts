@@ -1,0 +1,140 @@
+import type { Language } from '../marketplaces';
+import { getStem, type TextRange } from '../text';
+import type { WordClass } from './lexicons/createLexicon';
+import { getTokenRange, type Clause, type ParsedText, type Token } from './parseClauses';
+
+const TOPIC_WORD_PATTERN = /^\p{L}[\p{L}\d]{2,39}$/u;
+const CAPITALIZED_PATTERN = /^\p{Ll}?\p{Lu}\p{Ll}/u;
+/** "de" and "à" introduce infinitives as well as nouns. */
+const INFINITIVE_PATTERN = /(?:[aei]re?|dre|é)$/;
+/** How many words before a noun may belong to its phrase. */
+const MAX_MODIFIER_COUNT = 4;
+
+/** One use of a word or word pair, with what its surroundings say about it. */
+export interface NounCandidate extends TextRange {
+  textIndex: number;
+  clause: Clause;
+  tokens: Token[];
+  /** The stems of `tokens`, joined by a space. */
+  key: string;
+  /** The stem of the word that the other one modifies. */
+  headStem: string;
+  label: string;
+  /** It follows an article, precedes "is", or is capitalised inside a German clause. */
+  isNounUse: boolean;
+  /** It is the subject of its clause or the target of an opinion. */
+  isJudged: boolean;
+  isProperName: boolean;
+  followsDemonstrative: boolean;
+}
+
+/** True for a word that may be part of a topic. That includes "quality", for "sound quality". */
+function isContentWord(token: Token | undefined): boolean {
+  return (
+    token !== undefined &&
+    (token.wordClass === undefined || token.wordClass === 'genericNoun') &&
+    !token.opinion?.sentiment &&
+    TOPIC_WORD_PATTERN.test(token.folded)
+  );
+}
+
+function isArticle(wordClass: WordClass | undefined): boolean {
+  return wordClass === 'nounIntroducer' || wordClass === 'demonstrative';
+}
+
+function isInNounPosition(
+  { tokens }: Clause,
+  firstIndex: number,
+  lastIndex: number,
+  hasLeadingModifiers: boolean,
+): boolean {
+  const previous = tokens[firstIndex - 1];
+  const next = tokens[lastIndex + 1];
+  if (!previous) {
+    return next?.wordClass === 'copula' || next?.opinion?.aspectId !== undefined;
+  }
+  if (previous.wordClass === 'compoundLink') {
+    return !INFINITIVE_PATTERN.test(tokens[firstIndex]?.text ?? '');
+  }
+  const followsAdjective =
+    Boolean(previous.opinion?.sentiment) && !previous.opinion?.aspectId && !previous.wordClass;
+  const isModifier = hasLeadingModifiers && isContentWord(next);
+  return (followsAdjective || isArticle(previous.wordClass)) && !isModifier;
+}
+
+function isJudged({ tokens, sentiment }: Clause, firstIndex: number, lastIndex: number): boolean {
+  const precedingClasses = tokens
+    .slice(Math.max(firstIndex - MAX_MODIFIER_COUNT, 0), firstIndex)
+    .map(({ wordClass }) => wordClass)
+    .filter((wordClass) => wordClass && wordClass !== 'filler');
+  const hasArticle = isArticle(precedingClasses.at(-1));
+  const governingClass = precedingClasses.at(hasArticle ? -2 : -1);
+  if (governingClass === 'preposition') {
+    return false;
+  }
+  const startsClause =
+    !governingClass || governingClass === 'conjunction' || governingClass === 'contrast';
+  const next = tokens[lastIndex + 1];
+  return (
+    sentiment !== 0 ||
+    next?.wordClass === 'copula' ||
+    (hasArticle && startsClause && next !== undefined)
+  );
+}
+
+function createCandidate(
+  text: string,
+  textIndex: number,
+  language: Language | undefined,
+  clause: Clause,
+  [firstIndex, lastIndex]: [number, number],
+): NounCandidate {
+  const tokens = clause.tokens
+    .slice(firstIndex, lastIndex + 1)
+    .filter(({ wordClass }) => wordClass !== 'compoundLink');
+  const { startIndex, endIndex } = getTokenRange(tokens);
+  const phrase = text.slice(startIndex, endIndex);
+  // The English stemmer gives "fly" and "flies" different stems.
+  const stems = tokens.map(({ folded }) => getStem(folded, language).replace(/y$/, 'i'));
+  const hasLeadingModifiers = language === 'en' || language === 'de';
+  const isCapitalized = firstIndex > 0 && CAPITALIZED_PATTERN.test(phrase);
+  return {
+    textIndex,
+    clause,
+    tokens,
+    startIndex,
+    endIndex,
+    key: stems.join(' '),
+    headStem: stems.at(hasLeadingModifiers ? -1 : 0) ?? '',
+    label: language === 'de' ? phrase : phrase.toLowerCase(),
+    isNounUse:
+      (language === 'de' && isCapitalized) ||
+      isInNounPosition(clause, firstIndex, lastIndex, hasLeadingModifiers),
+    isJudged: isJudged(clause, firstIndex, lastIndex),
+    isProperName: language !== 'de' && isCapitalized,
+    followsDemonstrative: clause.tokens[firstIndex - 1]?.wordClass === 'demonstrative',
+  };
+}
+
+/** Returns each content word of a text, and each pair of them that is adjacent or linked by "de". */
+export function listNounCandidates(
+  { text, lexicon, clauses }: ParsedText,
+  textIndex: number,
+): NounCandidate[] {
+  const candidates: NounCandidate[] = [];
+  for (const clause of clauses) {
+    clause.tokens.forEach((token, index) => {
+      if (!isContentWord(token)) {
+        return;
+      }
+      candidates.push(createCandidate(text, textIndex, lexicon.language, clause, [index, index]));
+      const nextIndex = index + (clause.tokens[index + 1]?.wordClass === 'compoundLink' ? 2 : 1);
+      if (isContentWord(clause.tokens[nextIndex])) {
+        candidates.push(
+          createCandidate(text, textIndex, lexicon.language, clause, [index, nextIndex]),
+        );
+      }
+    });
+  }
+  return candidates;
+}
