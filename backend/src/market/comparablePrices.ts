@@ -7,6 +7,7 @@ import {
   getCompetitivePrices,
   type ProductPrice,
 } from '../adapters/amazon/competitiveSummary';
+import { splitIntoBatches } from '../adapters/amazon/splitIntoBatches';
 
 /** Amazon allows one batch in 30 s, so a second is sent only to reach this many prices. */
 const MIN_PRICE_COUNT_PER_MARKETPLACE = 6;
@@ -23,10 +24,7 @@ function createBatches(itemsByMarketplace: CatalogItem[][]): ProductId[][] {
   const needsSecondBatch = entries
     .slice(BATCH_SIZE)
     .some(({ index }) => index < MIN_PRICE_COUNT_PER_MARKETPLACE);
-  return [
-    products.slice(0, BATCH_SIZE),
-    needsSecondBatch ? products.slice(BATCH_SIZE, 2 * BATCH_SIZE) : [],
-  ].filter((batch) => batch.length > 0);
+  return splitIntoBatches(products, BATCH_SIZE).slice(0, needsSecondBatch ? 2 : 1);
 }
 
 /** Omits the prices of a batch that Amazon fails to answer, since demand can be rated without. */

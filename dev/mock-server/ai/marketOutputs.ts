@@ -18,6 +18,7 @@ import {
 import type { AiOutputs } from './aiOutputs';
 
 const MIN_KEYWORD_LENGTH = 4;
+const MAX_DESCRIPTION_LENGTH = 80;
 
 const requestDataSchema = z.object({
   text: z.string(),
@@ -34,12 +35,11 @@ function countNameMatches({ nicheId }: SampleProduct, text: string): number {
   ).length;
 }
 
-/** Returns the sample product that `text` names best. Any photo shows the first sample product. */
-function findNamedProduct(text: string, hasPhoto: boolean): SampleProduct | undefined {
-  const [product] = SAMPLE_PRODUCTS.toSorted(
+/** Returns the sample product that `text` names best; the first one when it names none. */
+function findClosestProduct(text: string): SampleProduct | undefined {
+  return SAMPLE_PRODUCTS.toSorted(
     (first, second) => countNameMatches(second, text) - countNameMatches(first, text),
-  );
-  return product && (hasPhoto || countNameMatches(product, text) > 0) ? product : undefined;
+  )[0];
 }
 
 function getSearchTerm(product: SampleProduct, marketplace: Marketplace): string | undefined {
@@ -54,17 +54,21 @@ function getSearchTerm(product: SampleProduct, marketplace: Marketplace): string
 export const marketOutputs: AiOutputs = {
   market_product: (data, jpegImages) => {
     const { text, language, marketplaces } = requestDataSchema.parse(data);
-    const product = findNamedProduct(text.slice(0, 200), jpegImages.length > 0);
-    if (!product) {
+    const description = text.slice(0, MAX_DESCRIPTION_LENGTH);
+    const hasPhoto = jpegImages.length > 0;
+    const product = findClosestProduct(description);
+    if (!product || !(hasPhoto || /\p{L}/u.test(description))) {
       return { product: null };
     }
+    // A product outside the sample catalogue keeps its description, so its search finds nothing.
+    const isSample = hasPhoto || countNameMatches(product, description) > 0;
     const niche = NICHES[product.nicheId];
     const [lengthCm, widthCm, heightCm] = niche.packageDimensionsCm;
     const markets = marketplaces.map(({ marketplace }) => {
       const typicalPrice = getSamplePrice(product, marketplace);
       return {
         marketplace,
-        searchTerm: getSearchTerm(product, marketplace)?.toLowerCase(),
+        searchTerm: isSample ? getSearchTerm(product, marketplace)?.toLowerCase() : description,
         demand: 'medium',
         lowPrice: Math.floor(typicalPrice * 0.8),
         typicalPrice,
@@ -73,7 +77,7 @@ export const marketOutputs: AiOutputs = {
     });
     return {
       product: {
-        name: niche.vocabulary[language].productNames[0],
+        name: isSample ? niche.vocabulary[language].productNames[0] : description,
         categoryId: getFeeCategoryId(niche.productType),
         lengthCm,
         widthCm,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, EmptyState, QueryView } from '../../src/components/common';
 import { ListScreen } from '../../src/components/layout';
+import { getPagingProps } from '../../src/components/seller/getPagingProps';
 import { ToolResultRow } from '../../src/components/tools/ToolResultRow';
 import { useNowMs } from '../../src/hooks/common/useNowMs';
 import { useToolResults } from '../../src/hooks/tools/useToolResults';
@@ -26,11 +27,7 @@ export default function ToolResultsRoute(): ReactNode {
             <ToolResultRow job={item} nowMs={nowMs} />
           </Card>
         ),
-        onEndReached: () => {
-          if (query.hasNextPage && !query.isFetching) {
-            void query.fetchNextPage();
-          }
-        },
+        ...getPagingProps(query),
         ListEmptyComponent: (
           <QueryView query={query}>
             {() => (

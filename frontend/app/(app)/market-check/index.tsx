@@ -17,14 +17,15 @@ import { useMarketCheckForm } from '../../../src/hooks/market/useMarketCheckForm
 export default function MarketCheckRoute(): ReactNode {
   const { t } = useTranslation();
   const form = useMarketCheckForm();
-  const { values, updateValues } = form;
+  const { values, updateValues, fieldErrors } = form;
+  const selectionError = fieldErrors.photo ?? fieldErrors.marketplaces;
   return (
     <Screen
       title={t('tools.names.marketCheck')}
       footer={
         <>
-          {form.validationMessage ? (
-            <Notice tone="error" message={form.validationMessage} />
+          {selectionError ? (
+            <Notice tone="error" message={selectionError} />
           ) : (
             <ErrorNotice error={form.error} />
           )}
@@ -55,6 +56,7 @@ export default function MarketCheckRoute(): ReactNode {
             label={t('market.form.text')}
             placeholder={t('market.form.placeholder')}
             minLines={2}
+            error={fieldErrors.text}
             value={values.text}
             onChangeText={(text) => updateValues({ text })}
           />

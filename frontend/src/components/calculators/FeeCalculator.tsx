@@ -54,23 +54,6 @@ export function FeeCalculator({ form }: { form: OfferForm }): ReactNode {
       }
     >
       <OfferCard form={form}>
-        {lowerPrice && (
-          <Notice
-            tone="warning"
-            icon="bulb"
-            title={t('calculators.fees.lowerPriceTitle')}
-            message={t('calculators.fees.lowerPrice', {
-              price: formatMoney(lowerPrice.price, currency),
-              profit: formatMoney(lowerPrice.profit, currency),
-            })}
-            action={{
-              label: t('calculators.useAmount', {
-                amount: formatMoney(lowerPrice.price, currency),
-              }),
-              onPress: () => form.updateValues({ price: formatAmountInput(lowerPrice.price) }),
-            }}
-          />
-        )}
         <SizeFields form={form} />
         <CategoryField form={form} />
         <CollapsibleFields
@@ -84,6 +67,23 @@ export function FeeCalculator({ form }: { form: OfferForm }): ReactNode {
         </CollapsibleFields>
       </OfferCard>
       <FulfilmentFields form={form} />
+      {lowerPrice && (
+        <Notice
+          tone="warning"
+          icon="bulb"
+          title={t('calculators.fees.lowerPriceTitle')}
+          message={t('calculators.fees.lowerPrice', {
+            price: formatMoney(lowerPrice.price, currency),
+            profit: formatMoney(lowerPrice.profit, currency),
+          })}
+          action={{
+            label: t('calculators.useAmount', {
+              amount: formatMoney(lowerPrice.price, currency),
+            }),
+            onPress: () => form.updateValues({ price: formatAmountInput(lowerPrice.price) }),
+          }}
+        />
+      )}
       {result ? (
         <>
           <FeeResult form={form} result={result} />

@@ -1,7 +1,9 @@
 import type { Offer } from '@shelfgrade/core/seller';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListRow } from '../common';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { AppText, Column, IconButton, IconTile, Row } from '../common';
 import { ChooseProductButton } from '../seller/ChooseProductButton';
 
 interface ProductChoiceProps {
@@ -22,24 +24,32 @@ export function ProductChoice({
   return (
     <>
       {name ? (
-        <ListRow
-          icon="cube"
-          tone="primary"
-          title={name}
-          maxTitleLines={2}
-          description={title && sku}
-          trailing={
-            <IconButton
-              icon="close"
-              size={20}
-              color="neutral"
-              label={t('calculators.offer.removeProduct')}
-              onPress={onRemove}
-            />
-          }
-        />
+        <Row gap="md" style={styles.product}>
+          <IconTile icon="cube" />
+          <Column fill gap="none">
+            <AppText variant="subheading" numberOfLines={2}>
+              {name}
+            </AppText>
+            {title && sku ? (
+              <AppText variant="caption" color="neutral">
+                {sku}
+              </AppText>
+            ) : null}
+          </Column>
+          <IconButton
+            icon="close"
+            size={20}
+            color="neutral"
+            label={t('calculators.offer.removeProduct')}
+            onPress={onRemove}
+          />
+        </Row>
       ) : null}
       <ChooseProductButton {...chooserProps} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  product: { marginRight: -spacing.md, marginVertical: -spacing.xs },
+});

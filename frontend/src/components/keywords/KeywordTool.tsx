@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMarketplace } from '../../hooks/common/useMarketplace';
 import { useKeywordForm } from '../../hooks/tools/useKeywordForm';
+import { CollapsibleFields } from '../calculators/CollapsibleFields';
 import {
   AppText,
   Card,
@@ -57,12 +58,18 @@ export function KeywordTool(): ReactNode {
           }}
         />
         <TextField {...bindText('title')} minLines={1} />
-        <TextField {...bindText('brand')} autoCorrect={false} />
-        <SwitchRow
-          title={t('tools.keywords.removeProhibited')}
-          isOn={values.shouldRemoveProhibited}
-          onChange={(shouldRemoveProhibited) => updateValues({ shouldRemoveProhibited })}
-        />
+        <CollapsibleFields
+          label={t('tools.keywords.prohibitedOptions')}
+          summary={values.brand}
+          isIncomplete={values.brand.length > MAX_TEXT_LENGTH}
+        >
+          <TextField {...bindText('brand')} autoCorrect={false} />
+          <SwitchRow
+            title={t('tools.keywords.removeProhibited')}
+            isOn={values.shouldRemoveProhibited}
+            onChange={(shouldRemoveProhibited) => updateValues({ shouldRemoveProhibited })}
+          />
+        </CollapsibleFields>
       </Card>
       {result ? (
         <KeywordResult result={result} />

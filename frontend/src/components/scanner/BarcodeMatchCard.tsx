@@ -1,11 +1,21 @@
+import { listingCheckContract } from '@shelfgrade/core/checks';
 import type { Marketplace } from '@shelfgrade/core/marketplaces';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useCreateJob } from '../../hooks/jobs/useCreateJob';
 import type { BarcodeMatch } from '../../hooks/scanner/useBarcodeLookup';
 import { openFeeCalculator } from '../calculators/openFeeCalculator';
-import { AppText, Button, Card, Column, CopyButton, ProductThumbnail, Row } from '../common';
+import {
+  AppText,
+  Button,
+  Card,
+  Column,
+  CopyButton,
+  ErrorNotice,
+  ProductThumbnail,
+  Row,
+} from '../common';
 
 export function BarcodeMatchCard({
   match,
@@ -15,11 +25,12 @@ export function BarcodeMatchCard({
   marketplace: Marketplace;
 }): ReactNode {
   const { t } = useTranslation();
+  const listingCheck = useCreateJob(listingCheckContract);
   const { asin, title, departmentRank, categoryId, packageSize } = match;
   return (
-    <Card>
-      <Row gap="md" align="flex-start">
-        <ProductThumbnail url={match.thumbnailUrl} size={72} />
+    <Card gap="none">
+      <Row gap="md">
+        <ProductThumbnail url={match.thumbnailUrl} size={64} />
         <Column fill gap="none">
           <AppText variant="subheading" numberOfLines={3}>
             {title}
@@ -32,16 +43,25 @@ export function BarcodeMatchCard({
               })}
             </AppText>
           )}
-          <Row gap="none">
-            <AppText selectable variant="label" color="neutral">
-              {asin}
-            </AppText>
-            <CopyButton text={asin} subject={asin} />
-          </Row>
         </Column>
       </Row>
-      <Row wrap style={styles.actions}>
+      <Row wrap justify="space-between">
+        <Row gap="none">
+          <AppText selectable variant="label">
+            ASIN {asin}
+          </AppText>
+          <CopyButton text={asin} subject={asin} />
+        </Row>
         <Button
+          variant="text"
+          icon="calculator"
+          label={t('market.fees')}
+          onPress={() => openFeeCalculator({ marketplace, title, categoryId, packageSize })}
+        />
+      </Row>
+      <Row>
+        <Button
+          fill
           size="small"
           label={t('tools.names.marketCheck')}
           onPress={() =>
@@ -49,20 +69,15 @@ export function BarcodeMatchCard({
           }
         />
         <Button
+          fill
           size="small"
           variant="outlined"
           label={t('tools.names.listingCheck')}
-          onPress={() => router.navigate({ pathname: '/check', params: { asin, marketplace } })}
-        />
-        <Button
-          size="small"
-          variant="outlined"
-          label={t('market.fees')}
-          onPress={() => openFeeCalculator({ marketplace, title, categoryId, packageSize })}
+          isLoading={listingCheck.isPending}
+          onPress={() => listingCheck.mutate({ source: 'amazon', product: { asin, marketplace } })}
         />
       </Row>
+      <ErrorNotice error={listingCheck.error} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ actions: { rowGap: 0 } });

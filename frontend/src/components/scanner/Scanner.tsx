@@ -14,6 +14,7 @@ export function Scanner(): ReactNode {
   const { t } = useTranslation();
   const hasPermission = useCameraPermission();
   const [text, setText] = useState('');
+  const [isTorchOn, setIsTorchOn] = useState(false);
   const code = normalizeBarcode(text);
   const isValid = isValidBarcode(code);
 
@@ -46,7 +47,12 @@ export function Scanner(): ReactNode {
               message={t('market.scanner.cameraDenied')}
             />
           ) : (
-            <Viewfinder isEnabled={hasPermission === true} onScan={setText} />
+            <Viewfinder
+              isEnabled={hasPermission === true}
+              isTorchOn={isTorchOn}
+              onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+              onScan={setText}
+            />
           )}
           <BarcodeField onSubmit={setText} />
         </>

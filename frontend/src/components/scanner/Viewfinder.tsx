@@ -7,19 +7,25 @@ import { useLockStore } from '../../store/lockStore';
 import { createStyles, radius, spacing } from '../../theme';
 import { AppText, IconButton, Notice } from '../common';
 
+interface ViewfinderProps {
+  /** False while the permission prompt is open. */
+  isEnabled: boolean;
+  isTorchOn: boolean;
+  onToggleTorch: () => void;
+  onScan: (code: string) => void;
+}
+
 export function Viewfinder({
   isEnabled,
+  isTorchOn,
+  onToggleTorch,
   onScan,
-}: {
-  isEnabled: boolean;
-  onScan: (code: string) => void;
-}): ReactNode {
+}: ViewfinderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { CameraPreview } = useServices().barcodeCamera;
   const isFocused = useIsFocused();
   const isContentHidden = useLockStore((state) => state.isContentHidden);
-  const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
@@ -48,7 +54,7 @@ export function Viewfinder({
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
           color="onBrand"
           label={t(isTorchOn ? 'market.scanner.torchOff' : 'market.scanner.torchOn')}
-          onPress={() => setIsTorchOn(!isTorchOn)}
+          onPress={onToggleTorch}
         />
       </View>
     </View>

@@ -17,7 +17,12 @@ export function ToolShortcuts(): ReactNode {
           style={styles.shortcut}
         >
           <IconTile icon={TOOLS[toolId].icon} size={56} isRound />
-          <AppText variant="caption" align="center" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="caption"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.caption}
+          >
             {t(`tools.names.${toolId}`)}
           </AppText>
         </Touchable>
@@ -28,5 +33,6 @@ export function ToolShortcuts(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingHorizontal: spacing.sm },
-  shortcut: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: 2 },
+  shortcut: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  caption: { maxWidth: 76 },
 });

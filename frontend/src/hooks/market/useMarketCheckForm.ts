@@ -27,14 +27,16 @@ const parametersSchema = z.object({
   marketplace: createParameterSchema(marketplaceSchema),
 });
 
+type FieldErrors = Partial<Record<'text' | 'photo' | 'marketplaces', string>>;
+
 interface MarketCheckForm {
   values: Values;
   updateValues: (changes: Partial<Values>) => void;
   toggleMarketplace: (marketplace: Marketplace) => void;
   photo: LocalPhoto | undefined;
   setPhoto: (photo: LocalPhoto | undefined) => void;
-  /** Defined from the first submission until the input is valid. */
-  validationMessage?: string;
+  /** Empty until the first submission. */
+  fieldErrors: FieldErrors;
   error: unknown;
   isSubmitting: boolean;
   submit: () => void;
@@ -64,21 +66,22 @@ export function useMarketCheckForm(): MarketCheckForm {
     }),
   );
 
-  function findValidationMessage(): string | undefined {
-    if (source === 'photo' ? !photo : text.trim() === '') {
-      return t(`market.form.required.${source}`);
-    }
-    if (source === 'text' && text.length > MAX_TEXT_LENGTH) {
-      return t('errors.textTooLong', { limit: MAX_TEXT_LENGTH });
-    }
-    return marketplaces.length === 0 ? t('market.form.required.marketplace') : undefined;
+  const fieldErrors: FieldErrors = {};
+  if (source === 'photo' ? !photo : text.trim() === '') {
+    fieldErrors[source] = t(`market.form.required.${source}`);
+  }
+  if (source === 'text' && text.length > MAX_TEXT_LENGTH) {
+    fieldErrors.text = t('errors.textTooLong', { limit: MAX_TEXT_LENGTH });
+  }
+  if (marketplaces.length === 0) {
+    fieldErrors.marketplaces = t('market.form.required.marketplace');
   }
 
   function submit(): void {
     setHasSubmitted(true);
     upload.reset();
     createJob.reset();
-    if (findValidationMessage()) {
+    if (Object.keys(fieldErrors).length > 0) {
       return;
     }
     if (source === 'photo' && photo) {
@@ -101,7 +104,7 @@ export function useMarketCheckForm(): MarketCheckForm {
       }),
     photo,
     setPhoto,
-    validationMessage: hasSubmitted ? findValidationMessage() : undefined,
+    fieldErrors: hasSubmitted ? fieldErrors : {},
     error: upload.error ?? createJob.error,
     isSubmitting: upload.isPending || createJob.isPending,
     submit,

@@ -14,7 +14,7 @@ export function useBarcodeLookup(
   return useQuery(
     useApi().lookUpBarcode.queryOptions(
       { code, marketplace },
-      { staleTime: 'static', gcTime: 10 * MINUTE_MS },
+      { staleTime: ({ state }) => (state.data ? 'static' : 0), gcTime: 10 * MINUTE_MS },
     ),
   );
 }

@@ -49,7 +49,7 @@ export const calculators: typeof english = {
     fulfilment: 'Wer versendet',
     channels: { fba: 'FBA', merchant: 'Eigenversand' },
     merchantShippingCost: 'Ihr Porto',
-    shippingCharge: 'Käufer zahlt',
+    shippingCharge: 'Versandpreis',
   },
   sizes: {
     custom: 'Genaue Maße',
@@ -181,7 +181,7 @@ export const calculators: typeof english = {
     inboundCount: 'Stück unterwegs',
     leadDays: 'Lieferzeit',
     safetyDays: 'Sicherheitspuffer',
-    orderCoverDays: 'Bestellung für',
+    orderCoverDays: 'Soll reichen für',
     incomplete:
       'Füllen Sie die Felder oben aus, um den Bestelltermin zu sehen. Die Lieferzeit reicht von der Bestellung, bis die Ware verkaufsbereit ist.',
     timeline: 'Ihre Termine',

@@ -40,8 +40,8 @@ export const tools: typeof english = {
     new: 'Neu',
     emptyTitle: 'Noch keine Ergebnisse',
     empty:
-      'Marktchecks, Analysen, Antworten und Fotos erscheinen hier, sobald Sie ein Tool nutzen.',
-    chooseTool: 'Tool auswählen',
+      'Marktchecks, Analysen, Antworten und Fotos erscheinen hier, sobald Sie ein Werkzeug nutzen.',
+    chooseTool: 'Werkzeug auswählen',
   },
   keywords: {
     fields: { text: 'Keywords', title: 'Produkttitel (optional)', brand: 'Ihre Marke (optional)' },
@@ -58,6 +58,7 @@ export const tools: typeof english = {
       '{{count}} Wort passte nicht in {{limit}} Bytes und wurde weggelassen. Stellen Sie die wichtigsten Wörter an den Anfang.',
     trimWarning_other:
       '{{count, number}} Wörter passten nicht in {{limit}} Bytes und wurden weggelassen. Stellen Sie die wichtigsten Wörter an den Anfang.',
+    prohibitedOptions: 'Marke und unzulässige Wörter',
     removeProhibited: 'Unzulässige Wörter entfernen',
     resultTitle: 'Suchbegriffe',
     nothingLeft: 'Es bleibt kein Wort übrig. Ergänzen Sie Wörter, die nicht im Titel stehen.',

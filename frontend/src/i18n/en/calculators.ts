@@ -47,7 +47,7 @@ export const calculators = {
     fulfilment: 'Who ships it',
     channels: { fba: 'FBA', merchant: 'I ship it myself' },
     merchantShippingCost: 'Your postage',
-    shippingCharge: 'Delivery charge',
+    shippingCharge: 'Charged to buyer',
   },
   sizes: {
     custom: 'Exact measurements',

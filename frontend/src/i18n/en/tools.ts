@@ -56,6 +56,7 @@ export const tools = {
       "{{count}} word didn't fit in {{limit}} bytes and was left out. Put your most important words first.",
     trimWarning_other:
       "{{count, number}} words didn't fit in {{limit}} bytes and were left out. Put your most important words first.",
+    prohibitedOptions: 'Brand and prohibited words',
     removeProhibited: 'Remove prohibited words',
     resultTitle: 'Search terms',
     nothingLeft: "No word is left. Add words that your title doesn't have.",

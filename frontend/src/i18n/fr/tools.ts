@@ -62,6 +62,7 @@ export const tools: typeof english = {
       '{{count}} mot ne tenait pas dans {{limit}} octets et a été retiré. Placez les mots les plus importants en premier.',
     trimWarning_other:
       '{{count, number}} mots ne tenaient pas dans {{limit}} octets et ont été retirés. Placez les mots les plus importants en premier.',
+    prohibitedOptions: 'Marque et mots interdits',
     removeProhibited: 'Retirer les mots interdits',
     resultTitle: 'Termes de recherche',
     nothingLeft: 'Il ne reste aucun mot. Ajoutez des mots absents de votre titre.',
