@@ -91,7 +91,7 @@ function readField(
     .map((text) => text.slice(0, MAX_PRODUCT_TEXT_LENGTH))
     .join('\n');
   // A book about a disease makes no claim to treat it.
-  const claimLanguage = isMediaProduct(listing) ? undefined : language;
+  const claimLanguage = field === 'searchTerms' || isMediaProduct(listing) ? undefined : language;
   return {
     language,
     isInWrongLanguage,

@@ -17,7 +17,7 @@ const STEMMERS: Record<Language, (foldedWord: string) => string> = {
 };
 
 const STOP_WORDS: Record<Language, ReadonlySet<string>> = {
-  en: createWordSet(`${englishStopWords.join(' ')} a s t d ll re ve also just`),
+  en: createWordSet(`${englishStopWords.join(' ')} a s t d ll re ve also just within without`),
   de: createWordSet(
     `${germanStopWords.join(' ')} fuer dass beim sowie unsere unserem unseren unserer unseres`,
   ),
@@ -60,4 +60,20 @@ export function getContentStems(text: string, language: Language | undefined): s
   return getWords(text)
     .filter((word) => !isStopWord(word, language))
     .map((word) => getStem(word, language));
+}
+
+/** Returns the function that tells whether a word is an inflection of one in `wordLists`. */
+export function createStemTest(
+  wordLists: Record<Language, string>,
+): (word: string, language: Language | undefined) => boolean {
+  const stemSets: Partial<Record<Language, Set<string>>> = {};
+  return (word, language) => {
+    if (!language) {
+      return false;
+    }
+    stemSets[language] ??= new Set(
+      getWords(wordLists[language]).map((listedWord) => getStem(listedWord, language)),
+    );
+    return stemSets[language].has(getStem(word, language));
+  };
 }

@@ -24,9 +24,10 @@ export function createTermMatcher(
 
   return (term) => {
     const termStems = getContentStems(term, language);
+    // "non-slip" is "nonslip", and in German "Trink Flasche" is "Trinkflasche".
+    const joinedTerm = term.replace(language === 'de' ? /[\s-]/g : /-/g, '');
     return (
-      (termStems.length > 0 && termStems.every(hasStem)) ||
-      stems.has(getStem(getWords(term).join(''), language))
+      (termStems.length > 0 && termStems.every(hasStem)) || stems.has(getStem(joinedTerm, language))
     );
   };
 }

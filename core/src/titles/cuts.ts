@@ -60,16 +60,15 @@ function getCutQuality(
   const [previous = '', next = '', afterNext = ''] = words.slice(index - 1, index + 2);
   const nextClass = getFunctionWordClass(next.replace(/['’].*/, ''), language);
   if (
-    previous.endsWith(',') ||
-    (LEADING_WORDS.has(foldText(next)) &&
-      getFunctionWordClass(afterNext, language) === 'preposition')
+    LEADING_WORDS.has(foldText(next)) &&
+    getFunctionWordClass(afterNext, language) === 'preposition'
   ) {
     return 'clean';
   }
   if (nextClass === 'preposition') {
     return BINDING_PREPOSITIONS.has(foldText(next.replace(/['’].*/, ''))) ? 'rough' : 'clean';
   }
-  if (nextClass === 'conjunction') {
+  if (nextClass === 'conjunction' || previous.endsWith(',')) {
     return 'fair';
   }
   const previousClass = getNounClass(previous, language);

@@ -25,7 +25,7 @@ const PHRASES: Record<QuantityKind, string> = {
 };
 const KINDS: QuantityKind[] = ['content', 'dimension', 'count', 'rating'];
 const ANY_QUANTITY = compilePhrase(
-  `(?<!\\d[.,/]|\\w-)(?:${KINDS.map((kind) => PHRASES[kind]).join('|')})`,
+  `(?<!\\d[.,/]|(?:\\d|\\b\\w{1,3})-)(?:${KINDS.map((kind) => PHRASES[kind]).join('|')})`,
   'g',
 );
 const KIND_PATTERNS = KINDS.map((kind) => ({ kind, pattern: compilePhrase(`^${PHRASES[kind]}$`) }));

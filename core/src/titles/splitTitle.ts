@@ -24,8 +24,8 @@ export interface TitleSplit {
 }
 
 const PHRASE_SEPARATOR = ', ';
-/** These end a complete phrase: "zieht schnell ein", "slip on". */
-const VERB_PARTICLE = /^(?:ein|vor|an|ab|auf|on)$/;
+/** These end a complete phrase: "zieht schnell ein", "slip on", "1 l". */
+const PARTICLE_OR_UNIT = /^(?:ein|vor|an|ab|auf|on|in|l|d)$/;
 /** The colour is dropped from the title before the head has to shrink below this length. */
 const MIN_HEAD_LENGTH_WITH_COLOUR = 45;
 
@@ -130,7 +130,7 @@ function trimPhrase(phrase: string, language: Language | undefined): string {
     words.length > 1 &&
     /^\P{Lu}/u.test(words.at(-1) ?? '') &&
     getFunctionWordClass(words.at(-1) ?? '', language) &&
-    !VERB_PARTICLE.test(words.at(-1) ?? '')
+    !PARTICLE_OR_UNIT.test(words.at(-1) ?? '')
   ) {
     words.pop();
   }
@@ -163,7 +163,7 @@ function fillHighlights(
   )) {
     const cuts = [
       { head: entry.omitted, tail: '' },
-      ...listCuts(entry.omitted, language, 2).filter(({ quality }) => quality === 'clean'),
+      ...listCuts(entry.omitted, language, 2).filter(({ quality }) => quality !== 'rough'),
     ];
     const cut = cuts.find(({ head }) => countCharacters(head) <= freeLength);
     if (cut && addsWords(cut.head)) {

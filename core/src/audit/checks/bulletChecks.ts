@@ -45,7 +45,7 @@ const MATERIAL_PHRASE = compilePhrase(
 );
 const ASIN = /(?:ASIN:? ?)?\bB0[A-Z0-9]{8}\b/g;
 const PLACEHOLDER = compilePhrase(
-  anyOf`^(?:na|none|test|k\. ?a|bullet(?: point)? ?\d?)(?=\.?$), n/a, tbd, not applicable, copy pending, to be (?:decided|determined), lorem ipsum, keine angabe, platzhalter, à compléter(?=\.?$), non applicable`,
+  anyOf`^(?:na|none|test|k\. ?a|bullet(?: point)? ?\d?)(?=\.?$), n/a, tbd, no[tn] applicable(?!:|\s\w), copy pending, to be (?:decided|determined), lorem ipsum, keine angabe, platzhalter, à compléter(?=\.?$)`,
   'g',
 );
 const HEADER =

@@ -1,18 +1,10 @@
 import { findSpans, getWords, tokenize, type TextSpan } from '../../text';
 import { getNounClass } from '../../titles';
+import { findHtml, removeHtml } from '../edits/html';
 import { isAcronym, toOrdinaryCase } from '../edits/letterCase';
 import { replaceSpans } from '../edits/replaceSpans';
 import { createSpanCheck, VISIBLE_FIELDS, type FieldScope, type RuleCheck } from './ruleCheck';
 
-const HTML =
-  /<\/?(?:a|b|big|blockquote|center|div|em|font|h[1-6]|hr|i|iframe|img|li|ol|p|script|small|span|strong|style|su[bp]|table|tbody|t[dhr]|u|ul)(?:\s[^<>]{0,500})?\/?>|&(?:amp|nbsp|quot|#39);/gi;
-const BLOCK_TAG = /^<\/?(?:blockquote|div|h[1-6r]|li|ol|p|table|tr|ul)\b/i;
-const ENTITIES: Record<string, string> = {
-  '&amp;': '&',
-  '&nbsp;': ' ',
-  '&quot;': '"',
-  '&#39;': "'",
-};
 const EMOJI =
   /(?:[\u231A-\u23FF\u25A0-\u27BF\u2B00-\u2BFF\u{1F000}-\u{1FAFF}]\u200D?|\uFE0F|\u20E3)+/gu;
 /** Mathematical and full-width letters, and Chinese brackets around a header. */
@@ -20,20 +12,7 @@ const STYLED_CHARACTERS =
   /[\u{1D400}-\u{1D7FF}\uFF01-\uFF5E]+(?: [\u{1D400}-\u{1D7FF}]+)*|[【〖『][^【〖『】〗』]{0,120}[】〗』](?: ?[:：–-]+)?/gu;
 const MIN_CAPITALS_WORD_LENGTH = 4;
 
-function removeHtml(text: string, tags: TextSpan[], { field }: FieldScope): string {
-  const lineBreak = field === 'description' ? '<br>' : ' ';
-  return replaceSpans(
-    text,
-    tags,
-    (tag) =>
-      ENTITIES[tag.text.toLowerCase()] ??
-      (BLOCK_TAG.test(tag.text) ? lineBreak : /^<\/t/i.test(tag.text) ? ' ' : ''),
-  )
-    .replace(/(?: ?<br> ?){2,}/g, '<br>')
-    .replace(/^<br>|<br>$/g, '');
-}
-
-function toPlainCharacters({ text, startIndex }: TextSpan, { field }: FieldScope): string {
+function toPlainCharacters({ text }: TextSpan, { field }: FieldScope): string {
   const header = /^[【〖『](.*)[】〗』]/su
     .exec(text)?.[1]
     ?.trim()
@@ -41,8 +20,7 @@ function toPlainCharacters({ text, startIndex }: TextSpan, { field }: FieldScope
   if (header === undefined) {
     return text.normalize('NFKC').replace(/[,:;]$/, '$& ');
   }
-  const isHeader = field === 'description' || (field === 'bullets' && startIndex < 5);
-  return isHeader ? ` ${header}: ` : `, ${header}, `;
+  return field === 'description' || field === 'bullets' ? ` ${header}: ` : `, ${header}, `;
 }
 
 /** Returns each run of upper-case words that is more than an acronym, a brand or a product line. */
@@ -101,8 +79,9 @@ export const CHARACTER_CHECKS: RuleCheck[] = [
   createSpanCheck({
     ruleId: 'html',
     fields: VISIBLE_FIELDS,
-    findQuotes: ({ text }) => findSpans(text, HTML),
-    fixText: ({ text }, quotes, scope) => removeHtml(text, quotes, scope),
+    findQuotes: ({ text }) => findHtml(text),
+    fixText: ({ text }, _quotes, { field }) =>
+      removeHtml(text, field === 'description' ? '<br>' : ' '),
   }),
   createSpanCheck({
     ruleId: 'emoji',

@@ -1,7 +1,7 @@
 import { CLAIM_RULE_IDS, type Claim } from '../../claims';
 import { anyOf, compilePhrase, foldText } from '../../text';
 import { capitalize } from '../edits/letterCase';
-import { removeStatement, removeWording } from '../edits/removeWording';
+import { removeWording } from '../edits/removeWording';
 import { replaceSpans } from '../edits/replaceSpans';
 import type { RuleId } from '../rules';
 import type { AuditField, Quote } from '../schemas';
@@ -28,8 +28,8 @@ function replaceWording({ text }: FieldText, quotes: Quote[]): string {
 
 /** The other rules need something that only the seller has: an authorisation, terms or a source. */
 const TEXT_FIXES: Partial<Record<RuleId, SpanCheck['fixText']>> = {
-  promotionalClaim: removeStatement,
-  refundGuarantee: removeStatement,
+  promotionalClaim: removeWording,
+  refundGuarantee: removeWording,
   greenClaimEu: removeWording,
   greenClaimFrance: removeWording,
   greenClaimUk: removeWording,

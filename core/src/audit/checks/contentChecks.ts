@@ -1,5 +1,5 @@
 import { anyOf, compilePhrase, findPhrases, findSpans, foldText } from '../../text';
-import { removeStatement } from '../edits/removeWording';
+import { removeWording } from '../edits/removeWording';
 import type { RuleId } from '../rules';
 import { createSpanCheck, VISIBLE_FIELDS, type RuleCheck } from './ruleCheck';
 
@@ -46,7 +46,7 @@ function createPhraseCheck(ruleId: RuleId, pattern: RegExp): RuleCheck {
     ruleId,
     fields: VISIBLE_FIELDS,
     findQuotes: ({ text, foldedText }) => findPhrases(text, pattern, foldedText),
-    fixText: removeStatement,
+    fixText: removeWording,
   });
 }
 
@@ -63,7 +63,7 @@ export const CONTENT_CHECKS: RuleCheck[] = [
     fields: VISIBLE_FIELDS,
     findQuotes: ({ text }, { listing }) =>
       findSpans(text, LINK).filter((link) => foldText(link.text) !== foldText(listing.brand ?? '')),
-    fixText: removeStatement,
+    fixText: removeWording,
   }),
   createSpanCheck({
     ruleId: 'priceMention',
@@ -72,7 +72,7 @@ export const CONTENT_CHECKS: RuleCheck[] = [
       const prices = findSpans(text, PRICE);
       return prices.length > 0 && MONEY_PRODUCT.test(foldText(listing.title)) ? [] : prices;
     },
-    fixText: removeStatement,
+    fixText: removeWording,
   }),
   createPhraseCheck('availabilityMention', AVAILABILITY),
   createPhraseCheck('testimonial', TESTIMONIAL),

@@ -7,7 +7,7 @@ const ACRONYMS = createWordSet(`
   pu pva qled qwerty qwertz azerty ram rca reach rfid rohs sata sim sos stem suv tex tpe tpu tsa tüv uhd uhf uk ukca upf ups usa usb usda uv uva uvb uvc vde vesa vga voc wifi wlan`);
 /** The endings of German adjectives and verbs, which stay lower case inside a sentence. */
 const GERMAN_LOWER_CASE_WORD =
-  /(?:ig|lich|isch|bar|end|frei|los|sam|voll|iv|iert|fach|fest|dicht|echt|haft|reich|sicher|^(?:be|ge|ver|ent|er).{2,}[^aeiouf]t|^(?:sanft|stark|schnell|leicht|ideal|perfekt|optimal|rein|hoh|gut|lang|gro(?:ss|ß)|klein|weich|robust|stabil|extra|trocken|schützt|pflegt|wirkt|hilft|spendet|lindert|reinigt|stärkt|hält))(?:e[mnrs]?)?$/;
+  /(?:ig|lich|isch|bar|end|frei|los|sam|voll|iv|iert|fach|fest|dicht|echt|haft|reich|sicher|^(?:be|ge|ver|ent|er).{2,}(?:[^aeiouf]|[dt]e)t|^(?:sanft|mild|frisch|warm|breit|bequem|modern|elegant|flexibe?l|kompakt|stark|schnell|leicht|ideal|perfekt|optimal|rein|hoh|gut|lang|gro(?:ss|ß)|klein|weich|robust|stabil|extra|trocken|schützt|pflegt|wirkt|hilft|spendet|lindert|reinigt|stärkt|hält))(?:e[mnrs]?)?$/;
 
 export function capitalize(text: string): string {
   return text.replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());

@@ -1,3 +1,4 @@
+import type { Claim } from '../../claims';
 import type { Language } from '../../marketplaces';
 import {
   createWordSet,
@@ -7,12 +8,11 @@ import {
   isStopWord,
   splitSentences,
   type TextRange,
-  type TextSpan,
 } from '../../text';
-import { findQuantities } from '../../titles';
 import type { FieldScope, FieldText } from '../checks/ruleCheck';
 import { capitalize } from './letterCase';
-import { replaceSpans } from './replaceSpans';
+import { removeSpans, replaceSpans } from './replaceSpans';
+import { isServiceWord } from './serviceWords';
 
 const CLAUSE_BREAK = /[,;:|()[\]【】!?]|\.(?!\d)| [-–—]+ |<br ?\/?>/;
 const CONJUNCTION = '(?:and|und|et|&)';
@@ -22,11 +22,11 @@ const TRAILING_INTENSIFIER = new RegExp(`(?<=^| )(?:${INTENSIFIERS}) $`, 'i');
 const TRAILING_CONJUNCTION = new RegExp(` ?(?<=^| )${CONJUNCTION} $`, 'i');
 const LEADING_CONJUNCTION = new RegExp(`^(?: ${CONJUNCTION}|,) `, 'i');
 const COPULAS = createWordSet('is are be ist sind est sont');
-/** A longer sentence says more than the banned wording, so the seller has to rewrite it. */
-const MAX_REMOVED_SENTENCE_LENGTH = 200;
+const RELATIVE_CLAUSE = /^, (?:which|that|der|die|das|qui|que|dont) /i;
+const MAX_CLAUSE_LENGTH = 200;
 
 /** Medical and biocide wording may be authorised, so no fix deletes it. */
-export function isProtectedClaim({ claimType }: { claimType: string }): boolean {
+export function isProtectedClaim({ claimType }: Pick<Claim, 'claimType'>): boolean {
   return claimType === 'medical' || claimType === 'biocide';
 }
 
@@ -67,17 +67,20 @@ function findRemovableRange(
   language: Language | undefined,
 ): TextRange | undefined {
   const textBefore = sentence.slice(
-    Math.max(quote.startIndex - MAX_REMOVED_SENTENCE_LENGTH, 0),
+    Math.max(quote.startIndex - MAX_CLAUSE_LENGTH, 0),
     quote.startIndex,
   );
   const startIndex = quote.startIndex - (TRAILING_INTENSIFIER.exec(textBefore)?.[0].length ?? 0);
   const { endIndex } = quote;
   const before = textBefore.replace(TRAILING_INTENSIFIER, '').split(CLAUSE_BREAK).at(-1) ?? '';
-  const textAfter = sentence.slice(endIndex, endIndex + MAX_REMOVED_SENTENCE_LENGTH);
+  const textAfter = sentence.slice(endIndex, endIndex + MAX_CLAUSE_LENGTH);
   const [after = ''] = textAfter.split(CLAUSE_BREAK);
   const startsClause = getWords(before).length === 0;
   const endsClause = getWords(after).length === 0;
 
+  if (RELATIVE_CLAUSE.test(textAfter)) {
+    return undefined;
+  }
   if (startsClause && endsClause) {
     return {
       startIndex,
@@ -130,7 +133,7 @@ function deleteRanges(text: string, ranges: TextRange[], language: Language | un
     }
     const needsCapital =
       /^$|[.!?:] $/.test(before) &&
-      /\p{Lu}/u.test(text.charAt(startIndex)) &&
+      /\P{Ll}/u.test(text.charAt(startIndex)) &&
       /\p{Ll}/u.test(nextCharacter);
     return needsCapital && !ranges.some((range) => range.startIndex === endIndex)
       ? { startIndex, endIndex: endIndex + 1, replacement: capitalize(nextCharacter) }
@@ -143,32 +146,51 @@ function deleteRanges(text: string, ranges: TextRange[], language: Language | un
   );
 }
 
-function removeQuotes(
-  { text, claims }: FieldText,
+/** Tells whether `sentence` is only sales talk, so that no fact about the product goes with it. */
+function isSalesTalk(
+  sentence: string,
+  quotes: TextRange[],
+  language: Language | undefined,
+): boolean {
+  return getWords(removeSpans(sentence, quotes)).every(
+    (word) => isStopWord(word, language) || isServiceWord(word, language) || /^\d+$/.test(word),
+  );
+}
+
+function findRemovableRanges(
+  sentence: string,
   quotes: TextRange[],
   { field, language }: FieldScope,
-  canRemoveSentence: (sentence: TextSpan) => boolean,
+): TextRange[] {
+  if (field === 'title' || field === 'highlights') {
+    return quotes.map((quote) => findRemovableRange(sentence, quote, language) ?? quote);
+  }
+  if (quotes.length > 0 && isSalesTalk(sentence, quotes, language)) {
+    return [{ startIndex: 0, endIndex: sentence.length }];
+  }
+  return quotes.flatMap((quote) => findRemovableRange(sentence, quote, language) ?? []);
+}
+
+function shiftRange({ startIndex, endIndex }: TextRange, offset: number): TextRange {
+  return { startIndex: startIndex + offset, endIndex: endIndex + offset };
+}
+
+/** Removes each quote that its sentence can do without, and leaves the others to the seller. */
+export function removeWording(
+  { text, claims }: FieldText,
+  quotes: TextRange[],
+  scope: FieldScope,
 ): string {
-  const sentences = splitSentences(text);
   const protectedClaims = claims.filter(isProtectedClaim);
-  const ranges = quotes.flatMap((quote) => {
-    const sentence = sentences.find(({ endIndex }) => endIndex > quote.startIndex);
-    if (!sentence) {
-      return [];
-    }
-    const offset = sentence.startIndex;
-    const range = findRemovableRange(
-      sentence.text,
-      { startIndex: quote.startIndex - offset, endIndex: quote.endIndex - offset },
-      language,
+  const ranges = splitSentences(text).flatMap((sentence) => {
+    const sentenceQuotes = quotes
+      .filter(
+        ({ startIndex }) => startIndex >= sentence.startIndex && startIndex < sentence.endIndex,
+      )
+      .map((quote) => shiftRange(quote, -sentence.startIndex));
+    return findRemovableRanges(sentence.text, sentenceQuotes, scope).map((range) =>
+      shiftRange(range, sentence.startIndex),
     );
-    if (range) {
-      return { startIndex: range.startIndex + offset, endIndex: range.endIndex + offset };
-    }
-    if (field === 'title' || field === 'highlights') {
-      return quote;
-    }
-    return canRemoveSentence(sentence) ? sentence : [];
   });
   return deleteRanges(
     text,
@@ -178,32 +200,6 @@ function removeQuotes(
           ({ startIndex, endIndex }) => startIndex < range.endIndex && endIndex > range.startIndex,
         ),
     ),
-    language,
-  );
-}
-
-/** Removes each quote that its sentence can do without, and leaves the others to the seller. */
-export function removeWording(
-  fieldText: FieldText,
-  quotes: TextRange[],
-  scope: FieldScope,
-): string {
-  return removeQuotes(fieldText, quotes, scope, () => false);
-}
-
-/** Like `removeWording`, but also removes a whole sentence that states no measurement of the product. */
-export function removeStatement(
-  fieldText: FieldText,
-  quotes: TextRange[],
-  scope: FieldScope,
-): string {
-  return removeQuotes(
-    fieldText,
-    quotes,
-    scope,
-    ({ text }) =>
-      text.length <= MAX_REMOVED_SENTENCE_LENGTH &&
-      !text.includes('<') &&
-      findQuantities(text).length === 0,
+    scope.language,
   );
 }

@@ -40,7 +40,7 @@ export const ENGLISH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
   },
   {
     ruleId: 'promotionalClaim',
-    phrase: anyOf`best, finest, strongest, most \w+`,
+    phrase: anyOf`best, finest, strongest, (?<=the )most \w+`,
     partner: anyOf`(?:on|in) the market, on amazon, in the world, money can buy`,
   },
   {
@@ -78,7 +78,7 @@ export const ENGLISH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
     phrase: anyOf`
       (?:climate|ocean|reef) (?:friendly|safe), (?:eco|environmentally) (?:conscious|responsible|safe|sound|sustainable), ecological(?:ly)?,
       (?:good|better|kind(?:er)?|safer?|gentler?|friendly|harmless) (?:for|to|on) (?:you and )?(?:the |our )?(?:environment|planet|earth),
-      (?:sav|protect|help|respect)(?:e|es|s|ing)? (?:the|our) (?:environment|planet|earth), environmental protection(?! agency),
+      (?:sav|protect|help|respect)(?:e|es|s|ing)? (?:the|our) (?:environment|planet|earth), environmental protection(?! agency| against),
       sustainably(?: sourced| made| produced| grown| harvested)?, sustainab(?:le|ility), zero waste, go green,
       (?:green(?:er)?|eco) (?:choice|products?|alternative|living|lifestyle|packaging|future),
       (?:low(?:er)?|minimal|reduc\w+|minimi[sz]\w+|smaller) (?:your |the |our )?(?:environmental|carbon|ecological) (?:impact|footprint)`,

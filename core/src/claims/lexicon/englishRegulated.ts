@@ -31,11 +31,11 @@ const BIOCIDE = anyOf`
   (?:${PEST}|${MICROBE}|mouse) (?:killers?|killing|repell?[ae]nts?|repellers?|repelling|deterrents?|poison|foggers?),
   (?:moth|flea|fly|bug|mosquito|ant|wasp|insect|tick) (?:sprays?|treatments?|bombs?|powder|protection)`;
 const NEGATION = anyOf`
-  \b(?:no|not|non|nor|never|without|zero|free (?:from|of)) (?:(?:an?|any|added|harsh|harmful|toxic|chemical|synthetic|using|(?:the )?use of|\w+,|\w+ (?:or|and|&)) ){0,4}`;
+  \b(?:no|not|non|nor|never|without|zero|free (?:from|of)) (?:(?:an?|any|added|harsh|harmful|toxic|chemical|synthetic|us(?:e|ing)|contain\w*|need for|(?:the )?use of|\w+,|\w+ (?:or|and|&)) ){0,4}`;
 const FREE_SUFFIX = anyOf`[\s-]free\b`;
 
 export const ENGLISH_FOOD_CONTEXT = anyOf`
-  supplement, capsules, softgels, gummies, \b\d+ (?:vegan )?tablets, tea ?bags, herbal tea, \btea\b(?! tree| light| towel), per serving, superfood, probiotic, grocery, protein powder`;
+  supplement, capsules, softgels, gummies, \b\d+ (?:vegan )?tablets, tea ?bags, herbal tea, \btea\b(?! tree| light| towel), per serving, superfood, grocery, protein powder`;
 
 /** Medical, health and biocide wording, which only an authorised product may use. */
 export const ENGLISH_REGULATED_PATTERNS: ClaimPattern[] = [
@@ -97,7 +97,7 @@ export const ENGLISH_REGULATED_PATTERNS: ClaimPattern[] = [
     phrase: anyOf`
       kill(?:s|ing)?, eliminat\w+, destroy\w*, eradicat\w+, exterminat\w+, repel(?:s|ling)?, deter(?:s|ring)?, inhibit\w*, prevent(?:s|ing)?, fights?, combats?,
       (?:gets?|getting) rid of, (?:effective|protects?|protection) against, wards? off, resists?, resistant to`,
-    partner: anyOf`${MICROBE}, ${PEST}`,
+    partner: anyOf`${MICROBE}, ${PEST}, (?:re)?infestations?`,
     notAfter: NEGATION,
     notNear: anyOf`\b(?:nets?|netting|mesh|screens?|swatter|spider veins|fly ?aways?)\b`,
   },
@@ -105,6 +105,12 @@ export const ENGLISH_REGULATED_PATTERNS: ClaimPattern[] = [
     ruleId: 'biocideClaim',
     phrase: anyOf`keep(?:s|ing)? (?:\w+ )?${PEST} (?:away|at bay)`,
     notNear: anyOf`\b(?:nets?|netting|mesh|screens?)\b`,
+  },
+  {
+    ruleId: 'biocideClaim',
+    phrase: anyOf`repell?[ae]nts?`,
+    productContext: String.raw`\b${PEST}\b`,
+    notAfter: anyOf`(?:water|stain|oil|dirt|dust|rain|liquid)[\s-]`,
   },
   {
     ruleId: 'biocideSafetyWording',

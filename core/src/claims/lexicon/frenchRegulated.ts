@@ -25,7 +25,7 @@ const BIOCIDE = anyOf`
 const NEGATION = anyOf`
   \b(?:sans|aucune?|ni|non|pas|exempte?s?|zéro|0 ?%) (?:(?:de|aucun|produits?|substances?|agents?|utiliser|utilisation|ajout|\w+,|\w+ (?:ou|et)) ){0,4}(?:d')?`;
 
-export const FRENCH_FOOD_CONTEXT = anyOf`compléments? alimentaires?, supplement, gélules, gummies, tisane, infusion, \bthé (?:vert|noir|bio|détox|minceur), superaliment, probiotique, grocery, dose journalière`;
+export const FRENCH_FOOD_CONTEXT = anyOf`compléments? alimentaires?, supplement, gélules, gummies, tisane, infusion, \bthé (?:vert|noir|bio|détox|minceur), superaliment, grocery, dose journalière`;
 
 /** Medical, health and biocide wording, which only an authorised product may use. */
 export const FRENCH_REGULATED_PATTERNS: ClaimPattern[] = [
@@ -34,7 +34,7 @@ export const FRENCH_REGULATED_PATTERNS: ClaimPattern[] = [
     ruleId: 'medicalClaim',
     phrase: anyOf`
       anti ?(?:inflammatoires?|douleurs?|démangeaisons?|grattage|septiques?|myco[st]iques?|prurigineu\w+|dépresseurs?|ronflements?|${DISEASE}), antalgiques?, analgésiques?,
-      cicatris(?:ante?s?|ation|er?), guéri(?:t|r|ssent|son), curati(?:f|ve)s?, (?:vertus|propriétés|effets?|action) (?:thérapeutiques?|médicinales?), fait baisser (?:la tension|le cholestérol)`,
+      cicatris(?:ante?s?|ation|er?), guéri(?:t|r|ssent|son), (?:vertus|propriétés|effets?) (?:thérapeutiques?|médicinales?|curati(?:f|ve)s?), fait baisser (?:la tension|le cholestérol)`,
     notAfter: NEGATION,
     notNear: anyOf`${WARNING}, \b${PEST}\b`,
   },
@@ -71,7 +71,7 @@ export const FRENCH_REGULATED_PATTERNS: ClaimPattern[] = [
   {
     ruleId: 'biocideClaim',
     phrase: anyOf`tu(?:e|ent|er|ant), élimin\w+, détrui\w+, éradi\w+, extermin\w+, repouss\w+, éloign\w+, chass(?:e|ent|er), combat\w*, contre, débarrass\w+, empêch\w+, inhib\w+, fait fuir, prot[eé]g\w+ (?:\w+ ){0,3}des`,
-    partner: anyOf`${MICROBE}, ${PEST}`,
+    partner: anyOf`${MICROBE}, ${PEST}, (?:ré)?infestations?`,
     notAfter: NEGATION,
     notNear: anyOf`moustiquaire, filet, grillage, tapis de souris, clavier`,
   },

@@ -75,7 +75,7 @@ export const GERMAN_COMMERCIAL_PATTERNS: ClaimPattern[] = [
       umwelt(?:bewusst|gerecht|sicher)\w*, (?:klima|ressourcen|riff|korallen|meeres) ?(?:freundlich|schonend)\w*, ökologisch\w*, der umwelt zuliebe, zero waste,
       (?:gut|besser|schonend|sanft|sicher|unbedenklich|unschädlich) (?:für|zur?) (?:\w+ (?:und|&) )?(?:die |den |unsere )?(?:umwelt|planeten|natur),
       (?:schon|schütz)(?:t|en) (?:sie )?(?:\w+ )?(?:die|unsere) umwelt, umwelt (?:zu )?(?:schonen|schützen), umweltschutz\w*, grüne (?:wahl|alternative)`,
-    notBefore: anyOf`\s(?:anbau|land(?:bau|wirtschaft))`,
+    notBefore: anyOf`\s(?:anbau|land(?:bau|wirtschaft)|gleichgewicht)`,
     notNear: anyOf`eu ecolabel, eu umweltzeichen, blaue[mnr]? engel`,
   },
   {

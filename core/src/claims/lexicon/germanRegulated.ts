@@ -15,7 +15,7 @@ const TREATMENT = anyOf`
   beugt, vor(?:zu)?beug\w+, hemm(?:t|en), beruhig\w+, befrei\w+, therapie, gegen, anti, (?:hilft|helfen|hilfe|wirkt|wirksam|anwendung|ideal|creme|salbe) bei`;
 const WARNING = anyOf`nicht (?:an|ver)wenden, nicht geeignet, konsultier, ärztlichen rat, rücksprache`;
 
-const MICROBE = anyOf`\w{0,12}bakterien\w*, keimen?, viren, mikroben, mikroorganismen, \w{0,12}erregern?, schimmel\w*, algen\w*, grünbelag`;
+const MICROBE = anyOf`\w{0,12}bakterien\w*, keimen?, viren, mikroben, mikroorganismen, (?:krankheits)?erregern?, schimmel\w*, algen\w*, grünbelag`;
 const PEST_NAME = anyOf`
   motten, mücken, insekten, ungeziefer, schädling(?:en?|s), zecken, floh, flöhe, milben, ameisen, wespen, fliegen, spinnen, wanzen, schaben,
   kakerlaken, silberfisch(?:chen|e)?, larven, käfer, mäuse, ratten, marder, schnecken, maulwurf, moskitos?, unkraut, holzwurm`;
@@ -24,10 +24,10 @@ const BIOCIDE = anyOf`
   (?:bakteri|viru|fungi|insekti|bio|akari|rodenti|algi|larvi|levuro)zid, bakteriostatisch, repellent, fraßköder,
   (?:${PEST_NAME}|schimmel|algen|grünbelag) ?(?:schutz|abwehr|spray|gift|mittel|vernicht|bekämpf|killer|stopp?\b|schreck|vertreib|abweisend|entferner|hemmend|resistent|papier|kugeln|köder)`;
 const NEGATION = anyOf`
-  \b(?:ohne|kein\w*|nicht|weder|frei von|verzicht\w* auf) (?:(?:den|jegliche\w?|chemische\w?|schädliche\w?|giftige\w?|synthetische\w?|aggressive\w?|(?:einsatz|zusatz|verwendung) von|\w+,|\w+ (?:oder|und|noch|&)) ){0,4}`;
+  \b(?:ohne|kein\w*|nicht|weder|frei von|verzicht\w* auf|alternative zur?|statt) (?:(?:den|dass|jegliche\w?|chemische\w?|schädliche\w?|giftige\w?|synthetische\w?|aggressive\w?|(?:einsatz|zusatz|verwendung) von|\w+,|\w+ (?:oder|und|noch|&)) ){0,4}`;
 const BARRIER = anyOf`gitter, netz, vorhang, rollo, \btür, fenster, kleidersack, kleiderhülle`;
 
-export const GERMAN_FOOD_CONTEXT = anyOf`nahrungsergänz, supplement, kapseln, presslinge, tagesdosis, hochdosiert, verzehr, tee\b, superfood, probioti, grocery, proteinpulver, \bwein\b, \bbier\b, kaffee`;
+export const GERMAN_FOOD_CONTEXT = anyOf`nahrungsergänz, supplement, kapseln, presslinge, tagesdosis, verzehr, tee\b, superfood, grocery, proteinpulver, \bwein\b, \bbier\b, kaffee`;
 
 /** Medical, health and biocide wording, which only an authorised product may use. */
 export const GERMAN_REGULATED_PATTERNS: ClaimPattern[] = [
@@ -80,7 +80,7 @@ export const GERMAN_REGULATED_PATTERNS: ClaimPattern[] = [
     phrase: anyOf`
       (?:ab)?(?:ge|zu)?töt\w+, vernicht\w+, beseitig\w+, eliminier\w+, bekämpf\w+, vertreib\w+, wehrt, ab(?:zu)?wehr\w*, fern(?:(?:zu)?halten|hält)?, hemm(?:t|en), verhinder[nt],
       gegen, (?:schutz|schützt|schützen) (?:\w+ ){0,4}vor, loswerden, abschreck\w+, entfernt \d+\w*`,
-    partner: anyOf`${MICROBE}, \w{0,16}${PEST_NAME}(?:n|befall|larven|eier)?`,
+    partner: anyOf`${MICROBE}, \w{0,16}${PEST_NAME}(?:n|befall|larven|eier)?, (?:neu|wieder)?befalls?`,
     notAfter: NEGATION,
     notNear: BARRIER,
   },

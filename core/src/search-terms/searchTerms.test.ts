@@ -1,0 +1,149 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { buildSearchTerms, findMissingTerms, getMainSearchTerm } from '.';
+
+describe('buildSearchTerms', () => {
+  it('removes duplicates and title words, and says why', () => {
+    const result = buildSearchTerms({ text: 'Flask, gym;\n FLASK  bottle', title: 'Steel Bottle' });
+
+    expect(result).toEqual({
+      searchTerms: 'flask gym',
+      byteCount: 9,
+      isTrimmed: false,
+      prohibitedWords: [],
+      removedWords: [
+        { word: 'flask', reason: 'duplicate' },
+        { word: 'bottle', reason: 'inTitle' },
+      ],
+    });
+  });
+
+  it('treats composed and decomposed umlauts as one word of two-byte letters', () => {
+    expect(buildSearchTerms({ text: 'küche ku\u0308che' })).toMatchObject({
+      searchTerms: 'küche',
+      byteCount: 6,
+    });
+  });
+
+  it('keeps measurements and hyphenated words whole', () => {
+    expect(buildSearchTerms({ text: '1,5l,usb-c,18/8' }).searchTerms).toBe('1,5l usb-c 18/8');
+  });
+
+  it("removes the filler words and plurals of the marketplace's language", () => {
+    expect(
+      buildSearchTerms({ text: 'flasche für flaschen sport', marketplace: 'DE' }).searchTerms,
+    ).toBe('flasche sport');
+  });
+
+  it('keeps exactly 249 bytes', () => {
+    expect(buildSearchTerms({ text: `${'a'.repeat(246)} bc` })).toMatchObject({
+      byteCount: 249,
+      isTrimmed: false,
+    });
+  });
+
+  it('skips a whole word that passes the limit and still adds a shorter one', () => {
+    const result = buildSearchTerms({ text: `${'a'.repeat(245)} flask gym` });
+
+    expect(result).toMatchObject({
+      byteCount: 249,
+      isTrimmed: true,
+      removedWords: [{ word: 'flask', reason: 'overLimit' }],
+    });
+  });
+
+  it('flags prohibited words and keeps them', () => {
+    const result = buildSearchTerms({
+      text: 'cheap norvik nike B0ABCDE123 latest new york',
+      brand: 'Norvik',
+    });
+
+    expect(result.prohibitedWords.map(({ text, reason }) => `${text} ${reason}`)).toEqual([
+      'cheap subjective',
+      'norvik brand',
+      'nike brand',
+      'b0abcde123 asin',
+      'latest temporary',
+    ]);
+  });
+
+  it('removes prohibited words on request', () => {
+    expect(
+      buildSearchTerms({ text: 'gourde pas cher sport', shouldRemoveProhibited: true }).searchTerms,
+    ).toBe('gourde sport');
+  });
+
+  it('never exceeds 249 bytes and counts them exactly', () => {
+    fc.assert(
+      fc.property(fc.array(fc.string({ unit: 'binary' }), { size: 'medium' }), (words) => {
+        const { searchTerms, byteCount } = buildSearchTerms({ text: words.join(' ') });
+
+        expect(Buffer.byteLength(searchTerms)).toBe(byteCount);
+        expect(byteCount).toBeLessThanOrEqual(249);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
+
+describe('findMissingTerms', () => {
+  function findTerms(marketplace, title, competitors) {
+    return findMissingTerms(
+      { marketplace, title },
+      competitors.map(([brand, text]) => ({ marketplace, brand, title: `${brand} ${text}` })),
+    );
+  }
+
+  it('ranks the terms and counts the listings that use each', () => {
+    const terms = findTerms('UK', 'Norvik Water Bottles', [
+      ['Alpa', 'Water Bottle, Flask, Leakproof'],
+      ['Berg', 'Bottle, Flasks'],
+      ['Cora', 'Flask, Leakproof'],
+    ]);
+
+    expect(terms).toEqual([
+      { term: 'flask', listingCount: 3, competitorCount: 3 },
+      { term: 'leakproof', listingCount: 2, competitorCount: 3 },
+    ]);
+  });
+
+  it('suggests no brand, product line, claim, size or colour', () => {
+    const terms = findTerms('UK', 'Norvik Bottle', [
+      ['Alpa', 'Trekmaster Bottle, Eco-Friendly, Antibacterial, 500 ml, Blue, XL'],
+      ['Berg', 'Bottle for Alpa and Nike, Eco-Friendly, Antibacterial, 500 ml, Blue, XL'],
+    ]);
+
+    expect(terms).toEqual([]);
+  });
+
+  it('keeps a fixed pair of words together', () => {
+    const terms = findTerms('UK', 'Norvik Bottle', [
+      ['Alpa', 'Bottle, Stainless Steel'],
+      ['Berg', 'Bottle in Stainless Steel'],
+    ]);
+
+    expect(terms.map(({ term }) => term)).toEqual(['stainless steel']);
+  });
+
+  it('finds a term inside a German compound', () => {
+    const terms = findTerms('DE', 'Norvik Edelstahlflasche', [
+      ['Alpa', 'Flasche, Edelstahl, auslaufsicher'],
+      ['Berg', 'Flaschen aus Edelstahl, auslaufsicher'],
+    ]);
+
+    expect(terms.map(({ term }) => term)).toEqual(['auslaufsicher']);
+  });
+});
+
+describe('getMainSearchTerm', () => {
+  it.each([
+    ['UK', 'BEST SELLER!!! Norvik Premium Steel Water Bottle 750ml for Gym Bag', 'water bottle'],
+    ['UK', 'Norvik Bottle Brush, 2 Pack', 'bottle brush'],
+    ['DE', 'Norvik – Edelstahl Trinkflasche 750 ml mit Bürste', 'trinkflasche'],
+    ['FR', 'Norvik Lot de 2 Planches à découper en bambou', 'planches à découper'],
+    ['IT', 'Norvik Borraccia termica in acciaio 750 ml', 'borraccia termica'],
+    ['UK', '', ''],
+  ])('on %s, searches for "%s" as "%s"', (marketplace, title, expected) => {
+    expect(getMainSearchTerm({ marketplace, title, brand: 'Norvik' })).toBe(expected);
+  });
+});
