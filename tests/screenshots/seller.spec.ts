@@ -1,3 +1,4 @@
+import { setSyncStatus } from '@shelfgrade/backend/src/seller/syncStatus';
 import { runOfferChecks, runSellerSync, seedSeller } from '../../dev/seed/seedSeller';
 import { expireSellerGrant, setSellerCondition } from '../../dev/seed/sellerControls';
 import { captureScreen } from '../support/captureScreen';
@@ -15,13 +16,26 @@ test('linking', async ({ page, user }) => {
   await captureWithText(page, 'Link your seller account to get this', 'offers-unlinked');
   await openRoute(page, '/seller-link?failure=consentRefused');
   await captureWithText(page, 'Your account wasn’t linked', 'seller-link-refused');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await openRoute(page, '/seller-link?amazonCallbackUri=uri&amazonState=state');
   await captureWithText(page, 'Confirm your Amazon link', 'seller-link-renewal');
 });
 
+test('the first sync', async ({ page, user }) => {
+  await setFaults([{ service: 'amazon', mode: 'forbidden', urlPart: 'marketplaceIds' }]);
+  await seedSeller(user);
+  await setSyncStatus(user.context, 'pending');
+  await signIn(page, user);
+  await captureWithText(page, 'Getting your figures', 'home-first-sync');
+});
+
 test('a linked seller', async ({ page, context, user }) => {
-  await setSellerCondition(user, { type: 'suppressed', sku: 'NV-BOTTLE-750', marketplace: 'DE', isActive: true });
+  await setSellerCondition(user, {
+    type: 'suppressed',
+    sku: 'NV-BOTTLE-750',
+    marketplace: 'DE',
+    isActive: true,
+  });
   await seedSeller(user);
   await signIn(page, user);
   await captureWithText(page, 'Sales, last 30 days', 'home-all');
@@ -32,11 +46,11 @@ test('a linked seller', async ({ page, context, user }) => {
   await openRoute(page, '/issues');
   await captureWithText(page, 'Next step', 'issues', { height: 1_100 });
   await openRoute(page, '/offers');
-  await captureWithText(page, 'First look', 'offers-provisional');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await captureWithText(page, 'Provisional until', 'offers-provisional');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await runOfferChecks(user);
   await openRoute(page, '/offers');
-  await captureWithText(page, /most to gain first$/, 'offers');
+  await captureWithText(page, 'most to gain first', 'offers');
   await page.getByRole('textbox').fill('kettle');
   await captureWithText(page, 'No matching offer', 'offers-no-match');
 

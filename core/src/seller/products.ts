@@ -54,13 +54,16 @@ export function groupOffersByProduct(offers: readonly Offer[]): SellerProduct[] 
 
 /** Also makes an umlaut and its spelling with "e" equal, so that "gruen" finds "grün". */
 function foldSearchText(text: string): string {
-return foldText(text).replace(/([aou])e/g, '$1');
+  return foldText(text).replace(/([aou])e/g, '$1');
 }
 
 /** Keeps the products whose titles, ASIN and SKUs contain every word of `searchText`. */
 export function searchProducts(products: SellerProduct[], searchText: string): SellerProduct[] {
   const productInput = parseProductInput(searchText);
-const words = productInput.kind === 'asin' ? [foldSearchText(productInput.asin)] : foldSearchText(searchText).match(/\p{L}+|\p{N}+/gu);
+  const words =
+    productInput.kind === 'asin'
+      ? [foldSearchText(productInput.asin)]
+      : foldSearchText(searchText).match(/\p{L}+|\p{N}+/gu);
   if (!words) {
     return products;
   }
@@ -72,11 +75,16 @@ const words = productInput.kind === 'asin' ? [foldSearchText(productInput.asin)]
   });
 }
 
-/** Keeps only the offers that have a finding of `ruleId`, and orders their products anew. */
+/** Keeps only the offers that have a finding of `ruleId`, with that rule first, and orders them anew. */
 export function filterProductsByRule(products: SellerProduct[], ruleId: RuleId): SellerProduct[] {
-  return groupOffersByProduct(
-    products.flatMap(({ offers }) => offers.filter(({ audit }) => audit?.ruleIds.includes(ruleId))),
-  );
+  const matchingOffers = products
+    .flatMap(({ offers }) => offers)
+    .flatMap(({ audit, ...offer }) =>
+      audit?.ruleIds.includes(ruleId)
+        ? { ...offer, audit: { ...audit, ruleIds: [...new Set([ruleId, ...audit.ruleIds])] } }
+        : [],
+    );
+  return groupOffersByProduct(matchingOffers);
 }
 
 /** Counts the products that have a finding of each rule, most frequent first. */

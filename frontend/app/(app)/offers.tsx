@@ -2,11 +2,11 @@ import type { Offer } from '@shelfgrade/core/seller';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../src/components/common';
+import { AppText, Row } from '../../src/components/common';
 import { ListScreen } from '../../src/components/layout';
 import { EmptyProductList } from '../../src/components/seller/EmptyProductList';
 import { getPagingProps } from '../../src/components/seller/getPagingProps';
-import { ProductCard } from '../../src/components/seller/ProductCard';
+import { ProductCard, ProvisionalMark } from '../../src/components/seller/ProductCard';
 import { FindingFilter, ProductSearch } from '../../src/components/seller/ProductFilters';
 import { useMarketplaceParameter } from '../../src/hooks/seller/useMarketplaceParameter';
 import { useOpenOfferCheck } from '../../src/hooks/seller/useOpenOfferCheck';
@@ -16,21 +16,22 @@ export default function OffersRoute(): ReactNode {
   const { t } = useTranslation();
   const list = useProductList(useMarketplaceParameter());
   const { openCheck, pendingOffer } = useOpenOfferCheck();
-const productCount = list.query.data?.pages[0]?.totalCount ?? 0;
+  const productCount = list.query.data?.pages[0]?.totalCount ?? 0;
   const hasProvisionalScore = list.products.some(({ offers }) =>
     offers.some(({ audit }) => audit?.isProvisional),
   );
-  
-function openOffer(offer: Offer): void {
-if (offer.isInCatalog) {
-openCheck(offer);
-} else {
-// It cannot be checked; its issue says why.
-router.push({ pathname: '/issues', params: { marketplace: offer.marketplace } });
-}
-}
 
-return (<ListScreen
+  function openOffer(offer: Offer): void {
+    if (offer.isInCatalog) {
+      openCheck(offer);
+    } else {
+      // It cannot be checked; its issue says why.
+      router.push({ pathname: '/issues', params: { marketplace: offer.marketplace } });
+    }
+  }
+
+  return (
+    <ListScreen
       title={t('seller.offers.title')}
       onRefresh={list.query.refetch}
       listHeader={
@@ -40,8 +41,15 @@ return (<ListScreen
           {productCount > 0 && (
             <AppText variant="caption" color="neutral">
               {t('seller.offers.count', { count: productCount })}
-              {hasProvisionalScore && `. ${t('seller.offers.provisionalNote')}`}
             </AppText>
+          )}
+          {hasProvisionalScore && (
+            <Row>
+              <ProvisionalMark />
+              <AppText variant="caption" color="neutral" fill>
+                {t('seller.offers.provisionalNote')}
+              </AppText>
+            </Row>
           )}
         </>
       }
@@ -49,7 +57,9 @@ return (<ListScreen
         ...getPagingProps(list.query),
         data: list.products,
         keyExtractor: ({ key }) => key,
-        renderItem: ({ item }) => <ProductCard product={item} pendingOffer={pendingOffer} onSelectOffer={openOffer} />,
+        renderItem: ({ item }) => (
+          <ProductCard product={item} pendingOffer={pendingOffer} onSelectOffer={openOffer} />
+        ),
         ListEmptyComponent: <EmptyProductList list={list} />,
       }}
     />

@@ -46,6 +46,24 @@ function SellerFigures({
   );
 }
 
+function UnlinkedDashboard(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column gap="md">
+      <LinkSellerCard />
+      <RowGroup>
+        <ListRow
+          icon="checkmark-circle-outline"
+          tone="primary"
+          title={t('seller.home.checkTitle')}
+          description={t('seller.home.checkDescription')}
+          onPress={() => router.navigate('/check')}
+        />
+      </RowGroup>
+    </Column>
+  );
+}
+
 /** Everything on Home above the alerts. */
 export function HomeDashboard(): ReactNode {
   const query = useSellerDashboard();
@@ -64,7 +82,7 @@ export function HomeDashboard(): ReactNode {
             )}
           </Column>
         ) : (
-          <LinkSellerCard />
+          <UnlinkedDashboard />
         )
       }
     </QueryView>

@@ -16,9 +16,17 @@ import {
   ProductThumbnail,
   Row,
   ScoreRing,
-  Tag,
   Touchable,
 } from '../common';
+
+export function ProvisionalMark(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column role="img" aria-label={t('seller.offers.provisional')}>
+      <Icon name="hourglass-outline" size={16} />
+    </Column>
+  );
+}
 
 function FindingSummary({ offer: { audit, isInCatalog } }: { offer: Offer }): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +44,12 @@ function FindingSummary({ offer: { audit, isInCatalog } }: { offer: Offer }): Re
     : finding;
 }
 
-interface OfferRowProps { offer: Offer; showsSku: boolean; isPending: boolean; onPress: () => void }
+interface OfferRowProps {
+  offer: Offer;
+  showsSku: boolean;
+  isPending: boolean;
+  onPress: () => void;
+}
 
 function OfferRow({ offer, showsSku, isPending, onPress }: OfferRowProps): ReactNode {
   const { t } = useTranslation();
@@ -72,7 +85,7 @@ function OfferRow({ offer, showsSku, isPending, onPress }: OfferRowProps): React
             <FindingSummary offer={offer} />
           </AppText>
         </Column>
-        {audit?.isProvisional && <Tag label={t('seller.offers.provisional')} />}
+        {audit?.isProvisional && <ProvisionalMark />}
         {audit && <ScoreRing score={audit.score} size={40} />}
         {isPending ? <ActivityIndicator size={16} /> : <Icon name="chevron-forward" size={16} />}
       </Row>
@@ -85,13 +98,16 @@ interface ProductCardProps {
   /** Draws an outline, for a card on a surface of its own colour. */
   isOutlined?: boolean;
   /** The offer whose check is being opened. */
-pendingOffer?: OfferIdentity;
-onSelectOffer: (offer: Offer) => void;
+  pendingOffer?: OfferIdentity;
+  onSelectOffer: (offer: Offer) => void;
 }
 
 export function ProductCard({
   product: { offers },
-  isOutlined, pendingOffer, onSelectOffer }: ProductCardProps): ReactNode {
+  isOutlined,
+  pendingOffer,
+  onSelectOffer,
+}: ProductCardProps): ReactNode {
   const styles = useStyles();
   const language = useLanguage();
   const { title, thumbnailUrl, asin, sku } =
@@ -114,7 +130,12 @@ export function ProductCard({
       {offers.map((offer) => (
         <Fragment key={`${offer.marketplace} ${offer.sku}`}>
           <Divider />
-          <OfferRow offer={offer} showsSku={!hasOneSku} isPending={offer === pendingOffer} onPress={() => onSelectOffer(offer)} />
+          <OfferRow
+            offer={offer}
+            showsSku={!hasOneSku}
+            isPending={offer === pendingOffer}
+            onPress={() => onSelectOffer(offer)}
+          />
         </Fragment>
       ))}
     </Card>

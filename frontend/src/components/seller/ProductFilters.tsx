@@ -8,9 +8,16 @@ import type { ProductList } from '../../hooks/seller/useProductList';
 import { ChipGroup, IconButton, TextField, type Option } from '../common';
 import { MarketplaceFilter } from './MarketplaceFilter';
 
-export function ProductSearch({ list: { filters, setFilters } }: { list: ProductList }): ReactNode {
+export function ProductSearch({
+  list: { filters, setFilters, query },
+}: {
+  list: ProductList;
+}): ReactNode {
   const { t } = useTranslation();
   const setSearchText = (searchText: string): void => setFilters({ ...filters, searchText });
+  if (query.isLoadingError && !Object.values(filters).some(Boolean)) {
+    return null;
+  }
   return (
     <>
       <TextField

@@ -31,7 +31,7 @@ function Totals({ totals }: { totals: SalesTotal[] }): ReactNode {
     return <AppText variant="display">{UNKNOWN_VALUE}</AppText>;
   }
   return totals.map(({ currency, revenue, changeRatio }) => (
-    <Row key={currency} wrap style={styles.wrappingRow}>
+    <Row key={currency} wrap style={styles.total}>
       <AppText variant={totals.length > 1 ? 'headline' : 'display'}>
         {formatMoney(revenue, currency, 0)}
       </AppText>
@@ -61,14 +61,19 @@ export function SalesCard({
   const issueColor = issueCount ? 'error' : 'text';
   return (
     <Card gap="md">
-      <Column gap="none">
-        <Row align="flex-start" justify="space-between" wrap>
-          <Column gap="none" style={styles.totals}>
+      <Row align="stretch" justify="space-between" wrap>
+        <Column gap="none" style={styles.totals}>
+          <AppText variant="caption" color="neutral">
+            {t('seller.home.sales')}
+          </AppText>
+          <Totals totals={totals} />
+          {totals.some(({ changeRatio }) => changeRatio !== undefined) && (
             <AppText variant="caption" color="neutral">
-              {t('seller.home.sales')}
+              {t('seller.home.changeCaption')}
             </AppText>
-            <Totals totals={totals} />
-          </Column>
+          )}
+        </Column>
+        <Column gap="none" justify="space-between">
           <Row align="flex-start" gap="md">
             <Column gap="xs" accessible>
               <AppText variant="caption" color="neutral">
@@ -95,21 +100,14 @@ export function SalesCard({
               </Row>
             </Touchable>
           </Row>
-        </Row>
-        <Row justify="space-between" wrap style={styles.wrappingRow}>
-          {totals.some(({ changeRatio }) => changeRatio !== undefined) && (
-            <AppText variant="caption" color="neutral">
-              {t('seller.home.changeCaption')}
-            </AppText>
-          )}
           {allSales.length > 0 && (
             <SyncTimestamp
               syncedAtMs={Math.min(...allSales.map(({ syncedAtMs }) => syncedAtMs))}
               hasRefreshFailed={hasRefreshFailed}
             />
           )}
-        </Row>
-      </Column>
+        </Column>
+      </Row>
       <SalesChart allSales={allSales} />
     </Card>
   );
@@ -117,6 +115,6 @@ export function SalesCard({
 
 const styles = StyleSheet.create({
   totals: { flexShrink: 1 },
-  wrappingRow: { rowGap: 0, columnGap: 6 },
+  total: { rowGap: 0, columnGap: 6 },
   issues: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, gap: spacing.xs },
 });

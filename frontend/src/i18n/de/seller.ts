@@ -22,10 +22,13 @@ export const seller: typeof english = {
     completed: 'Verkäuferkonto verknüpft',
     failedTitle: 'Ihr Konto wurde nicht verknüpft',
     renewalTitle: 'Amazon-Verknüpfung bestätigen',
-    renewalMessage: 'Ein weiterer Schritt bei Amazon verknüpft Ihr Verkäuferkonto für ein Jahr mit {{email}}.',
+    renewalMessage:
+      'Ein weiterer Schritt bei Amazon verknüpft Ihr Verkäuferkonto für ein Jahr mit {{email}}.',
     renewalAction: 'Weiter zu Amazon',
   },
   home: {
+    checkTitle: 'Ein Angebot bewerten',
+    checkDescription: 'Korrekturen sehen, auch ohne Verknüpfung',
     sales: 'Umsatz, 30 Tage',
     units: 'Einheiten',
     openIssues: 'Probleme',
@@ -99,9 +102,9 @@ export const seller: typeof english = {
     noFindings: 'Nichts zu korrigieren',
     moreFindings: '{{finding}} und {{count}} mehr',
     notInCatalog: 'Nicht im Amazon-Katalog',
-    provisional: 'Vorläufig',
+    provisional: 'Vorläufige Punktzahl',
     provisionalNote:
-      '„Vorläufig“ bewertet den Text und die Zahl der Bilder. Wettbewerber, Hauptbild und Rezensionen folgen im Hintergrund oder wenn Sie die Prüfung öffnen.',
+      'Vorläufig, bis Wettbewerber, Hauptbild und Rezensionen gelesen sind. Öffnen Sie das Angebot, um es jetzt zu prüfen.',
     emptyTitle: 'Noch keine Angebote',
     emptyMessage:
       'Ihre Angebote erscheinen hier binnen einer Stunde, sobald sie bei Amazon online sind.',
@@ -112,11 +115,11 @@ export const seller: typeof english = {
   },
   settings: {
     validUntil: 'Gültig bis {{date}}',
-    notLinked: 'Nötig für Umsatz, Angebotsbewertung und Warnungen.',
+    notLinked: 'Nötig für Umsatz, Angebotsbewertung und Meldungen.',
     unlink: 'Verkäuferkonto trennen',
     unlinkQuestion: 'Verkäuferkonto trennen?',
     unlinkExplanation:
-      'Die Überwachung endet. Shelfgrade löscht seinen Zugriff und seine Kopie Ihrer Umsätze, Angebote, Warnungen, beobachteten Suchbegriffe und Änderungsvorschläge. Bei Amazon ändert sich nichts.',
+      'Die Überwachung endet. Shelfgrade löscht seinen Zugriff und seine Kopie Ihrer Umsätze, Angebote, Meldungen, beobachteten Suchbegriffe und Änderungsvorschläge. Bei Amazon ändert sich nichts.',
     unlinkAction: 'Trennen',
     unlinkedTitle: 'Getrennt und gelöscht',
     unlinkedMessage:

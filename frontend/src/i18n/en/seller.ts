@@ -18,10 +18,13 @@ export const seller = {
     completed: 'Seller account linked',
     failedTitle: 'Your account wasn’t linked',
     renewalTitle: 'Confirm your Amazon link',
-    renewalMessage: 'One more step on Amazon’s page links your seller account to {{email}} for a year.',
+    renewalMessage:
+      'One more step on Amazon’s page links your seller account to {{email}} for a year.',
     renewalAction: 'Continue to Amazon',
   },
   home: {
+    checkTitle: 'Score any listing',
+    checkDescription: 'See what to fix, with no link needed',
     sales: 'Sales, last 30 days',
     units: 'Units',
     openIssues: 'Open issues',
@@ -89,9 +92,9 @@ export const seller = {
     noFindings: 'Nothing to fix',
     moreFindings: '{{finding}} and {{count}} more',
     notInCatalog: 'Not in Amazon’s catalogue',
-    provisional: 'First look',
+    provisional: 'Provisional score',
     provisionalNote:
-      'A “first look” scores the text and the number of images. Competitors, the main image and reviews follow in the background, or when you open the check.',
+      'Provisional until competitors, the main image and reviews are read. Open the offer to complete it now.',
     emptyTitle: 'No offers yet',
     emptyMessage: 'Your offers appear here within an hour of going live on Amazon.',
     noMatchTitle: 'No matching offer',

@@ -22,10 +22,13 @@ export const seller: typeof english = {
     completed: 'Compte vendeur associé',
     failedTitle: 'Votre compte n’a pas été associé',
     renewalTitle: 'Confirmez votre association à Amazon',
-    renewalMessage: 'Une dernière étape sur la page d’Amazon associe votre compte vendeur à {{email}} pour un an.',
+    renewalMessage:
+      'Une dernière étape sur la page d’Amazon associe votre compte vendeur à {{email}} pour un an.',
     renewalAction: 'Continuer sur Amazon',
   },
   home: {
+    checkTitle: 'Noter une fiche produit',
+    checkDescription: 'Voyez quoi corriger, même sans association',
     sales: 'Ventes sur 30 jours',
     units: 'Unités',
     openIssues: 'Problèmes',
@@ -98,9 +101,9 @@ export const seller: typeof english = {
     noFindings: 'Rien à corriger',
     moreFindings: '{{finding}} et {{count}} de plus',
     notInCatalog: 'Absente du catalogue d’Amazon',
-    provisional: 'Provisoire',
+    provisional: 'Note provisoire',
     provisionalNote:
-      'Une note « provisoire » porte sur le texte et le nombre d’images. Les concurrents, l’image principale et les avis suivent en arrière-plan, ou quand vous ouvrez l’audit.',
+      'Note provisoire, en attendant les concurrents, l’image principale et les avis. Ouvrez l’offre pour la compléter.',
     emptyTitle: 'Pas encore d’offre',
     emptyMessage:
       'Vos offres apparaissent ici dans l’heure qui suit leur mise en ligne sur Amazon.',
