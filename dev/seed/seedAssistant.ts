@@ -10,7 +10,7 @@ const GOALS: (GoalInput & { remainingDayCount: number })[] = [
     text: 'Grow in Germany',
     metric: 'revenue',
     marketplace: 'DE',
-    targetValue: 25_000,
+    targetValue: 32_000,
     remainingDayCount: 80,
   },
   {

@@ -4,12 +4,31 @@ import { seedReplies } from '../../dev/seed/seedReplies';
 import { seedReviews } from '../../dev/seed/seedReviews';
 import { runSellerSync, seedSeller } from '../../dev/seed/seedSeller';
 import { seedUnitCosts } from '../../dev/seed/seedUnitCosts';
-import { openAssistant, sendQuestion, startVoiceConversation, wakeAssistant } from '../support/assistant';
+import {
+  openAssistant,
+  sendQuestion,
+  startVoiceConversation,
+  wakeAssistant,
+} from '../support/assistant';
 import { captureScreen } from '../support/captureScreen';
-import { expect, getVisibleText, openRoute, setFaults, setPreviewValue, test } from '../support/fixtures';
+import {
+  expect,
+  getVisibleText,
+  openRoute,
+  setFaults,
+  setPreviewValue,
+  test,
+} from '../support/fixtures';
 
 async function seedAssistantData(user) {
-  for (const seedData of [seedSeller, seedReviews, seedReplies, seedUnitCosts, seedAssistant, seedAlerts]) {
+  for (const seedData of [
+    seedSeller,
+    seedReviews,
+    seedReplies,
+    seedUnitCosts,
+    seedAssistant,
+    seedAlerts,
+  ]) {
     await seedData(user);
   }
 }
@@ -45,6 +64,9 @@ test('the assistant of a linked seller', async ({ page, user }) => {
   await captureWithText(page, 'Save goal', 'suggested-goal');
   await pressButton(page, 'Save goal');
 
+  await sendQuestion(page, 'Draft a reply to a critical review');
+  await captureWithText(page, 'Passed the policy check', 'reply-draft');
+
   await sendQuestion(page, 'Suggest a better title');
   await captureWithText(page, 'Allow in Settings', 'proposal');
   await pressButton(page, 'Allow in Settings');
@@ -62,6 +84,8 @@ test('the assistant of a linked seller', async ({ page, user }) => {
   await pressButton(page, 'Add unit cost');
   await captureWithText(page, 'without VAT', 'unit-cost');
   await pressButton(page, 'Close');
+  await selectSection(page, 'Reply drafts');
+  await captureWithText(page, 'From the conversation', 'drafts');
   await selectSection(page, 'Changes');
   await captureWithText(page, 'Live', 'changes');
   await selectSection(page, 'Goals');
@@ -100,6 +124,8 @@ test('the empty, failed and offline states of the assistant', async ({ page, use
   await pressButton(page, 'Close');
   await selectSection(page, 'Changes');
   await captureWithText(page, 'No changes yet', 'changes-empty');
+  await selectSection(page, 'Reply drafts');
+  await captureWithText(page, 'No reply drafts yet', 'drafts-empty');
   await selectSection(page, 'Charts');
   await captureWithText(page, 'Link your seller account', 'charts-unlinked');
 });

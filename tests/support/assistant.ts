@@ -5,13 +5,10 @@ export async function openAssistant(page, user) {
   await page.getByRole('tab', { name: 'Assistant' }).click();
 }
 
-export async function pressOrb(page) {
+export async function wakeAssistant(page) {
   await page.getByRole('button', { name: 'Wake the assistant' }).hover();
   await page.mouse.down();
-}
 
-export async function wakeAssistant(page) {
-  await pressOrb(page);
   await expect(page.getByText('Press and hold to wake')).toBeHidden();
   await page.mouse.up();
 }
@@ -28,7 +25,10 @@ export async function startVoiceConversation(page) {
 }
 
 export function sendUtterance(page, text) {
-  return page.evaluate((detail) => window.dispatchEvent(new CustomEvent('preview:utterance', { detail })), text);
+  return page.evaluate(
+    (detail) => window.dispatchEvent(new CustomEvent('preview:utterance', { detail })),
+    text,
+  );
 }
 
 /** Returns the language and text of the latest speech, as "en: text". */

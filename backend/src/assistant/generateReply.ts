@@ -9,6 +9,7 @@ import { getInstructions } from './instructions';
 import type { GeneratedReply } from './messageStore';
 import { ASSISTANT_TOOLS } from './tools';
 import type { ToolContext, ToolOutput } from './tools/defineTool';
+import { truncateText } from './truncateText';
 
 export const HISTORY_MESSAGE_COUNT = 10;
 const MAX_HISTORY_TEXT_LENGTH = 1_500;
@@ -29,10 +30,6 @@ function toPromptMessage({ role, text, replyDraft }: ChatMessage): AiChatMessage
   // The draft is included so that the seller can ask for a change to it.
   const fullText = replyDraft ? `${text}\n[Attached draft: ${replyDraft}]` : text;
   return { role, text: truncateText(fullText, MAX_HISTORY_TEXT_LENGTH) };
-}
-
-function truncateText(text: string, maxLength: number): string {
-  return [...text].slice(0, maxLength).join('');
 }
 
 async function runToolCall(

@@ -3,6 +3,7 @@ import { AppError } from '@shelfgrade/core/errors';
 import { documentIdSchema } from '@shelfgrade/core/ids';
 import { MAX_TEXT_LENGTH, MAX_VOICE_TURN_MS } from '@shelfgrade/core/limits';
 import { languageSchema, marketplaceSchema } from '@shelfgrade/core/marketplaces';
+import { maskPersonalData } from '@shelfgrade/core/replies';
 import { z } from 'zod';
 import { runWithAiQuota } from '../api/quotas';
 import { procedure } from '../api/trpc';
@@ -12,6 +13,7 @@ import { generateReply, HISTORY_MESSAGE_COUNT } from './generateReply';
 import { deleteGoal, listGoals, saveGoal } from './goalStore';
 import { deleteMessages, findTurn, listMessages, storeTurn } from './messageStore';
 import { listOfferProfits } from './offerProfits';
+import { listRecentReplyDrafts } from './replyDrafts';
 import { readOffers, readSales } from './sellerData';
 
 const MESSAGE_PAGE_SIZE = 20;
@@ -24,6 +26,8 @@ export const assistantProcedures = {
     .query(async ({ ctx, input }) =>
       listOfferProfits(ctx, (await readOffers(ctx, input.marketplace)).offers),
     ),
+
+  listRecentReplyDrafts: procedure.query(({ ctx }) => listRecentReplyDrafts(ctx)),
 
   listChatMessages: procedure
     .input(
@@ -51,8 +55,10 @@ export const assistantProcedures = {
       if (storedTurn) {
         return storedTurn;
       }
-      const reply = await runWithAiQuota(ctx, () => generateReply(ctx, { ...input, history }));
-      return storeTurn(ctx, input, reply);
+      // A question may quote a buyer, whose details must reach neither the model nor the thread.
+      const question = { ...input, text: maskPersonalData(input.text).maskedText };
+      const reply = await runWithAiQuota(ctx, () => generateReply(ctx, { ...question, history }));
+      return storeTurn(ctx, question, reply);
     }),
 
   /** The audio is passed to the AI endpoint and never stored. */

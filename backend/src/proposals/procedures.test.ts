@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { runSellerSync, seedSeller } from '../../../dev/seed/seedSeller';
 import { setUpTestBackend } from '../../../dev/testing/setUpTestBackend';
 import { getSellerContext } from '../seller/access';

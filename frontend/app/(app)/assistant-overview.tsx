@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ChartSection } from '../../src/components/assistant/charts/ChartSection';
 import { GoalSection } from '../../src/components/assistant/goals/GoalSection';
+import { ReplyDraftSection } from '../../src/components/assistant/ReplyDraftSection';
 import { ChipGroup } from '../../src/components/common';
 import { Screen } from '../../src/components/layout';
 import { AppliedProposalList } from '../../src/components/proposals/AppliedProposalList';
 
-const sectionSchema = z.enum(['charts', 'goals', 'changes']);
+const sectionSchema = z.enum(['charts', 'drafts', 'goals', 'changes']);
 
 export default function AssistantOverviewRoute(): ReactNode {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export default function AssistantOverviewRoute(): ReactNode {
   return (
     <Screen title={t('assistant.overview.title')} pinned={sectionPicker}>
       {section === 'charts' && <ChartSection />}
+      {section === 'drafts' && <ReplyDraftSection />}
       {section === 'goals' && <GoalSection />}
       {section === 'changes' && <AppliedProposalList />}
     </Screen>

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Language } from '@shelfgrade/core/marketplaces';
 import { z } from 'zod';
 import { answerWithGoals, suggestGoal } from './goalScripts';
+import { answerWithComplaints, draftReply } from './reviewScripts';
 import type { Script, ScriptInput } from './script';
 import {
   answerWithAlerts,
@@ -13,6 +14,8 @@ import { proposeTitle } from './titleScript';
 
 /** The first match answers. Any other question gets the briefing. */
 const SCRIPTS: [RegExp, Script][] = [
+  [/reply|antwort|répond/i, draftReply],
+  [/review|rezension|\bavis\b/i, answerWithComplaints],
   [/my goal is|i want to|mein ziel|ich (will|möchte)|mon objectif|je veux/i, suggestGoal],
   [/goal|ziel|objectif/i, answerWithGoals],
   [/title|titel|titre/i, proposeTitle],

@@ -82,7 +82,7 @@ export function AssistantScreen(): ReactNode {
             firstNewIndex={assistant.firstNewIndex}
             briefing={
               <QueryView query={briefing} skeletonCardCount={2}>
-                {(data) => <BriefingCard briefing={data} />}
+                {(data) => <BriefingCard briefing={data} hasRefreshFailed={briefing.isError} />}
               </QueryView>
             }
           />

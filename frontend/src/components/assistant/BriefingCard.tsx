@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 import { NOTIFICATION_APPEARANCES } from '../../constants/notificationAppearances';
 import { getTrend, useBriefingText } from '../../hooks/assistant/useBriefingText';
-import type { Tone } from '../../theme';
+import { spacing, type Tone } from '../../theme';
 import { getJobRoute } from '../../utils/getJobRoute';
 import { AppText, Card, Column, Icon, ListRow, Row, SectionHeader, type IconName } from '../common';
-import { SourceList } from './SourceList';
+import { SyncTimestamp } from '../seller/SyncTimestamp';
 
 interface Appearance {
   icon: IconName;
@@ -63,15 +63,28 @@ function getStepLink(step: BriefingStep): Appearance & { route: Href } {
 }
 
 /** Code computes the briefing, so it carries no AI note. */
-export function BriefingCard({ briefing }: { briefing: Briefing }): ReactNode {
+export function BriefingCard({
+  briefing,
+  hasRefreshFailed,
+}: {
+  briefing: Briefing;
+  hasRefreshFailed: boolean;
+}): ReactNode {
   const { t } = useTranslation();
-  const { describeChange, describeStep } = useBriefingText();
+  const { describeChange, describeStep, getNote } = useBriefingText();
+  const note = getNote(briefing);
+  const syncedAtMs = briefing.sources.find(({ kind }) => kind === 'sales')?.updatedAtMs;
   return (
-    <Card>
-      <SectionHeader title={t('assistant.briefing.changesTitle')} />
-      {briefing.changes.length === 0 && (
-        <AppText color="neutral">{t('assistant.briefing.noChanges')}</AppText>
-      )}
+    <Card style={{ paddingBottom: spacing.xs }}>
+      <SectionHeader
+        title={t('assistant.briefing.changesTitle')}
+        action={
+          syncedAtMs !== undefined && (
+            <SyncTimestamp syncedAtMs={syncedAtMs} hasRefreshFailed={hasRefreshFailed} />
+          )
+        }
+      />
+      {note !== undefined && <AppText color="neutral">{note}</AppText>}
       {briefing.changes.map((change, index) => {
         const { icon, tone } = getChangeAppearance(change);
         return (
@@ -81,7 +94,7 @@ export function BriefingCard({ briefing }: { briefing: Briefing }): ReactNode {
           </Row>
         );
       })}
-      <SourceList sources={briefing.sources} />
+
       <Divider />
       <Column gap="none">
         <SectionHeader title={t('assistant.briefing.stepsTitle')} />

@@ -6,6 +6,8 @@ import { useFormatters } from '../common/useFormatters';
 interface BriefingText {
   describeChange: (change: BriefingChange) => string;
   describeStep: (step: BriefingStep) => { title: string; description: string };
+  /** Explains missing sales or an empty list of changes. */
+  getNote: (briefing: Briefing) => string | undefined;
   /** The changes and the first step, as sentences to speak. */
   getSpokenText: (briefing: Briefing) => string;
 }
@@ -81,13 +83,34 @@ export function useBriefingText(): BriefingText {
     }
   };
 
+  const getNote: BriefingText['getNote'] = ({ changes, sources }) => {
+    const missingKinds = sources.filter(({ isMissing }) => isMissing).map(({ kind }) => kind);
+    if (missingKinds.includes('sales')) {
+      return t('assistant.briefing.noSales');
+    }
+    if (changes.length > 0) {
+      return undefined;
+    }
+    return t(
+      missingKinds.includes('checks')
+        ? 'assistant.briefing.noChecks'
+        : 'assistant.briefing.noChanges',
+    );
+  };
+
   return {
     describeChange,
     describeStep,
-    getSpokenText: ({ changes, steps }) =>
+    getNote,
+    getSpokenText: (briefing) =>
       [
-        ...(changes.length > 0 ? changes.map(describeChange) : [t('assistant.briefing.noChanges')]),
-        ...steps.slice(0, 1).map((step) => t('assistant.briefing.spokenStep', describeStep(step))),
-      ].join(' '),
+        getNote(briefing),
+        ...briefing.changes.map(describeChange),
+        ...briefing.steps
+          .slice(0, 1)
+          .map((step) => t('assistant.briefing.spokenStep', describeStep(step))),
+      ]
+        .join(' ')
+        .trim(),
   };
 }

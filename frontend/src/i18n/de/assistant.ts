@@ -35,6 +35,9 @@ export const assistant: typeof english = {
   briefing: {
     changesTitle: 'Seit gestern',
     stepsTitle: 'Hier anfangen',
+    noSales: 'Die Umsätze von gestern liegen nicht vor.',
+    noChecks:
+      'Prüfen Sie ein Listing oder verknüpfen Sie Ihr Konto, dann berichte ich, was sich ändert.',
     noChanges: 'Es gibt nichts Neues zu berichten.',
     sales: {
       up: 'Der Tagesumsatz {{inMarketplace}} stieg von {{previous}} auf {{current}}.',

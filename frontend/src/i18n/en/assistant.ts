@@ -33,6 +33,8 @@ export const assistant = {
   briefing: {
     changesTitle: 'Since yesterday',
     stepsTitle: 'Where to start',
+    noSales: "Yesterday's sales are not available.",
+    noChecks: "Check a listing or link your account, and I'll tell you what changes.",
     noChanges: 'There is nothing new to report.',
     sales: {
       up: 'Daily sales {{inMarketplace}} rose from {{previous}} to {{current}}.',

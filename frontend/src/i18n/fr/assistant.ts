@@ -35,6 +35,8 @@ export const assistant: typeof english = {
   briefing: {
     changesTitle: 'Depuis hier',
     stepsTitle: 'Par où commencer',
+    noSales: 'Les ventes d’hier ne sont pas disponibles.',
+    noChecks: 'Vérifiez une fiche ou associez votre compte, et je vous dirai ce qui change.',
     noChanges: 'Rien de nouveau à signaler.',
     sales: {
       up: 'Les ventes quotidiennes {{inMarketplace}} ont progressé de {{previous}} à {{current}}.',

@@ -47,6 +47,7 @@ function ProfitBar({ offer, maxMagnitude, onAddUnitCost }: ProfitBarProps): Reac
   }
   const tone = estimate.profit < 0 ? 'error' : 'primary';
   const notes = [
+    offer.sku,
     t('assistant.charts.margin', { margin: formatPercent(estimate.marginRatio) }),
     ...(estimate.excludesPostage ? [t('assistant.charts.beforePostage')] : []),
   ];

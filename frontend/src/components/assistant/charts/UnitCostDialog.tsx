@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetUnitCost } from '../../../hooks/calculators/useUnitCost';
 import { useLanguage } from '../../../hooks/common/useLanguage';
-import { Button, Dialog, ErrorNotice, TextField } from '../../common';
+import { Button, Dialog, ErrorNotice, Tag, TextField } from '../../common';
 import { createAmountSchema } from '../amountSchema';
 
 export function UnitCostDialog({
@@ -48,6 +48,7 @@ export function UnitCostDialog({
     >
       <TextField
         label={t('assistant.charts.unitCost')}
+        labelTrailing={<Tag label={offer.sku} />}
         hint={t('assistant.charts.unitCostHint')}
         suffix={offer.currency}
         inputMode="decimal"

@@ -1,19 +1,66 @@
 import type { ChatMessage } from '@shelfgrade/core/assistant';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { isSameDay } from 'date-fns/isSameDay';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useNewestItemAlignment } from '../../../hooks/assistant/useNewestItemAlignment';
 import { useFormatters } from '../../../hooks/common/useFormatters';
-import { spacing } from '../../../theme';
+import { spacing, useColors } from '../../../theme';
 import { Column, Notice, Skeleton, Tag } from '../../common';
 import { PendingReplyBubble, QuestionBubble, ReplyBubble } from './MessageBubbles';
 
-type ThreadItem = ChatMessage | 'briefing';
+type MessageQuery = UseInfiniteQueryResult<ChatMessage[], unknown>;
+type ThreadItem = ChatMessage | { id: string; content: ReactNode };
+
+function Message({
+  message,
+  previousItem,
+}: {
+  message: ChatMessage;
+  previousItem: ThreadItem | undefined;
+}): ReactNode {
+  const { formatDay } = useFormatters();
+  const startsDay =
+    !previousItem ||
+    ('createdAtMs' in previousItem && !isSameDay(previousItem.createdAtMs, message.createdAtMs));
+  return (
+    <>
+      {startsDay && (
+        <Column align="center">
+          <Tag label={formatDay(message.createdAtMs)} />
+        </Column>
+      )}
+      {message.role === 'user' ? (
+        <QuestionBubble text={message.text} />
+      ) : (
+        <ReplyBubble message={message} />
+      )}
+    </>
+  );
+}
+
+function OlderMessagesStatus({ messages }: { messages: MessageQuery }): ReactNode {
+  const { t } = useTranslation();
+  if (messages.isPending || messages.isFetchingNextPage) {
+    return <Skeleton cardCount={1} />;
+  }
+  if (messages.isLoadingError || messages.isFetchNextPageError) {
+    return (
+      <Notice
+        tone="warning"
+        message={t('assistant.chat.olderMessagesFailed')}
+        action={{ label: t('assistant.chat.reload'), onPress: () => void messages.fetchNextPage() }}
+      />
+    );
+  }
+  return null;
+}
 
 interface ChatThreadProps {
-  messages: UseInfiniteQueryResult<ChatMessage[], unknown>;
-  briefing: ReactElement;
+  messages: MessageQuery;
+  briefing: ReactNode;
   /** The briefing is shown before the message with this index, or last. */
   firstNewIndex: number | undefined;
   pendingText: string | undefined;
@@ -26,89 +73,63 @@ export function ChatThread({
   firstNewIndex = Infinity,
   pendingText,
 }: ChatThreadProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay } = useFormatters();
-  const list = useRef<FlatList<ThreadItem>>(null);
+  const { background } = useColors();
   const loadedMessages = messages.data ?? [];
+  const pendingTurn = pendingText !== undefined && (
+    <>
+      <QuestionBubble text={pendingText} />
+      <PendingReplyBubble />
+    </>
+  );
   const items: ThreadItem[] = [
+    ...(pendingTurn ? [{ id: 'pendingTurn', content: pendingTurn }] : []),
     ...loadedMessages.filter(({ index }) => index >= firstNewIndex),
-    'briefing',
+    { id: 'briefing', content: briefing },
     ...loadedMessages.filter(({ index }) => index < firstNewIndex),
   ];
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0 });
-  }, [pendingText]);
-
-  function renderItem({ item, index }: { item: ThreadItem; index: number }): ReactElement {
-    if (item === 'briefing') {
-      return <Column style={styles.item}>{briefing}</Column>;
-    }
-    const previousItem = items[index + 1];
-    const startsDay =
-      previousItem !== 'briefing' &&
-      !(previousItem && isSameDay(previousItem.createdAtMs, item.createdAtMs));
-    return (
-      <Column style={styles.item}>
-        {startsDay && (
-          <Column align="center">
-            <Tag label={formatDay(item.createdAtMs)} />
-          </Column>
-        )}
-        {item.role === 'user' ? (
-          <QuestionBubble text={item.text} />
-        ) : (
-          <ReplyBubble message={item} />
-        )}
-      </Column>
-    );
-  }
-
-  const pendingTurn =
-    pendingText === undefined ? null : (
-      <Column style={styles.item}>
-        <QuestionBubble text={pendingText} />
-        <PendingReplyBubble />
-      </Column>
-    );
-  const olderMessagesStatus = (
-    <Column style={styles.item}>
-      {(messages.isPending || messages.isFetchingNextPage) && <Skeleton cardCount={1} />}
-      {(messages.isLoadingError || messages.isFetchNextPageError) && (
-        <Notice
-          tone="warning"
-          message={t('assistant.chat.olderMessagesFailed')}
-          action={{
-            label: t('assistant.chat.reload'),
-            onPress: () => void messages.fetchNextPage(),
-          }}
-        />
-      )}
-    </Column>
+  const { listRef, containerProps, onItemLayout } = useNewestItemAlignment<ThreadItem>(
+    items[0]?.id ?? '',
   );
 
   return (
-    <FlatList
-      ref={list}
-      inverted
-      data={items}
-      keyExtractor={(item) => (item === 'briefing' ? item : item.id)}
-      renderItem={renderItem}
-      ListHeaderComponent={pendingTurn}
-      ListFooterComponent={olderMessagesStatus}
-      onEndReached={() => {
-        if (messages.hasNextPage && !messages.isFetchingNextPage && !messages.isError) {
-          void messages.fetchNextPage();
-        }
-      }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <Column fill {...containerProps}>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <Column style={styles.item} onLayout={(event) => onItemLayout(item.id, event)}>
+            {'content' in item ? (
+              item.content
+            ) : (
+              <Message message={item} previousItem={items[index + 1]} />
+            )}
+          </Column>
+        )}
+        ListFooterComponent={<OlderMessagesStatus messages={messages} />}
+        onEndReached={() => {
+          if (messages.hasNextPage && !messages.isFetchingNextPage && !messages.isError) {
+            void messages.fetchNextPage();
+          }
+        }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      <LinearGradient colors={[background, `${background}00`]} style={styles.topFade} />
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
-  item: { paddingVertical: spacing.xs },
+  item: { paddingTop: spacing.sm, paddingBottom: 2 },
+  topFade: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: spacing.sm,
+    pointerEvents: 'none',
+  },
 });
