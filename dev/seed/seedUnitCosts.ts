@@ -4,7 +4,7 @@ import type { DevUser } from './devUser';
 const UNIT_COSTS = [
   { sku: 'NV-BOTTLE-750', EUR: 6, GBP: 5.2 },
   { sku: 'NV-BOTTLE-500', EUR: 5.1, GBP: 4.45 },
-  { sku: 'NV-BOTTLE-500/FBM', EUR: 5.1, GBP: 4.45 },
+  { sku: 'NV-BOTTLE-500/FBM#2', EUR: 5.1, GBP: 4.45 },
   { sku: 'NV-BOARD-40', EUR: 5.4, GBP: 4.7 },
   { sku: 'NV-YOGA-6MM', EUR: 8.9, GBP: 7.75 },
   { sku: 'ML-CREAM-75', EUR: 1.85, GBP: 1.6 },

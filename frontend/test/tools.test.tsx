@@ -69,6 +69,25 @@ describe('fee calculator', () => {
     expect(await screen.findByDisplayValue('5.20')).toBeOnTheScreen();
   });
 
+  it("completes an alert's SKU from the synced offer and keeps the alert's price", async () => {
+    const getCalculatorOffer = () => ({
+      title: 'Mug',
+      price: 30,
+      productType: 'DRINKING_CUP',
+      packageDimensionsCm: [12, 10, 10],
+      packageWeightG: 380,
+    });
+
+    await renderApp({
+      route: '/fees?marketplace=DE&sku=MUG&price=21.5',
+      api: { getCalculatorOffer },
+    });
+
+    expect(await screen.findByLabelText('Packaged weight')).toHaveDisplayValue('380');
+    expect(screen.getByLabelText('Category: Kitchen')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Selling price')).toHaveDisplayValue('21.50');
+  });
+
   it('keeps a cost that could not be saved offline', async () => {
     await renderApp({ route: `${MERCHANT_OFFER_ROUTE}&sku=MUG`, isOnline: false });
     fillFields({ 'Unit cost': '7' });

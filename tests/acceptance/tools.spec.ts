@@ -8,12 +8,12 @@ import {
   test,
 } from '../support/fixtures';
 import { fillFields, LONG_KEYWORD_TEXT, scanBarcode } from '../support/toolActions';
+import { runReturnReducerFlow } from './returnReducerFlow';
 
 /** Fees depend on the date, so the browser's clock starts on a day of the 2026 peak rates. */
 const RATE_CARD_TIME = '2027-01-07T12:00:00Z';
 
 async function openToolsTab(page, user) {
-  await page.clock.setSystemTime(RATE_CARD_TIME);
   await signIn(page, user);
   await page.getByRole('tab', { name: 'Tools' }).click();
 }
@@ -28,6 +28,15 @@ async function expectFigures(page, names) {
   }
 }
 
+async function chooseProduct(page, sku) {
+  await pressButton(page, 'Choose my product');
+  await page.getByRole('dialog').getByRole('textbox').fill(sku);
+  const offerButtons = page.getByRole('dialog').getByRole('button', { name: 'UK' });
+  await expect(offerButtons).toHaveCount(1);
+  await offerButtons.click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 async function countLookups(code) {
   return (await listStandInRequests()).filter(({ url }) => url.includes(`identifiers=${code}`))
     .length;
@@ -38,6 +47,7 @@ test('the calculators and the keyword tool work in airplane mode', async ({
   context,
   user,
 }) => {
+  await page.clock.setSystemTime(RATE_CARD_TIME);
   await openToolsTab(page, user);
   await context.setOffline(true);
 
@@ -92,6 +102,7 @@ test('the calculators and the keyword tool work in airplane mode', async ({
 });
 
 test('a scanned product leads to a market check and its fees', async ({ page, user }) => {
+  await page.clock.setSystemTime(RATE_CARD_TIME);
   await openToolsTab(page, user);
   await pressButton(page, 'Scanner');
   const previousLookupCount = await countLookups('4006381333931');
@@ -126,16 +137,12 @@ test('a scanned product leads to a market check and its fees', async ({ page, us
   expect(await countLookups('4006381333932')).toBe(0);
 });
 
-test("a seller's product fills the calculator, which stores its cost", async ({ page, user }) => {
+test("a seller's product fills the calculators, which store its cost", async ({ page, user }) => {
   await seedSeller(user, { marketplaces: ['UK'] });
   await openToolsTab(page, user);
   await pressButton(page, 'Fees and profit');
 
-  await pressButton(page, 'Choose my product');
-  await page.getByRole('dialog').getByRole('textbox').fill('NV-YOGA-6MM');
-  const offerButtons = page.getByRole('dialog').getByRole('button', { name: 'UK' });
-  await expect(offerButtons).toHaveCount(1);
-  await offerButtons.click();
+  await chooseProduct(page, 'NV-YOGA-6MM');
   await expect(page.getByRole('textbox', { name: 'Selling price' })).toHaveValue('28.99');
   await expect(page.getByRole('textbox', { name: 'Packaged weight' })).toHaveValue('1100');
   await fillFields(page, { 'Unit cost': '7,75' });
@@ -143,4 +150,13 @@ test("a seller's product fills the calculator, which stores its cost", async ({ 
 
   await expect(getVisibleText(page, 'Saved for every calculator')).toBeVisible();
   expect(await user.api.getUnitCost({ sku: 'NV-YOGA-6MM', currency: 'GBP' })).toBe(7.75);
+
+  await openRoute(page, '/reorder');
+  await chooseProduct(page, 'NV-YOGA-6MM');
+  await expect(page.getByRole('heading', { name: 'Your dates' })).toBeVisible();
+});
+
+test('the return reducer turns causes into changes', async ({ page, user }) => {
+  await openToolsTab(page, user);
+  await runReturnReducerFlow(page);
 });

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { seedSeller } from '../../../dev/seed/seedSeller';
 import { setUpTestBackend } from '../../../dev/testing/setUpTestBackend';
 import { getUnitCosts } from './unitCostStore';
 
@@ -48,3 +49,16 @@ it.each([{ unitCost: -0.01 }, { unitCost: 1_000_000.01 }, { sku: '' }, { currenc
     });
   },
 );
+
+it('returns a synced offer to its seller only', async () => {
+  const [seller, otherUser] = await Promise.all([backend.createUser(), backend.createUser()]);
+  await seedSeller(seller);
+  const key = { sku: 'NV-BOTTLE-750', marketplace: 'DE' };
+
+  expect(await seller.api.getCalculatorOffer(key)).toMatchObject({
+    price: 24.99,
+    packageWeightG: 420,
+    pooledDailyUnitCount: expect.any(Number),
+  });
+  expect(await otherUser.api.getCalculatorOffer(key)).toBeNull();
+});

@@ -1,5 +1,9 @@
+import { getPooledDailyUnitCount } from '@shelfgrade/core/calculators';
 import { costSchema, unitCostKeySchema } from '@shelfgrade/core/fees';
+import { marketplaceSchema } from '@shelfgrade/core/marketplaces';
+import { z } from 'zod';
 import { procedure } from '../api/trpc';
+import { listStoredOffers } from '../seller/offerStore';
 import { getUnitCosts, setUnitCost } from './unitCostStore';
 
 export const unitCostProcedures = {
@@ -11,4 +15,17 @@ export const unitCostProcedures = {
   setUnitCost: procedure
     .input(unitCostKeySchema.extend({ unitCost: costSchema }))
     .mutation(({ ctx, input: { unitCost, ...key } }) => setUnitCost(ctx, key, unitCost)),
+
+  /** Returns what the calculators need of a synced offer besides its unit cost. */
+  getCalculatorOffer: procedure
+    .input(z.strictObject({ sku: unitCostKeySchema.shape.sku, marketplace: marketplaceSchema }))
+    .query(async ({ ctx, input }) => {
+      const offers = await listStoredOffers(ctx);
+      const offer = offers.find(
+        ({ sku, marketplace }) => sku === input.sku && marketplace === input.marketplace,
+      );
+      return offer
+        ? { ...offer, pooledDailyUnitCount: getPooledDailyUnitCount(offer, offers) }
+        : null;
+    }),
 };

@@ -1,2 +1,3 @@
 export * from './ppc';
 export * from './reorder';
+export * from './stockPool';

@@ -1,8 +1,10 @@
 import { feeCategoryIdSchema, fulfilmentChannelSchema } from '@shelfgrade/core/fees';
 import { marketplaceSchema } from '@shelfgrade/core/marketplaces';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { z } from 'zod';
 import { FeeCalculator } from '../../src/components/calculators/FeeCalculator';
+import { useCalculatorOffer } from '../../src/hooks/calculators/useCalculatorOffer';
+import { toOfferProduct } from '../../src/hooks/calculators/useOfferDraft';
 import { useOfferForm } from '../../src/hooks/calculators/useOfferForm';
 import {
   createParameterSchema,
@@ -27,5 +29,14 @@ const parametersSchema = z.object({
 export default function FeesRoute(): ReactNode {
   const form = useOfferForm();
   useRouteParameters(parametersSchema, form.setProduct);
+
+  // An alert hands over only a SKU and a price. The synced offer provides the rest, once.
+  const offer = useCalculatorOffer(form.values.title === undefined ? form.values : {});
+  useEffect(() => {
+    if (offer) {
+      form.setProductDetails(toOfferProduct(offer));
+    }
+  }, [offer, form]);
+
   return <FeeCalculator form={form} />;
 }

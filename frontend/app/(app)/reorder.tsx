@@ -1,14 +1,17 @@
+import { marketplaceSchema } from '@shelfgrade/core/marketplaces';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { ReorderCalculator } from '../../src/components/calculators/ReorderCalculator';
 import { useReorderForm } from '../../src/hooks/calculators/useReorderForm';
 import {
+  createParameterSchema,
   numberParameterSchema,
   textParameterSchema,
   useRouteParameters,
 } from '../../src/hooks/tools/useRouteParameters';
 
 const parametersSchema = z.object({
+  marketplace: createParameterSchema(marketplaceSchema),
   sku: textParameterSchema,
   title: textParameterSchema,
   dailySales: numberParameterSchema,
@@ -18,10 +21,9 @@ const parametersSchema = z.object({
 
 export default function ReorderRoute(): ReactNode {
   const form = useReorderForm();
-  useRouteParameters(parametersSchema, ({ sku, title, dailySales, stock, inbound }) =>
+  useRouteParameters(parametersSchema, ({ dailySales, stock, inbound, ...product }) =>
     form.setProduct({
-      sku,
-      title,
+      ...product,
       dailyUnitCount: dailySales,
       stockCount: stock,
       inboundCount: inbound,

@@ -1,3 +1,5 @@
+import { jobKindSchema } from '@shelfgrade/core/jobs';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +15,8 @@ import { goBack } from '../../src/utils/goBack';
 export default function ToolResultsRoute(): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs();
-  const query = useToolResults();
+  const { kinds } = useLocalSearchParams();
+  const query = useToolResults(jobKindSchema.array().safeParse(String(kinds).split(',')).data);
   return (
     <ListScreen
       title={t('tools.results.title')}

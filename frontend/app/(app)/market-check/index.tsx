@@ -12,6 +12,7 @@ import {
 } from '../../../src/components/common';
 import { Screen } from '../../../src/components/layout';
 import { PhotoField } from '../../../src/components/photos/PhotoField';
+import { RecentResults } from '../../../src/components/tools/RecentResults';
 import { useMarketCheckForm } from '../../../src/hooks/market/useMarketCheckForm';
 
 export default function MarketCheckRoute(): ReactNode {
@@ -75,6 +76,7 @@ export default function MarketCheckRoute(): ReactNode {
           onSelect={form.toggleMarketplace}
         />
       </Card>
+      <RecentResults kinds={['marketCheck']} />
     </Screen>
   );
 }

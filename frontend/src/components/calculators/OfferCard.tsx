@@ -1,7 +1,7 @@
-import { findMissingRates, getFeeCategoryId } from '@shelfgrade/core/fees';
-import { getDailyUnitCount, type Offer } from '@shelfgrade/core/seller';
+import { findMissingRates } from '@shelfgrade/core/fees';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toOfferProduct } from '../../hooks/calculators/useOfferDraft';
 import { findOfferDetails, type OfferForm } from '../../hooks/calculators/useOfferForm';
 import { Card, MarketplacePicker, Notice } from '../common';
 import { FieldRow, NumberField } from './NumberField';
@@ -35,19 +35,6 @@ export function OfferCard({ form, children }: PropsWithChildren<{ form: OfferFor
   const { t } = useTranslation();
   const { values, inputs, table } = form;
 
-  function chooseOffer(offer: Offer): void {
-    const [lengthCm, widthCm, heightCm] = offer.packageDimensionsCm ?? [];
-    form.setProduct({
-      ...offer,
-      lengthCm,
-      widthCm,
-      heightCm,
-      weightG: offer.packageWeightG,
-      categoryId: getFeeCategoryId(offer.productType),
-      dailyUnitCount: getDailyUnitCount(offer),
-    });
-  }
-
   return (
     <>
       <MarketplacePicker value={values.marketplace} onSelect={form.setMarketplace} />
@@ -55,8 +42,10 @@ export function OfferCard({ form, children }: PropsWithChildren<{ form: OfferFor
         <ProductChoice
           product={values}
           marketplace={values.marketplace}
-          onChoose={chooseOffer}
-          onRemove={() => form.updateValues({ sku: undefined, title: undefined })}
+          onChoose={(offer) => form.setProduct(toOfferProduct(offer))}
+          onRemove={() =>
+            form.updateValues({ sku: undefined, title: undefined, unitCost: inputs.unitCost.text })
+          }
         />
         <FieldRow>
           <NumberField

@@ -1,4 +1,3 @@
-import { getDailyUnitCount } from '@shelfgrade/core/seller';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReorderForm } from '../../hooks/calculators/useReorderForm';
@@ -41,13 +40,19 @@ export function ReorderCalculator({ form }: { form: ReorderForm }): ReactNode {
       <Card gap="md">
         <ProductChoice
           product={form.product}
-          onChoose={(offer) =>
-            form.setProduct({ ...offer, dailyUnitCount: getDailyUnitCount(offer) })
-          }
+          onChoose={form.setProduct}
           onRemove={form.removeProductName}
         />
         <FieldRow>
-          <NumberField label={t('calculators.dailyUnitCount')} input={inputs.dailyUnitCount} />
+          <NumberField
+            label={t('calculators.dailyUnitCount')}
+            input={inputs.dailyUnitCount}
+            hint={
+              form.product.sku && inputs.dailyUnitCount.value
+                ? t('calculators.reorder.pooledSales')
+                : undefined
+            }
+          />
           <NumberField label={t('calculators.reorder.stockCount')} input={inputs.stockCount} />
         </FieldRow>
         <FieldRow>

@@ -1,3 +1,4 @@
+import type { JobKind } from '@shelfgrade/core/jobs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +9,14 @@ import { ToolResultRow } from './ToolResultRow';
 
 const SHOWN_RESULT_COUNT = 4;
 
-/** Renders nothing until there is a result; the full list has the loading and failed states. */
-export function RecentResults(): ReactNode {
+/**
+ * Lists the latest jobs of `kinds`, by default those of every tool. It renders nothing until there
+ * is one; the full list has the loading and failed states.
+ */
+export function RecentResults({ kinds }: { kinds?: JobKind[] }): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs();
-  const { data: jobs = [] } = useToolResults();
+  const { data: jobs = [] } = useToolResults(kinds);
   if (jobs.length === 0) {
     return null;
   }
@@ -25,7 +29,9 @@ export function RecentResults(): ReactNode {
         <Button
           variant="text"
           label={t('tools.results.showAll')}
-          onPress={() => router.navigate('/tool-results')}
+          onPress={() =>
+            router.push({ pathname: '/tool-results', params: { kinds: kinds?.join(',') } })
+          }
         />
       )}
     </RowGroup>

@@ -2,6 +2,7 @@ import {
   DEFAULT_FEE_CATEGORY_ID,
   feeCategoryIdSchema,
   fulfilmentChannelSchema,
+  getFeeCategoryId,
   sellerEstablishmentSchema,
   SIZE_PRESET_IDS,
   type FeeCategoryId,
@@ -12,6 +13,7 @@ import {
   marketplaceSchema,
   type Marketplace,
 } from '@shelfgrade/core/marketplaces';
+import { getDailyUnitCount, type Offer } from '@shelfgrade/core/seller';
 import { z } from 'zod';
 import { useMarketplace } from '../common/useMarketplace';
 import { useFormDraft, type FormDraft } from './useFormDraft';
@@ -90,6 +92,21 @@ export interface OfferDraft extends FormDraft<OfferValues> {
   setCategoryId: (categoryId: FeeCategoryId) => void;
   /** Replaces everything that describes the product. */
   setProduct: (product: OfferProduct) => void;
+  /** Replaces the name, size, category, channel and sales, and keeps the price and costs. */
+  setProductDetails: (product: OfferProduct) => void;
+}
+
+export function toOfferProduct(offer: Offer): OfferProduct {
+  const [lengthCm, widthCm, heightCm] = offer.packageDimensionsCm ?? [];
+  return {
+    ...offer,
+    lengthCm,
+    widthCm,
+    heightCm,
+    weightG: offer.packageWeightG,
+    categoryId: getFeeCategoryId(offer.productType),
+    dailyUnitCount: getDailyUnitCount(offer),
+  };
 }
 
 /** The product that the fee, PPC, deal and coupon calculators share. */
@@ -103,6 +120,18 @@ export function useOfferDraft(): OfferDraft {
     sizeId: 'standardParcel',
   });
   const { values, updateValues } = draft;
+
+  const getDetailValues = (product: OfferProduct): Partial<OfferValues> => ({
+    title: product.title,
+    fulfilmentChannel: product.fulfilmentChannel ?? 'fba',
+    categoryId: product.categoryId ?? DEFAULT_FEE_CATEGORY_ID,
+    sizeId: (product.lengthCm ?? product.weightG) === undefined ? undefined : 'custom',
+    lengthCm: formatNumberInput(product.lengthCm),
+    widthCm: formatNumberInput(product.widthCm),
+    heightCm: formatNumberInput(product.heightCm),
+    weightG: formatNumberInput(product.weightG),
+    dailyUnitCount: formatNumberInput(product.dailyUnitCount),
+  });
 
   return {
     ...draft,
@@ -129,18 +158,11 @@ export function useOfferDraft(): OfferDraft {
     setProduct: (product) =>
       updateValues({
         ...PRODUCT_RESET,
+        ...getDetailValues(product),
         marketplace: product.marketplace ?? values.marketplace,
-        fulfilmentChannel: product.fulfilmentChannel ?? 'fba',
-        categoryId: product.categoryId ?? DEFAULT_FEE_CATEGORY_ID,
         sku: product.sku,
-        title: product.title,
         price: formatAmountInput(product.price),
-        sizeId: (product.lengthCm ?? product.weightG) === undefined ? undefined : 'custom',
-        lengthCm: formatNumberInput(product.lengthCm),
-        widthCm: formatNumberInput(product.widthCm),
-        heightCm: formatNumberInput(product.heightCm),
-        weightG: formatNumberInput(product.weightG),
-        dailyUnitCount: formatNumberInput(product.dailyUnitCount),
       }),
+    setProductDetails: (product) => updateValues(getDetailValues(product)),
   };
 }

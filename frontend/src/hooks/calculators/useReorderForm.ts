@@ -5,12 +5,15 @@ import {
   type ReorderInput,
   type ReorderResult,
 } from '@shelfgrade/core/calculators';
+import { marketplaceSchema, type Marketplace } from '@shelfgrade/core/marketplaces';
 import { z } from 'zod';
+import { useCalculatorOffer } from './useCalculatorOffer';
 import { useFormDraft, type NumberInput } from './useFormDraft';
 import { useInputFormatters } from './useInputFormatters';
 
 const reorderValuesSchema = z
   .object({
+    marketplace: marketplaceSchema,
     sku: z.string(),
     title: z.string(),
     dailyUnitCount: z.string(),
@@ -23,6 +26,7 @@ const reorderValuesSchema = z
   .partial();
 
 interface ReorderProduct {
+  marketplace?: Marketplace;
   sku?: string;
   title?: string;
   dailyUnitCount?: number;
@@ -74,8 +78,12 @@ export function useReorderForm(): ReorderForm {
     safetyDays: '14',
     orderCoverDays: '60',
   });
+  const offer = useCalculatorOffer(values);
   const inputs = {
-    dailyUnitCount: bindNumber('dailyUnitCount', DAILY_UNIT_COUNT_RANGE),
+    dailyUnitCount: bindNumber('dailyUnitCount', {
+      ...DAILY_UNIT_COUNT_RANGE,
+      initialText: formatNumberInput(offer?.pooledDailyUnitCount),
+    }),
     stockCount: bindNumber('stockCount', { ...RANGES.unitCount, isInteger: true }),
     inboundCount: bindNumber('inboundCount', {
       ...RANGES.unitCount,
@@ -87,16 +95,22 @@ export function useReorderForm(): ReorderForm {
     orderCoverDays: bindNumber('orderCoverDays', { ...RANGES.orderCoverDays, isInteger: true }),
   };
   return {
-    product: values,
-    setProduct: ({ sku, title, dailyUnitCount, stockCount, inboundCount }) =>
+    product: { sku: values.sku, title: values.title ?? offer?.title },
+    setProduct: ({ marketplace, sku, title, dailyUnitCount, stockCount, inboundCount }) =>
       updateValues({
+        marketplace,
         sku,
         title,
         dailyUnitCount: formatNumberInput(dailyUnitCount),
         stockCount: formatNumberInput(stockCount),
         inboundCount: formatNumberInput(inboundCount),
       }),
-    removeProductName: () => updateValues({ sku: undefined, title: undefined }),
+    removeProductName: () =>
+      updateValues({
+        sku: undefined,
+        title: undefined,
+        dailyUnitCount: inputs.dailyUnitCount.text,
+      }),
     inputs,
     result: findResult(inputs),
   };

@@ -177,6 +177,7 @@ export const calculators: typeof english = {
     reorderPoint: 'Meldebestand',
     daysOfCover: 'Tage Reichweite',
     orderQuantity: 'Bestellmenge',
+    pooledSales: 'Auf allen Marktplätzen mit diesem Bestand',
     stockCount: 'Stück auf Lager',
     inboundCount: 'Stück unterwegs',
     leadDays: 'Lieferzeit',

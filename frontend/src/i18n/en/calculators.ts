@@ -172,6 +172,7 @@ export const calculators = {
     reorderPoint: 'Reorder point',
     daysOfCover: 'Days of cover',
     orderQuantity: 'Units to order',
+    pooledSales: 'On every marketplace that shares this stock',
     stockCount: 'Units in stock',
     inboundCount: 'Units on the way',
     leadDays: 'Lead time',

@@ -175,6 +175,7 @@ export const calculators: typeof english = {
     reorderPoint: 'Seuil de réassort',
     daysOfCover: 'Jours de stock',
     orderQuantity: 'À commander',
+    pooledSales: 'Sur tous les sites qui partagent ce stock',
     stockCount: 'Unités en stock',
     inboundCount: 'Unités en route',
     leadDays: 'Délai de livraison',
