@@ -1,4 +1,5 @@
 export * from './auditListing';
+export * from './fixClaims';
 export * from './fixListing';
 export * from './limits';
 export * from './rules';

@@ -1,1 +1,1 @@
-export const TEXT_TOOL_ERROR_CODES = [] as const;
+export const TEXT_TOOL_ERROR_CODES = ['textLanguageUnsupported'] as const;

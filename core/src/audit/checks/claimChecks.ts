@@ -5,20 +5,14 @@ import { removeWording } from '../edits/removeWording';
 import { replaceSpans } from '../edits/replaceSpans';
 import type { RuleId } from '../rules';
 import type { AuditField, Quote } from '../schemas';
-import {
-  createSpanCheck,
-  VISIBLE_FIELDS,
-  type FieldText,
-  type RuleCheck,
-  type SpanCheck,
-} from './ruleCheck';
+import { createSpanCheck, VISIBLE_FIELDS, type FieldText, type RuleCheck } from './ruleCheck';
 
 /** Banned in bullets since 2024-08-15, even where the law allows them. */
 const BANNED_BULLET_PHRASE = compilePhrase(
   anyOf`(?:eco|environmentally|ecologically) ?friendly, anti ?(?:ba[ck]t[eé]ri|mi[ck]robi)\w+`,
 );
 
-function replaceWording({ text }: FieldText, quotes: Quote[]): string {
+function replaceWording({ text }: Pick<FieldText, 'text'>, quotes: Quote[]): string {
   return replaceSpans(text, quotes, ({ text: wording, replacement = wording, startIndex }) =>
     /^$|[.!?:] $|\p{Lu}\S* $/u.test(text.slice(Math.max(startIndex - 20, 0), startIndex))
       ? capitalize(replacement)
@@ -27,7 +21,7 @@ function replaceWording({ text }: FieldText, quotes: Quote[]): string {
 }
 
 /** The other rules need something that only the seller has: an authorisation, terms or a source. */
-const TEXT_FIXES: Partial<Record<RuleId, SpanCheck['fixText']>> = {
+export const CLAIM_FIXES: Partial<Record<RuleId, typeof removeWording>> = {
   promotionalClaim: removeWording,
   refundGuarantee: removeWording,
   greenClaimEu: removeWording,
@@ -61,7 +55,7 @@ function createClaimCheck(ruleId: RuleId): RuleCheck {
     ruleId,
     fields: VISIBLE_FIELDS,
     findQuotes: (fieldText, { field }) => selectClaims(fieldText, field),
-    fixText: TEXT_FIXES[ruleId],
+    fixText: CLAIM_FIXES[ruleId],
   });
   return {
     ...check,

@@ -10,6 +10,7 @@ import {
   type TextRange,
 } from '../../text';
 import type { FieldScope, FieldText } from '../checks/ruleCheck';
+import type { Quote } from '../schemas';
 import { capitalize } from './letterCase';
 import { removeSpans, replaceSpans } from './replaceSpans';
 import { isServiceWord } from './serviceWords';
@@ -160,7 +161,7 @@ function isSalesTalk(
 function findRemovableRanges(
   sentence: string,
   quotes: TextRange[],
-  { field, language }: FieldScope,
+  { field, language }: Pick<FieldScope, 'field' | 'language'>,
 ): TextRange[] {
   if (field === 'title' || field === 'highlights') {
     return quotes.map((quote) => findRemovableRange(sentence, quote, language) ?? quote);
@@ -177,9 +178,9 @@ function shiftRange({ startIndex, endIndex }: TextRange, offset: number): TextRa
 
 /** Removes each quote that its sentence can do without, and leaves the others to the seller. */
 export function removeWording(
-  { text, claims }: FieldText,
-  quotes: TextRange[],
-  scope: FieldScope,
+  { text, claims }: Pick<FieldText, 'text' | 'claims'>,
+  quotes: Quote[],
+  scope: Pick<FieldScope, 'field' | 'language'>,
 ): string {
   const protectedClaims = claims.filter(isProtectedClaim);
   const ranges = splitSentences(text).flatMap((sentence) => {

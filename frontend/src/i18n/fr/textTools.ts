@@ -1,3 +1,143 @@
 import type { textTools as english } from '../en/textTools';
 
-export const textTools: typeof english = { errors: {} };
+export const textTools: typeof english = {
+  quotation: '« {{text}} »',
+  source: {
+    label: 'Élément à vérifier',
+    amazon: 'Fiche en ligne',
+    text: 'Texte libre',
+    textLabel: 'Votre texte',
+    textRequired: 'Saisissez ou collez le texte à vérifier.',
+    clear: 'Effacer',
+    cleared: 'Texte effacé',
+  },
+  failures: {
+    productNotFound: 'Produit introuvable',
+    shortLinkUnresolved: 'Ce lien ne mène à aucun produit',
+    textLanguageUnsupported: 'Langue non prise en charge',
+    sellerLinkRequired: 'Pas d’accès à Amazon',
+    pasteInstead:
+      'Associez votre compte vendeur pour lire une fiche en ligne, ou collez son texte.',
+    changeInput: 'Revenir au formulaire',
+    linkBenefit: 'Vérifiez toute fiche en ligne par son ASIN ou son lien.',
+  },
+  indexCheck: {
+    headline: 'Quels termes trouvent votre produit ?',
+    introduction: 'Voyez sa position pour chaque terme et les mots qui manquent à la fiche.',
+    terms: 'Termes de recherche',
+    termsHint: 'Un par ligne, ou séparés par des virgules.',
+    placeholder: 'gourde inox\nbouteille isotherme',
+    termsRequired: 'Saisissez au moins un terme de recherche.',
+    tooManyTerms: 'Vous pouvez vérifier {{limit}} termes à la fois au maximum.',
+    termTooLong: 'Un terme peut compter {{limit}} caractères. Mettez-en un par ligne.',
+    submit: 'Vérifier les termes',
+    progress: 'Recherche de chaque terme…',
+    summary_one: 'Trouvé pour {{foundCount}} sur {{count}} terme',
+    summary_other: 'Trouvé pour {{foundCount}} des {{count}} termes',
+    positions: 'Positions',
+    statuses: {
+      firstPage: 'Page 1',
+      laterPage: 'Page 2',
+      notFound: 'Introuvable',
+      unchecked: 'Non vérifié',
+    },
+    missingWords: 'Absent de la fiche : {{words}}',
+    acrossFields: 'Ses mots sont répartis entre plusieurs champs',
+    notFoundNote:
+      '« Introuvable » signifie absent des {{limit}} premiers résultats. Le produit peut tout de même être indexé.',
+    backendUnknown: 'Les mots-clés cachés ne sont lisibles que pour vos propres offres.',
+    wordsToAdd: 'Mots à ajouter',
+    wordsToAddHint: 'Ajoutez ceux qui décrivent votre produit aux mots-clés cachés.',
+    noAccess: 'Les positions nécessitent un compte vendeur associé.',
+    manualCheck:
+      'Pour tester un terme non vérifié, ouvrez-le sur Amazon. Si votre produit apparaît, il est indexé.',
+    searchOnAmazon: 'Chercher {{term}} sur Amazon',
+    linkBenefit: 'Suivez ces termes et recevez une alerte si l’un d’eux quitte la page 1.',
+  },
+  shoppingAiCheck: {
+    headline: 'L’IA d’achat d’Amazon peut-elle répondre ?',
+    introduction:
+      'Elle répond aux clients d’après votre fiche. Repérez les questions sans réponse.',
+    placeholder: 'Titre, puces et description',
+    submit: 'Vérifier les réponses',
+    progress: 'Examen des questions des clients…',
+    summary: 'Réponses complètes : {{answeredCount}} sur {{questionCount}}',
+    statuses: {
+      answered: 'Complète',
+      partial: 'Partielle',
+      missing: 'Absente',
+    },
+    openTitle: 'À compléter',
+    answeredTitle: 'Déjà dans la fiche',
+    sentenceToAdd: 'À remplir et à ajouter',
+    allSentences: 'toutes les phrases',
+    note: 'Chaque citation a été vérifiée dans la fiche. Ces questions sont probables : Amazon ne communique pas les vraies.',
+  },
+  textCheck: {
+    headline: 'Vos formulations sont-elles autorisées ?',
+    introduction:
+      'Repérez les allégations interdites et les risques juridiques en français, anglais ou allemand.',
+    placeholder: 'Titre, puces, contenu A+ ou texte d’emballage',
+    submit: 'Vérifier le texte',
+    progress: 'Lecture du texte…',
+    summary_one: '{{count}} formulation à risque',
+    summary_other: '{{count}} formulations à risque',
+    scope: '{{language}} · Règles pour {{domain}}',
+    cleanTitle: 'Aucune formulation à risque',
+    cleanMessage:
+      'Nous avons cherché promotions, garanties, marques et allégations médicales, biocides ou écologiques.',
+    version: 'Version du texte',
+    versions: {
+      original: 'Votre texte',
+      safer: 'Version plus sûre',
+    },
+    remaining_one: 'Il reste {{count}} formulation : à vous de décider.',
+    remaining_other: 'Il reste {{count}} formulations : à vous de décider.',
+    claimsTitle: 'À modifier',
+    note: 'Ce contrôle connaît les formulations courantes et peut en manquer. Ce n’est pas un avis juridique.',
+  },
+  categoryCheck: {
+    headline: 'Est-il classé là où l’on cherche ?',
+    introduction:
+      'Comparez la catégorie d’un produit à la recommandation d’Amazon et à celle de ses concurrents.',
+    submit: 'Vérifier la catégorie',
+    progress: 'Comparaison des catégories…',
+    verdicts: {
+      matches: {
+        tag: 'Adapté',
+        title: 'Bien classé',
+        message: 'Il est classé avec ses concurrents et a le type de produit qu’Amazon recommande.',
+      },
+      differs: {
+        tag: 'Différent',
+        title: 'Sans doute mal classé',
+        message: 'Les clients qui parcourent les rayons ou filtrent risquent de ne jamais le voir.',
+      },
+      unknown: {
+        tag: 'Non comparé',
+        title: 'Pas de réponse nette',
+        message: 'Rien d’anormal, mais les données manquent pour une comparaison complète.',
+      },
+    },
+    incomplete: 'Amazon n’a pas répondu à une requête. Relancez le contrôle dans quelques minutes.',
+    browseTitle: 'Catégorie',
+    browseExplanation: 'Détermine le rayon où les clients le trouvent.',
+    typeTitle: 'Type de produit',
+    typeExplanation: 'Détermine ses attributs et ses filtres.',
+    current: 'Actuellement',
+    notShown: 'Non indiqué par Amazon',
+    leadingCategory: 'La plus fréquente chez les concurrents',
+    recommendedType: 'Amazon recommande',
+    competitorsTitle: 'Où sont les concurrents',
+    competitorsBasis_one: '{{count}} fiche trouvée pour « {{searchTerm}} »',
+    competitorsBasis_other: '{{count}} fiches trouvées pour « {{searchTerm}} »',
+    yours: 'La vôtre',
+    stepsTitle: 'Comment le modifier',
+    steps:
+      'Dans Seller Central, modifiez le type de produit ou la catégorie de la fiche. Si le champ est verrouillé, envoyez la valeur copiée au support vendeur. La commission peut changer.',
+  },
+  errors: {
+    textLanguageUnsupported:
+      'Le contrôle couvre le français, l’anglais et l’allemand. Ce texte semble être dans une autre langue, ou il est trop court.',
+  },
+};

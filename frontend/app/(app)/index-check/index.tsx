@@ -1,0 +1,1 @@
+export { IndexCheckForm as default } from '../../../src/components/text-tools/IndexCheckForm';
