@@ -29,7 +29,7 @@ const CROP_THRESHOLD = 50;
 const PRODUCT_THRESHOLD = 170;
 const CROP_MARGIN_RATIO = 0.08;
 const UNCERTAINTY_SIGMA_PX = 10;
-const MAX_UNCERTAIN_AREA_RATIO = 0.02;
+const MAX_UNCERTAIN_AREA_RATIO = 0.03;
 
 export interface CutOut {
   /** The product on a transparent background, cropped to its bounds, at the photo's resolution. */

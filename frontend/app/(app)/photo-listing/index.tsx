@@ -1,0 +1,37 @@
+import { PHOTO_LISTING_JOB, productFactsSchema } from '@shelfgrade/core/photos';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Card, ErrorNotice, MarketplacePicker, SectionHeader } from '../../../src/components/common';
+import { RecentJobs } from '../../../src/components/jobs/RecentJobs';
+import { Screen } from '../../../src/components/layout';
+import { FactFields } from '../../../src/components/photos/FactFields';
+import { PhotoField } from '../../../src/components/photos/PhotoField';
+import { useDraft } from '../../../src/hooks/common/useDraft';
+import { useMarketplace } from '../../../src/hooks/common/useMarketplace';
+import { usePhotoJob } from '../../../src/hooks/photos/usePhotoJob';
+
+export default function PhotoListingRoute(): ReactNode {
+  const { t } = useTranslation();
+  const [marketplace, setMarketplace] = useMarketplace();
+  // The facts outlast the job, since a retake or another marketplace needs them again.
+  const [facts = {}, setFacts] = useDraft('productFacts', productFactsSchema);
+  const form = usePhotoJob(PHOTO_LISTING_JOB, (photoId) => ({ photoId, marketplace, facts }));
+  const footer = (
+    <>
+      <ErrorNotice error={form.error} />
+      <Button icon="sparkles" label={t('photos.listing.start')} isDisabled={!form.photo} isLoading={form.isPending} onPress={form.startJob} />
+    </>
+  );
+  return (
+    <Screen title={t('common.jobs.kinds.photoListing')} footer={footer}>
+      <MarketplacePicker value={marketplace} onSelect={setMarketplace} />
+      <PhotoField value={form.photo} onChange={form.setPhoto} />
+      <Card gap="md">
+        <SectionHeader title={t('photos.facts.title')} action={Object.values(facts).some(Boolean) && <Button variant="text" label={t('photos.facts.clear')} onPress={() => setFacts(undefined)} />} />
+        <AppText color="neutral">{t('photos.facts.explanation')}</AppText>
+        <FactFields value={facts} onChange={setFacts} />
+      </Card>
+      <RecentJobs kind="photoListing" />
+    </Screen>
+  );
+}
