@@ -18,11 +18,12 @@ const FACT_PATTERNS = [
   /insulat|isolier|isotherm|thermo/,
   /rechargeable|aufladbar|\bakku/,
   /hand-?made|handgemacht|handgefertigt|handarbeit|faite? (?:a la )?main/,
-  /made in \w+|hergestellt in|fabriquee? (?:en|au) /,
 ];
 
 /** Returns the words of `text` that state a fact which `sourceText` gives in none of the languages. */
 export function findUnsupportedFacts(text: string, sourceText: string): string[] {
   const [foldedText, foldedSource] = [foldText(text), foldText(sourceText)];
-  return FACT_PATTERNS.filter((pattern) => !pattern.test(foldedSource)).flatMap((pattern) => pattern.exec(foldedText)?.[0] ?? []);
+  return FACT_PATTERNS.filter((pattern) => !pattern.test(foldedSource)).flatMap(
+    (pattern) => pattern.exec(foldedText)?.[0] ?? [],
+  );
 }

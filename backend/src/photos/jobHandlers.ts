@@ -18,11 +18,12 @@ async function processPhoto(context: JobContext, photoId: string): Promise<Proce
 }
 
 async function buildStudioResult(context: JobContext, source: ProcessedPhoto, furtherImages: { role: ProductImage['role']; jpeg: Buffer }[] = []): Promise<JobResult<StudioResult>> {
+  const getPhotoId = (role: ProductImage['role']): string => `${context.jobId}-${role}`;
   const mainImage = { role: 'main', jpeg: await composeMainImage(source.product) } as const;
-  const images = [mainImage, ...furtherImages].map((image) => ({ ...image, photoId: `${context.jobId}-${image.role}` }));
+  const images = [mainImage, ...furtherImages].map((image) => ({ ...image, photoId: getPhotoId(image.role) }));
   return {
     output: {
-      sourcePhotoId: source.photoId,
+      sourcePhotoId: source.photoId, mainPhotoId: getPhotoId('main'),
       images: images.map(({ role, photoId }) => ({ role, photoId })),
       mainImage: await measureMainImage(mainImage.jpeg),
       warnings: source.warnings,

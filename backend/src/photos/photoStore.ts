@@ -6,7 +6,7 @@ import { DAY_MS } from '@shelfgrade/core/time';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getUserCollection, runUserTransaction } from '../account/userStore';
-import { parseDailyUsage } from '../api/quotas';
+import { getUsageReference, parseDailyUsage } from '../api/quotas';
 import type { UserContext } from '../dependencies';
 import { getExpiry } from '../jobs/jobStore';
 import { normalizePhoto } from './jpeg';
@@ -38,7 +38,7 @@ export async function readPhoto(context: UserContext, photoId: string): Promise<
 export async function storeUploadedPhoto(context: UserContext, bytes: Buffer): Promise<string> {
   const jpeg = await normalizePhoto(bytes);
   const photoId = createHash('sha256').update(bytes).digest('hex');
-  const usageReference = getUserCollection(context, 'usage').doc('photos');
+  const usageReference = getUsageReference(context, 'photos');
   await runUserTransaction(context, async (transaction) => {
     const usage = parseDailyUsage(await transaction.get(usageReference), context.getNowMs());
     // Each upload serves a job, so the same daily limit applies.

@@ -1,8 +1,17 @@
-import { applyAutomaticFixes, getListingText, RECOMMENDED_BULLET_COUNT, validateGeneratedListing } from '@shelfgrade/core/audit';
+import {
+  applyAutomaticFixes,
+  getListingText,
+  RECOMMENDED_BULLET_COUNT,
+  validateGeneratedListing,
+} from '@shelfgrade/core/audit';
 import { AppError } from '@shelfgrade/core/errors';
 import type { Listing } from '@shelfgrade/core/listing';
 import { MARKETPLACE_DETAILS } from '@shelfgrade/core/marketplaces';
-import { missingFactSchema, type PhotoListing, type PhotoListingInput } from '@shelfgrade/core/photos';
+import {
+  missingFactSchema,
+  type PhotoListing,
+  type PhotoListingInput,
+} from '@shelfgrade/core/photos';
 import { z } from 'zod';
 import { generateValidatedText } from '../ai/generate';
 import { LISTING_FIELD_RULES, listingTextSchema } from '../checks/listingPrompt';
@@ -29,7 +38,7 @@ const productSchema = z.object({
 type Product = z.infer<typeof productSchema>;
 
 function buildListing({ text }: Product, { marketplace, facts }: PhotoListingInput): Listing {
-  return applyAutomaticFixes({ marketplace, brand: facts.brand || undefined, ...text });
+  return applyAutomaticFixes({ marketplace, brand: facts.brand?.trim() || undefined, ...text });
 }
 
 function validateProduct(product: Product, input: PhotoListingInput): string[] {
@@ -38,20 +47,41 @@ function validateProduct(product: Product, input: PhotoListingInput): string[] {
   const sourceText = [...Object.values(input.facts), labelText].join('\n');
   const problems = [
     ...validateGeneratedListing(listing, sourceText),
-    ...findUnsupportedFacts([getListingText(listing), ...benefits].join('\n'), sourceText).map((word) => `"${word}" is in neither facts nor labelText.`),
+    ...findUnsupportedFacts([getListingText(listing), ...benefits].join('\n'), sourceText).map(
+      (word) => `"${word}" is in neither facts nor labelText.`,
+    ),
   ];
-  if (listing.bullets?.length !== RECOMMENDED_BULLET_COUNT) { problems.push(`bullets must have ${RECOMMENDED_BULLET_COUNT} entries.`); }
-  if (!listing.highlights || !listing.description || !listing.searchTerms) { problems.push('highlights, description and searchTerms must each add words that the title lacks.'); }
-  if (benefits.length !== BENEFIT_COUNT || benefits.some((benefit) => !/\p{L}/u.test(benefit) || benefit.length > MAX_BENEFIT_LENGTH)) {
-    problems.push(`benefits must be ${BENEFIT_COUNT} phrases of at most ${MAX_BENEFIT_LENGTH} characters.`);
+  if (listing.bullets?.length !== RECOMMENDED_BULLET_COUNT) {
+    problems.push(`bullets must have ${RECOMMENDED_BULLET_COUNT} entries.`);
   }
-  if (problems.length > 0) { return problems; }
+  if (!listing.highlights || !listing.description || !listing.searchTerms) {
+    problems.push(
+      'highlights, description and searchTerms must each add words that the title lacks.',
+    );
+  }
+  if (
+    benefits.length !== BENEFIT_COUNT ||
+    benefits.some((benefit) => !/\p{L}/u.test(benefit) || benefit.length > MAX_BENEFIT_LENGTH)
+  ) {
+    problems.push(
+      `benefits must be ${BENEFIT_COUNT} phrases of at most ${MAX_BENEFIT_LENGTH} characters.`,
+    );
+  }
+  if (problems.length > 0) {
+    return problems;
+  }
   // Text on an image is subject to the rules for a description.
-  return validateGeneratedListing({ ...listing, description: benefits.join('. ') }, sourceText).map((problem) => `benefits, checked as a description: ${problem}`);
+  return validateGeneratedListing({ ...listing, description: benefits.join('. ') }, sourceText).map(
+    (problem) => `benefits, checked as a description: ${problem}`,
+  );
 }
 
 /** Has the model describe the photo, then applies the audit's automatic fixes and validation. */
-export async function writeListing(context: UserContext, photo: Buffer, input: PhotoListingInput): Promise<Pick<PhotoListing, 'listing' | 'missingFacts'> & { benefits: string[] }> {
+export async function writeListing(
+  context: UserContext,
+  photo: Buffer,
+  input: PhotoListingInput,
+): Promise<Pick<PhotoListing, 'listing' | 'missingFacts'> & { benefits: string[] }> {
   const { product } = await generateValidatedText(
     context,
     {
@@ -63,11 +93,17 @@ export async function writeListing(context: UserContext, photo: Buffer, input: P
     },
     (output) => (output.product ? validateProduct(output.product, input) : []),
   );
-  if (!product) { throw new AppError('photoWithoutProduct'); }
-  const givenFactNames = Object.entries(input.facts).flatMap(([name, value]) => (value ? name : []));
+  if (!product) {
+    throw new AppError('photoWithoutProduct');
+  }
+  const givenFactNames = Object.entries(input.facts).flatMap(([name, value]) =>
+    value.trim() ? name : [],
+  );
   return {
     listing: buildListing(product, input),
     benefits: product.benefits.map((benefit) => benefit.replace(/[\s\p{Cc}]+/gu, ' ').trim()),
-    missingFacts: [...new Set(product.missingFacts)].filter((name) => !givenFactNames.includes(name)),
+    missingFacts: [...new Set(product.missingFacts)].filter(
+      (name) => !givenFactNames.includes(name),
+    ),
   };
 }

@@ -18,7 +18,9 @@ export type ProductImage = z.infer<typeof productImageSchema>;
 const studioInputSchema = z.strictObject({ photoId: documentIdSchema });
 const studioResultSchema = z.object({
   sourcePhotoId: z.string(),
-  images: z.array(productImageSchema),
+mainPhotoId: z.string(),
+/** Includes the main image. */
+images: z.array(productImageSchema),
   mainImage: mainImageMeasurementsSchema,
   warnings: z.array(cutOutWarningSchema),
 });
@@ -33,7 +35,7 @@ export const IMAGE_STUDIO_JOB: JobContract<z.infer<typeof studioInputSchema>, St
 export const PRODUCT_FACT_NAMES = ['brand', 'material', 'size', 'details'] as const;
 export const productFactsSchema = z.partialRecord(
   z.enum(PRODUCT_FACT_NAMES),
-  z.string().trim().max(MAX_TEXT_LENGTH),
+  z.string().max(MAX_TEXT_LENGTH),
 );
 export type ProductFacts = z.infer<typeof productFactsSchema>;
 

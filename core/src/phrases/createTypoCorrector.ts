@@ -1,22 +1,33 @@
 import type { Language } from '../marketplaces';
 import { foldSpelling } from './normalizeWord';
+import { KEYWORDS, PROTECTED_WORDS } from './typoWords';
 
-const MIN_CORRECTED_LENGTH = 5;
-const MIN_LENGTH_FOR_OMISSION = 6;
+// In a shorter word, each kind of error too often spells another word.
+const MIN_LENGTH_FOR_TRANSPOSITION = 6;
+const MIN_LENGTH_FOR_OMISSION = 9;
 const MIN_LENGTH_FOR_SUBSTITUTION = 7;
+const MIN_STEM_LENGTH = 4;
 const MAX_STEM_LENGTH = 14;
-const VOWELS = [...'aeiou'];
 const ELIDED_FRENCH_WORDS = [...'djlmns'];
-
-/** Correct words that are one typing error away from a pattern's word. */
-const PROTECTED_WORDS: Record<Language, string> = {
-  en: 'signed scaled spared tired quite starts',
-  de: 'leider',
-  fr: 'facture factures saine expose exposée exposer',
-};
+/** Letters that sound alike or are neighbours on the keyboard. */
+const CONFUSABLE_LETTERS = [
+  'aeiou',
+  'asq',
+  'erw',
+  'rt',
+  'sdz',
+  'df',
+  'fg',
+  'gj',
+  'cksx',
+  'cv',
+  'vb',
+  'mn',
+  'op',
+];
 
 /** Lists the spellings of `word` with one typing error after the first letter. */
-function listMisspellings(word: string): string[] {
+function listMisspellings(word: string, isKeyword: boolean): string[] {
   const misspellings: string[] = [];
   for (let index = 1; index < word.length - 1; index += 1) {
     const [head, letter, tail] = [word.slice(0, index), word.charAt(index), word.slice(index + 1)];
@@ -24,11 +35,15 @@ function listMisspellings(word: string): string[] {
       head + tail.charAt(0) + letter + tail.slice(1),
       head + letter + letter + tail,
     );
-    if (word.length >= MIN_LENGTH_FOR_OMISSION || tail.startsWith(letter)) {
+    if (
+      word.length >= (isKeyword ? MIN_LENGTH_FOR_TRANSPOSITION : MIN_LENGTH_FOR_OMISSION) ||
+      tail.startsWith(letter)
+    ) {
       misspellings.push(head + tail);
     }
-    if (word.length >= MIN_LENGTH_FOR_SUBSTITUTION && index > 2 && VOWELS.includes(letter)) {
-      misspellings.push(...VOWELS.map((vowel) => head + vowel + tail));
+    if (isKeyword && word.length >= MIN_LENGTH_FOR_SUBSTITUTION && index > 1) {
+      const substitutes = CONFUSABLE_LETTERS.filter((letters) => letters.includes(letter)).join('');
+      misspellings.push(...Array.from(substitutes, (substitute) => head + substitute + tail));
     }
   }
   return misspellings;
@@ -39,22 +54,24 @@ export function createTypoCorrector(
   vocabulary: string[],
   language: Language,
 ): (word: string) => string {
+  const keywords = foldSpelling(KEYWORDS[language], language).split(' ');
   const words = new Map<string, string>();
   const stems = new Map<string, string>();
-  const entries = [...new Set(vocabulary)].map((entry) => ({
+  const entries = [...new Set([...vocabulary, ...keywords])].map((entry) => ({
     spelling: entry.replace('*', ''),
+    isKeyword: keywords.includes(entry),
     corrections: entry.endsWith('*') ? stems : words,
   }));
-  for (const { spelling, corrections } of entries) {
-    if (
-      spelling.length >= (corrections === stems ? MIN_LENGTH_FOR_OMISSION : MIN_CORRECTED_LENGTH)
-    ) {
-      listMisspellings(spelling).forEach((misspelling) => corrections.set(misspelling, spelling));
-      if (language === 'fr' && /^[aeiouh]/.test(spelling)) {
-        ELIDED_FRENCH_WORDS.forEach((prefix) =>
-          corrections.set(prefix + spelling, `${prefix} ${spelling}`),
-        );
-      }
+  for (const { spelling, isKeyword, corrections } of entries) {
+    if (!isKeyword && spelling.length < MIN_LENGTH_FOR_TRANSPOSITION) {
+      continue;
+    }
+    // French typed without apostrophes: "lannuler" is "l'annuler".
+    const elisions = language === 'fr' && /^[aeiouh]/.test(spelling) ? ELIDED_FRENCH_WORDS : [];
+    const misspellings = listMisspellings(spelling, isKeyword);
+    misspellings.forEach((misspelling) => corrections.set(misspelling, spelling));
+    for (const variant of isKeyword ? [spelling, ...misspellings] : [spelling]) {
+      elisions.forEach((prefix) => corrections.set(prefix + variant, `${prefix} ${spelling}`));
     }
   }
   entries.forEach(({ spelling, corrections }) => corrections.set(spelling, spelling));
@@ -69,7 +86,7 @@ export function createTypoCorrector(
     }
     for (
       let length = Math.min(word.length, MAX_STEM_LENGTH);
-      length >= MIN_CORRECTED_LENGTH;
+      length >= MIN_STEM_LENGTH;
       length -= 1
     ) {
       const stem = stems.get(word.slice(0, length));

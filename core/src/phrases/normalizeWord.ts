@@ -73,6 +73,7 @@ const REPLACEMENTS: Record<Language, Map<string, string>> = {
     commande: 'cmd cde',
     probleme: 'pb',
     colis: 'coli',
+    avis: 'avi',
     's il vous plait': 'svp stp',
   }),
 };

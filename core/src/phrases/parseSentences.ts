@@ -17,8 +17,8 @@ const MAX_WORD_LENGTH = 40;
 const TOKEN_PATTERN =
   /\p{L}[\p{L}\p{M}\p{Cf}]*(?:['’‘`´][\p{L}\p{M}]+)*|\d+(?:[.,]\d+)*|\*(?<=\d ?\*)|[%€£$★☆⭐🌟]/gu;
 const CLAUSE_BREAK_PATTERN = /[,;:()–—.!?]| - /;
-/** A line that starts in lower case continues a hard-wrapped sentence. */
-const HARD_WRAP_PATTERN = /\n(?<=[^\s,] ?\r?\n)(?=\p{Ll})/gu;
+/** Lower case continues a sentence after a hard line wrap or a German ordinal ("am 2. bestellt"). */
+const FALSE_SENTENCE_END_PATTERN = /\n(?<=[^\s,] ?\r?\n)(?=\p{Ll})|\.(?<=\d\.)(?= \p{Ll})/gu;
 
 function parseSentence(
   { text, ...range }: TextSpan,
@@ -46,7 +46,7 @@ export function parseSentences(
   text: string,
   normalizeToken: (token: string) => string,
 ): Sentence[] {
-  return splitSentences(text.replace(HARD_WRAP_PATTERN, ' ')).map((span) =>
+  return splitSentences(text.replace(FALSE_SENTENCE_END_PATTERN, ' ')).map((span) =>
     parseSentence(span, normalizeToken),
   );
 }

@@ -51,8 +51,11 @@ function createPhraseMatcher<Name extends string>(
   patterns: PhrasePatterns<Name>,
   language: Language,
 ): PhraseMatcher<Name> {
+  // A word with an optional ending, such as "cassée?s?", counts as a stem.
   const vocabulary =
-    foldSpelling(Object.values(patterns).join(' '), language).match(/[a-z]+\*?/g) ?? [];
+    foldSpelling(Object.values(patterns).join(' '), language)
+      .replace(/(?:[a-z]\?)+/g, '*')
+      .match(/[a-z]+\*?/g) ?? [];
   const correctTypo = createTypoCorrector(vocabulary, language);
   const expressions = new Map<Name, RegExp>();
 

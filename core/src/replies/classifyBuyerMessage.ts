@@ -18,8 +18,8 @@ const STATEMENT_SCORES: [ScoredIntent, number][] = [
   ['returnOrRefund', 6],
   ['productQuestion', 4],
 ];
-/** The most that hints and further statements add, at one point each. */
-const MAX_SUPPORT_SCORE = 2;
+/** Hints and further statements add less and less, up to this limit: 1, 1.6, 2, 2.3 and so on. */
+const MAX_SUPPORT_SCORE = 4;
 const QUESTION_SCORE = 0.5;
 /** "Not broken" withdraws a complaint, whereas "no refund" and "no invoice" are the complaint. */
 const NEGATABLE_INTENTS: ScoredIntent[] = ['damagedOrDefective', 'wrongOrMissingItem'];
@@ -49,11 +49,11 @@ export function classifyBuyerMessage(text: string, language: Language): BuyerInt
     const statementCount = countPhrases(intent);
     const supportCount = Math.max(statementCount - 1, 0) + countPhrases(`${intent}Hints`);
     const score =
-      (statementCount > 0 ? statementScore : 0) + Math.min(supportCount, MAX_SUPPORT_SCORE);
+      (statementCount > 0 ? statementScore : 0) +
+      (MAX_SUPPORT_SCORE * supportCount) / (supportCount + MAX_SUPPORT_SCORE - 1);
     return {
       intent,
-      score:
-        intent === 'productQuestion' && isQuestion && score > 0 ? score + QUESTION_SCORE : score,
+      score: intent === 'productQuestion' && isQuestion ? score + QUESTION_SCORE : score,
     };
   });
   return scores.reduce((best, candidate) => (candidate.score > best.score ? candidate : best))

@@ -33,7 +33,7 @@ const LABEL_CONTEXT_LENGTH = 40;
 const PHONE_LABEL_PATTERN =
   /(?:\bt[eé]l|phone|\bcall|\bring|\btext|mobil|handy|\bruf|anruf|erreich|appel|joign|joindre|portable|whatsapp|\bfax|hotline)[^\d]*$/i;
 const REFERENCE_LABEL_PATTERN =
-  /\b(?:tracking|parcel|consignment|order|invoice|ref|serial|model|batch|ean|upc|barcode|vat|sendung|paket|bestell|rechnung|artikel|serien|charge|vorgang|retoure|suivi|colis|commande|facture|r[eé]f[eé]rence|s[eé]rie|lot|dossier)\S*(?: (?:number|no|nr|id|code|is|lautet|ist|est|le|n°|numéro)\.?){0,3}[\s:#]*$/i;
+  /\b(?:tracking|parcel|consignment|order|invoice|ref|serial|model|batch|ean|upc|barcode|vat|sendung|paket|bestell|rechnung|artikel|serien|charge|vorgang|retour|return|suivi|colis|commande|facture|r[eé]f[eé]rence|s[eé]rie|lot|dossier)\S*(?: (?:number|no|nr|id|code|is|lautet|ist|est|le|n°|numéro)\.?){0,3}[\s:#]*$/i;
 
 function hideMatches(text: string, pattern: RegExp): string {
   return text.replace(pattern, (match) => '_'.repeat(match.length));

@@ -51,11 +51,18 @@ function createViolation(ruleId: ReplyRuleId, { startIndex, endIndex }: TextRang
 
 function findWordingViolations(text: string, language: Language): ReplyViolation[] {
   const matcher = getMatcher(language);
-  return matcher.parseSentences(text).flatMap((unmaskedSentence) => {
-    const sentence = matcher.maskPhrases(unmaskedSentence, 'permitted');
-    const rule = WORDING_RULES.find(({ phrases }) =>
-      phrases.every((name) => matcher.findPhrases(sentence, name).length > 0),
-    );
+  const sentences = matcher
+    .parseSentences(text)
+    .map((sentence) => matcher.maskPhrases(sentence, 'permitted'));
+  return sentences.flatMap((sentence, index) => {
+    // A question sets the condition of what follows, as in "Happy with it? Leave a review."
+    const previousSentence = sentences[index - 1];
+    const scope = previousSentence?.isQuestion ? [previousSentence, sentence] : [sentence];
+    const hasPhrase = (name: PolicyPhrase): boolean =>
+      (name === 'positiveSteering' ? scope : [sentence]).some(
+        (part) => matcher.findPhrases(part, name).length > 0,
+      );
+    const rule = WORDING_RULES.find(({ phrases }) => phrases.every(hasPhrase));
     return rule ? createViolation(rule.ruleId, sentence) : [];
   });
 }

@@ -19,18 +19,25 @@ export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
     'when ~6 (arrive|arriving|delivered|deliver|ship|shipped|dispatch*|despatch*|sent|posted|coming|get here|be here|(receive|get|expect) (it|them|delivery|my (?!refund|money)\\w+))|(arrive|be here|get here|delivered|get it|have it|come) (by|before|in time)',
     `tracking|(says?|shows?|showing|marked|marked as|claims?) ~3 delivered|out for delivery|(stuck|lost) (in|at) ~1 (transit|post|mail|depot|customs|hub)|(status|update|news|eta) (of|on|for|about) ~2 ${SHIPMENT}|delivery (date|status|estimate|time|attempt)`,
     `${SHIPMENT} ~3 (late|delayed|overdue|lost|stolen|stuck|gone astray)|waiting ~4 for (my|the|this) ${SHIPMENT}|(have|has|did) ~3 (shipped|dispatched|posted|sent (it|out))|on (its|the) way|how (much longer|long ~4 (delivery|shipping|arrive))|taking so long|(wrong|different|old) (address|house|door)|(change|update) ~2 address`,
+    'when ~6 (turn up|show up|come|reach me|be with me)|(left|dumped|delivered|handed) ~4 (neighbou?r|bin|wrong|somewhere|elsewhere|not mine)|(has|have) not (moved|left|updated)|no (movement|update)|(link|tracking) ~2 not work*|redeliver*',
+    '^(still )?not (received|arrived|delivered|here)|(ever|still|actually|even) (coming|going to (arrive|come|turn up))',
   ],
   deliveryStatusHints: [
-    'courier|carrier|driver|postman|royal mail|evri|hermes|dpd|dhl|ups|yodel|depot|neighbou?rs?|porch|doorstep|letterbox|safe place|delivery|deliver|delivered|arrive|shipping|dispatch*|parcel|still (waiting|nothing)|(was|were) due|late|delay*|eta|ordered ~4 ago|track',
+    'courier|carrier|driver|postman|royal mail|evri|hermes|dpd|dhl|yodel|depot|neighbou?rs?|porch|doorstep|letterbox|safe place|delivery|deliver|delivered|arrive|shipping|dispatch*|parcel|still (waiting|nothing)|(was|were) due|late|delay*|eta|ordered ~4 ago|track',
+    'doormat|door|reception|locker|post|postie|van|a card|signed for|in transit|customs|fortnight|(mon|tues|wednes|thurs|fri|satur|sun)day|been ~3 (days|weeks?|month)|nothing (here|yet|has|on|in|there)|no sign|any (news|update|idea)|wait*|expected|estimated|promised|supposed to|turn up|chase|chasing|in time|on holiday|next day|yet|package',
+    `${COUNT} (days|weeks) (and|now|late|ago)|should have (been|come|arrived)`,
   ],
   damagedOrDefective: [
     'broken|broke|damaged|damage|defect*|faulty|fault|malfunction*|cracked|cracks?|smashed|shattered|snapped|chipped|dented|dents?|scratched|scratches|scuffed|bent|warped|torn|ripped|frayed|crushed|squashed|stained|rusty|rusted|rusting|mouldy|moldy|expired|leak|leaks|leaked|leaking|leaky|drips|dripping|dead|died|doa|unusable|wobbl*|rattl*|flicker*|jammed|peeling|flaking|deflates|crackl*|packed (up|in)|conked out|playing up|gave up',
     `(not|never|stopped|stops|no longer|refuses to|fails to|failed to|quit) ((even|seem to|to|be|properly|really|get it to) ){0,2}${OPERATE}(?! for (me|us))`,
     '(in|into|to) ~2 (pieces|bits)|(fell|falling|falls|came|come|coming|comes) (apart|off|loose|undone|away|unstitched)|(has|have|with|is|was) (a )?~1 (hole|tear|rip|split|chip|scratch|stain|puncture)|(seam|seams|zip|zipper|sole|stitching) ~2 (split|burst|stuck|gone)',
     'nothing happens|no (sound|power|picture|signs? of life|suction)|error (code|message)|keeps? (on )?(cutting|turning|switching|shutting|freezing|crashing|disconnecting|restarting|stopping|beeping)|(cuts|shuts|switches|turns) (itself )?(out|off|down) (after|by itself|every)|(screen|display) ~2 (black|blank|frozen)|(grinding|buzzing|clicking|strange|weird|loud|horrible) (noise|sound)|only ~3 (side|earbud|speaker) works',
+    'not (go round|turn|move|rotate|play|read|cut|grind|pump|spray|suck|cool|get (hot|warm|cold)|do anything|open|click|tighten|register)|(is|gone|went|goes|stays) (silent|flat|blank|dark|mushy)|puddle|seized|shredded|snagged|unravel*|crumbl*|disintegrat*|spilled|spilt|gone off|out of date|smells (off|rancid|bad)|(has|have|had) (split|burst|gone|stopped|failed)|(lasted|worked for) ~3 (minutes?|hours?|days?|weeks?|uses?)|(drains|dies|loses) ~3 (in|within|after|air|charge|time)|(clearly|obviously|been|looks) (used|opened|worn)',
   ],
   damagedOrDefectiveHints: [
     'replacement|replace|repair|poor quality|loose|stuck|useless|out of the box|after ~2 (days?|weeks?|uses?|washes|wash)',
+    '(the|a|one) ~1 (motor|lid|handle|hinge|zip|strap|button|buttons|screen|switch|wheel|leg|seal|blades?|pump|battery|bulb|clasp|coating|frame|seam)|every time|each time|keeps|no matter|already|any ?more|stopped|stops|hums|buzz*|squeak*|only (works|lasts)|tried|first (use|time|wash)|unpack*|state|condition|photos? attached|soaked|wet|problem|issue',
+    '(?<!(i|we|you|have|am|do|please) )not (?!mine|sure|happy|yet|a |the |what|been)\\w+|coating|bubbl*|lifting|fad(ed|ing)|shrunk|shrank|loses|losing|half of the|even (with|after|though|when)',
   ],
   wrongOrMissingItem: [
     '(wrong|incorrect|different) (items?|products?|size|colou?r|model|version|one|ones|thing|type|order|quantity|flavou?r|variant|part|plug|book|shade|design|style|brand|edition|scent)|(size|colou?r|model|item|product) ~1 (is|was) (wrong|incorrect)',
@@ -38,20 +45,27 @@ export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
     `only ~1 (${RECEIVED}|contained|contains|had|found) ${COUNT}|(${RECEIVED}|there (is|are|was|were)|contained|contains|found) (only|just) ${COUNT}|(only|just) ${COUNT} ~4 (${RECEIVED}|inside|in the)|${COUNT} (\\w+ )?short|short (by|of) ${COUNT}`,
     `${ORDERED} ~9 (but|and|yet|however|you|instead) ~3 (sent me|sent (a|an|the|\\d+)|received (a|an|the|\\d+)|got (a|an|the|\\d+))|${ORDERED} ~6 (but|yet) ~2 (${RECEIVED}|this (one )?is|these are|contains?)|${ORDERED} ~4 (got|received) (?!it|nothing|no)\\w+|${RECEIVED} ~6 (instead|rather than)`,
     `(${RECEIVED}|come) without|(there (is|are|was|were)|came with) no (?!sign|update|tracking|sound|power|way|parcel|package|rush)\\w+|no ~3 (in the (box|package|parcel|pack)|included|inside|supplied)|not (included|in the (box|package|parcel)|come with|supplied|inside)|(should|supposed to|meant to) ~2 (include|contain|come with|be ${COUNT}|been ${COUNT})`,
+    `${RECEIVED} ~5 but (where|no|not the|without)|(this|it|these|label|box) (is|are|says) ~6 (my order|i ordered|i asked|i paid|i chose|i need)|no \\w+ in the (bag|box|kit|set)|(can not|not) (find|see) (the|any) ~3 in the|(count|counted) (only )?${COUNT}|nowhere to be (found|seen)|never ordered|not order (this|these)|two (left|right)`,
   ],
   wrongOrMissingItemHints: [
     'wrong|instead|the rest|the other|correct (one|item|size)|right (one|item|size)|in the box|(pack|set) of|listing (says|said|shows)',
+    `black|white|blue|navy|red|green|pink|grey|silver|gold|beige|(a|the|size) (small|medium|large|xl)|only ${COUNT}|${ORDERED}|(you|have) sent|opened the|should (be|have)|pictured?|advert*|screws|contents`,
   ],
   returnOrRefund: [
     'refund*|reimburs*|return|returns|returned|returning|money back|(send|sent|sending|post|posted|ship|shipped|take|give) ~3 back|exchange|swap|rma|right (of|to) withdraw*|cooling off',
     'changed? (my|of) (mind|heart)|not (want to keep|suit|fit(?! in the letterbox)|for me|like (it|them|the))|too (small|big|large|tight|loose|short|narrow|wide)|(money|payment|funds|amount) ~6 (account|card|bank)|credited|my money',
+    '(prepaid|pre paid|postage|shipping) label|get (it|them|this) back to|(pay|paid|paying) (me )?back|(seen|see|had|received|got) ~1 (the|any|a) (money|penny|payment)|(collect|pick up) (it|them)|pick (it|them) up|(size|go) (up|down)|(bigger|smaller|larger) size',
   ],
   returnOrRefundHints: [
     'label|collection|drop off|unused|unopened|unworn|original packaging|(sent|posted) ~3 back|returned|my refund',
+    'money|posted|to you|dropped ~2 off|your warehouse|bank|keep (it|them)|unwanted|tags|not (right|what i (hoped|expected)|keen|happy)|what address|postage|snug',
+    'sealed|never (used|worn|opened)|in (its|the) box',
   ],
   cancellation: [
-    'cancel*|call off|(not|stop|hold off) (send|ship|dispatch|post|process|sending|shipping) (it|this|them|(the|my|this) (order|item|second))(?<=(please not|do not|so not|stop|hold off) ~3 \\w+)|(stop|withdraw|void|delete|scrap|halt|remove|undo|revoke|forget) ~2 (order|shipment|dispatch|purchase)',
-    '(ordered|bought|purchased|clicked|placed) ~5 (by (mistake|accident)|in error|accidentally|twice|without (my )?(permission|asking))(?! ~12 (return|back))|(accidentally|mistakenly) (ordered|bought|purchased|placed|clicked)(?! ~12 (return|back))|duplicate order|order ~3 (twice|duplicated)|(no longer|not) (need|want) ~6 (before ~2 (ships?|send|sent|dispatch*|goes)|order)',
+    'cancel*|call off|(not|stop|hold off) (bother )?(send|ship|dispatch|post|process|sending|shipping) (it|this|them|(the|my|this) (order|item|second))(?<=(please not|do not|so not|stop|hold off) ~3 \\w+)|(stop|withdraw|void|delete|scrap|halt|remove|undo|revoke|forget) ~2 (order|shipment|dispatch|purchase)',
+    '(ordered|bought|purchased|clicked|placed) ~5 (by (mistake|accident)|in error|accidentally|twice|without (my )?(permission|asking))(?! ~12 (return|back))|(accidentally|mistakenly) (ordered|bought|purchased|placed|clicked)(?! ~12 (return|back))|duplicate order|order ~3 (twice|duplicated)|(no longer|not) (be )?(need|needing|want|wanting) ~7 (not (gone|shipped|left|been)|before ~2 (ships?|send|sent|dispatch*|goes)|order)',
+    'order ~2 two times|(two|2) (identical )?orders|(if|unless) ~4 (gone out|shipped|dispatched|left|posted) ~6 (stop|keep|not (send|bother)|forget)|too late to stop|not (mean|intend) to (order|buy|click)|not go ahead|not proceed|(before|not) ~3 (ships|shipped|dispatched|goes out) ~6 changed my mind|changed my mind ~8 (before|not (send|ship|yet|been))',
+    'no (point|need) ~2 (sending|send|shipping|ship|posting|dispatch*) (the|it|them|my|this)(?! back| replacement)',
   ],
   cancellationHints: [
     'no longer (need|needed|want|required?)|not (need|want) ~2 (anymore|any more)|cheaper elsewhere|before (it|you) (ships?|send)',
@@ -59,23 +73,32 @@ export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
   invoice: [
     `${DOCUMENT}|vat|tax (document|number|id|breakdown|statement)|billing (address|details|name|document)|(a|the|itemi[sz]ed) bill|(document|paperwork|something|pdf) ~8 (accounts|accountant|accounting|expenses?|tax|bookkeep*|finance)|(accounts|accountant|accounting|bookkeeper|finance|employer) ~3 (needs?|requires?|asking|wants)|claim ~4 expenses`,
   ],
-  invoiceHints: ['company (name|details|address)|expenses?|accountant|accounts|tax|my records'],
+  invoiceHints: [
+    'company (name|details|address)|expenses?|accountant|accounts|tax|my records',
+    'paperwork|document|business (purchase|name)|ltd|bookkeep*|self assessment|hmrc|net|breakdown|po number',
+  ],
   productQuestion: [
     '(does|do|will|would|can|could) (it|this|these|they|(the|this|these) ~1 \\w+) (also |still )?(fit|work|come|have|has|include|contain|support|need|require|run|hold|take|go|be (used|washed|put|mounted|left|adjusted|removed)|connect|charge|keep|shrink|stretch|last|cause|use)',
     '(is|are) (it|this|these|they|(the|this|these) ~1 \\w+) ~2 (compatible|suitable|safe|waterproof|vegan|vegetarian|free|made|available|washable|adjustable|removable|included|real|genuine|rechargeable|ok|okay|true to size|organic|halal)',
     'how (do|can|should|often|to) ~2 (use|clean|wash|install|assemble|set|reset|connect|pair|charge|change|adjust|open|remove|attach|fit|descale|turn|switch|store|take|apply)|how (big|tall|wide|heavy|deep|thick|loud|many|long (is|does)|much does)',
     'what ~3 (size|sizes|dimensions|measurements|material|weight|ingredients|wattage|voltage|capacity|difference|kind of|type of|batteries|made|length|width|height|age)|which (size|model|one|version)|do you (have|sell|stock|do|make|offer)|back in stock|before (i )?(buy|buying|order|ordering|purchas*)|(thinking (of|about)|interested in|considering) (buying|ordering|getting)|where ~3 (made|manufactured)',
+    '(work|figure|find) out how|not (know|understand|sure) how|(does|do|will) ~3 help|is there a (way|trick|manual|version)|any (tips|advice)|can (it|this|they|i) go (in|on)',
   ],
   productQuestionHints: [
     'compatible|suitable|dimensions|measurements|material|ingredients|dishwasher|microwave|waterproof|instructions|manual|warranty|guarantee|size|weight|available|wondering (if|whether)|(know|tell me) (if|whether)|question|(is|does|will|can) (it|this)|(are|do) (these|they)|can i (use|put|wash)|is there',
+    'length|width|height|diameter|capacity|watts?|volts?|cm|inches|litres?|allerg*|age|outdoors?|oven|induction|spare|refills?|recommend|how (do|to|long|many|much)|what (is|are|does)|which|can the',
+    '^(is|are|does|will|would) the|(do|should) i (need|have) to|enough',
   ],
   other: [
-    '(wanted to|just to) (say|thank)|love (it|them|the|this)|(very|really|so) (happy|pleased)|delighted|great (service|product|seller)|works (great|perfectly)|wholesale|bulk|collaborat*|partnership|influencer|sponsor*|discount|unsubscribe|stop (sending|messaging|emailing)|ignore my|all (sorted|good)',
+    '(wanted to|just to) (say|thank)|love (it|them|the|this)|(very|really|so) (happy|pleased)|delighted|great (service|product|seller)|works (great|perfectly)|wholesale|bulk|collaborat*|partnership|influencer|sponsor*|discount|unsubscribe|stop (sending|messaging|emailing)|not (message|contact|email) me|ignore my|all (sorted|good)',
+    'wrong (seller|person|shop)|trade (accounts?|prices?)|resell*|distribut*|adores?|loves (it|them)|chuffed|over the moon|thrilled|keep up the|(merry|happy) (christmas|new year)|(free )?samples?|(our|my) (agency|services|channel|blog)|seo|job|vacanc*|my (personal )?data|gdpr|no (further )?action|never ?mind|disregard|(has|have) (now|finally) (arrived|turned up)|thanks? ~2 for (the|your) (quick|fast|prompt|help|speedy)',
   ],
   otherHints: ['review|feedback|stars|perfect*|excellent|brilliant'],
   irrelevant: [
     `(not|no) ((really|actually) )?(want|wish|need|looking|asking|after|interested|trying|going) ((to|for|in|a|an|any|my|the) ){0,3}(${REMEDY}|${DOCUMENT})( (it|them))?( or ~1 ${REMEDY})?|(rather than|instead of|rather not|please not|please do not) (a )?${REMEDY}|^(do )?not (cancel|refund)|not a ${REMEDY}|no (${REMEDY}|${DOCUMENT}) (is )?(needed|necessary|required)`,
     `${DOCUMENT} (says|lists|shows) ${COUNT}|(have|kept|attached|attach) (the|my) ${DOCUMENT}|(on|upon|confirm) receipt|noise cancel*|tax return|(get|come|got) back to|in return|(otherwise|or) ~4 cancel`,
     '(i|we) ~2 (ordered|chose|picked|bought|selected) the wrong \\w+|(in|have|sell) a different (size|colou?r)|nothing (is )?wrong|(my|your) (own )?fault|(gone|went|parcel is|package is|order is|still) missing(?! (a|an|the|one|two|\\d+) )|(?<!why )(will|does|would) (it|this) (leak|rust|crack|wobble)|(my|the) (old|previous|last) ~2 (broke|died|broken)',
+    'not (work|figure) (?=out)',
+    'tracking ~4 (return|you (received|got|have))',
   ],
 };

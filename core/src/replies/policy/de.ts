@@ -4,17 +4,19 @@ const REVIEW =
   '(*bewertung|bewertung*|*rezension|rezension*|feedback|beurteilung|erfahrungsbericht|review|sterne?n?|sternchen|starsymbol)';
 const POSITIVE =
   '(positive[nrs]?|gute[nrs]?|tolle[nrs]?|nette[nrs]?|freundliche[nrs]?|schöne[nrs]?|liebe[nrs]?|wohlwollende[nrs]?|hervorragende[nrs]?|beste[nrs]?|bestmögliche[nrs]?|hohe[nr]?|volle[nr]?|top|super|begeisterte[nrs]?)';
-const NEGATIVE = '(negativ*|schlecht*|kritisch*|neutral*)';
+const NEGATIVE = '(negativ*|schlecht*|kritisch*|neutral*|(ein|1|zwei|2) sterne?)';
 const CHANGE =
   '(änder*|abänder*|abzuändern|geändert|anpass*|anzupassen|angepasst|aktualisier*|überarbeit*|bearbeiten|korrigier*|korrektur|überdenken|revidier*|lösch*|gelöscht|entfern*|zurück ?(nehmen|ziehen|zunehmen|zuziehen|genommen|gezogen|nimmst|ziehst)|rücknahme|(heraus|raus|runter)(zu)?nehmen|aufwerten|erhöh*|anheben|anzuheben|hochsetzen|hochstufen|nachbessern|umschreiben|streichen)';
 
 export const GERMAN_POLICY_PATTERNS: PolicyPatterns = {
   review: [
-    `${REVIEW}|bewerten|bewerte|bewertest|bewertet|rezensieren|(ihren|deinen|den|einen) ~1 kommentar|erfahrung* ~4 (anderen (kunden|käufern)|auf amazon|produktseite)`,
+    `${REVIEW}|bewerten|bewerte|bewertest|bewertet|bewerter*|rezensent*|rezensieren|(ihren|deinen|den|einen) ~1 kommentar|erfahrung* ~4 (anderen (kunden|käufern)|auf amazon|produktseite)`,
   ],
   positiveSteering: [
     '(wenn|falls|sofern|sollten|sollte) ~7 (zufrieden|gefällt|gefallen|begeistert|glücklich|überzeugt)|(sind|waren) sie ~4 zufrieden|bei (zufriedenheit|gefallen)',
     `(bevor|ehe|anstatt|statt) ~5 (${REVIEW}|bewerten)|vor (einer|der|abgabe) ~2 ${REVIEW}|(keine|nicht|von einer) ~1 ${NEGATIVE}|${NEGATIVE} ${REVIEW} ~5 (schade*|gefährde*|ruinier*|trifft|treffen|verzichten|abzusehen|absehen)`,
+    `${NEGATIVE} ${REVIEW} ~10 (zuerst|erst|vorher|bitte|chance|klein*)|(leiden|klein*|familien*|schaden) ~8 ${NEGATIVE} ${REVIEW}|^(zufrieden|begeistert|glücklich|überzeugt|gefällt|alles (gut|bestens))|hat ~4 gefallen|wie (gut|sehr|zufrieden|begeistert)|zufriedene[rn]? (kunde*|käufer*)|nur ~5 wenn`,
+    '(wenn|falls) alles ~2 (passt|gut|stimmt|ordnung|geklappt)|nicht ~6 (einfließen|bestrafen|anlasten|abstrafen)',
   ],
   positiveReviewRequest: [
     `${POSITIVE} (amazon |produkt )?${REVIEW}|(5|fünf|4|vier) (sterne?n?|sternchen|starsymbol|sternebewertung)|fünfsterne*|starsymbol starsymbol starsymbol|(best|top|höchst|spitzen)(bewertung|note|wertung)|volle[nr]? (punktzahl|sternezahl|sternenzahl)`,
@@ -22,22 +24,26 @@ export const GERMAN_POLICY_PATTERNS: PolicyPatterns = {
   ],
   change: [
     `${CHANGE}|(nehmen|ziehen|nimm) ~6 (zurück|heraus|raus|runter)|passen sie ~5 an|(mehr|weiteren|zusätzlichen) sterne?|sterne? mehr|bessere[nr]? ${REVIEW}|${REVIEW} ~3 (verbessern|verschwind*|verschwunden|weg)|neu (zu )?bewerten|nach oben|noch ?(ein)?mal ~4 (nachdenken|nachzudenken|ansehen|anschauen)`,
+    `überprüfen sie|überdenk*|zweite chance|${REVIEW} ~5 (noch (aktuell|gerecht*|fair|zutreff*)|nicht mehr)|editier*|ergänzen|abmildern|rückgängig`,
+    'widerspiegel*|berücksichtig*',
   ],
   reviewChangeRequest: [
     `(ihre|deine|die|ihren|den) ~1 (kritik|eintrag|beitrag|urteil) ~5 ${CHANGE}`,
   ],
   reward: [
-    'im gegenzug|gegenleistung|als (kleines )?(dank|dankeschön|belohnung)|dafür (erhalten|bekommen|schenken|gibt)|belohn*|*gutschein*|*rabatt*|geschenk*|schenken|gratis*|kostenlos*|kostenfrei*|umsonst|percent|currency|prämie|bonus|cashback|guthaben|gewinnspiel|verlos*|gewinnen|*nachlass|paypal|garantieverlängerung|verlängern ~3 garantie',
+    'im gegenzug|gegenleistung|als (kleines )?(dank|dankeschön|belohnung)|dafür (erhalten|bekommen|schenken|gibt)|belohn*|*gutschein*|*rabatt*|geschenk*|schenken|gratis*|kostenlos*|kostenfrei*|umsonst|aufs haus|auf uns(ere kosten)?|spendier*|revanchier*|erkenntlich|überraschung|aufmerksamkeit|percent|currency|prämie|bonus|cashback|guthaben|gewinnspiel|verlos*|gewinnen|*nachlass|paypal|garantieverlängerung|verlängern ~3 garantie',
     `(für|gegen|nach|sobald|wenn|bei) ~6 (${REVIEW}|bewerten|bewertet) ~8 (*erstatt*|geld zurück|kaufpreis|ersatz*|zweite[ns]?)|(*erstatt*|geld zurück|ersatz*) ~8 (sobald|wenn|nachdem|sofern|falls|für|gegen) ~6 (${REVIEW}|bewerten|bewertet)`,
   ],
   marketing: [
-    '*gutschein*|*rabatt*|coupon*|(aktions|promo|vorteils) ?code|mit dem code|percent (auf|günstiger|nachlass auf|sparen)|sparen sie|newsletter*|sonderangebot*|sonderpreis*|sonderaktion*|aktionspreis*|(sommer|winter|weihnachts|oster|frühjahrs|herbst)(aktion|angebot*|schlussverkauf|sale)|sale|im angebot|reduziert|zum halben preis|treueprogramm|bonusprogramm|(vip|kunden) ?club|gewinnspiel|black friday|prime day|solange der vorrat|(exklusive|aktuelle|attraktive|tolle)n? (angebote|aktionen|vorteile|deals)',
+    '*gutschein*|*rabatt*|coupon*|(aktions|promo|vorteils) ?code|mit dem code|percent (auf|günstiger|nachlass auf|sparen)|sparen sie|newsletter*|sonderangebot*|sonderpreis*|sonderaktion*|aktionspreis*|(sommer|winter|weihnachts|oster|frühjahrs|herbst)(aktion|angebot*|schlussverkauf|sale)|sale|im angebot|(jetzt|aktuell|gerade|stark|derzeit) ~1 (reduziert|günstiger)|zum halben preis|treueprogramm|bonusprogramm|(vip|kunden) ?club|gewinnspiel|black friday|prime day|solange der vorrat|(exklusive|aktuelle|attraktive|tolle)n? (angebote|aktionen|vorteile|deals)',
     '(entdecken|besuchen|stöbern|schauen|entdecke|besuche|schau|testen|probieren|kennen|werfen|sehen) ~7 unser* ~2 (*shop|store|*sortiment|*kollektion|produkte|produkten|artikel|neuheiten|angebote|bestseller|webseite|website|*serie|zubehör|markenstore)|(entdecken|testen|probieren|kennen) sie ~2 unser*|unser* (neue|neueste|weitere|andere|brandneue)[nrs]? ~1 (produkt*|*kollektion|*sortiment|modell*|artikel|*serie)',
     '(könnte|könnten|dürfte) (ihnen|sie) ~5 (gefallen|interessieren)|(passend dazu|dazu passend*|dazu passt)|(wir (führen|verkaufen|bieten)|(führen|verkaufen) wir) ~1 (auch|außerdem)(?! ~3 (ersatz|*erstattung))|neu (im|in unserem) (sortiment|shop)|empfehlen sie uns|jetzt (zugreifen|bestellen|kaufen|sichern)|sichern sie sich|gönnen sie sich',
     '(folgen|abonnieren|liken|markieren) sie uns*|folge? uns|facebook|instagram|insta|tiktok|youtube|pinterest|sozialen (medien|netzwerken)|direkt (bei uns|über uns*|in unserem) ~3 (bestellen|kaufen|günstiger)|(bestellen|kaufen) sie ~4 direkt|(günstiger|billiger) ~2 unser*|(unserem|unseren) (eigenen )?(online ?shop|webshop)',
+    'unser* (anderen?|weiteren?|übrigen|gesamtes?|ganzes?) (?!lager|kunden|kollegen|team|vorgehen)\\w+|(nächsten?|künftigen?) (einkauf|kauf|bestellung)|an der kasse ~3 (eingeben|ein|einlösen)|nur (diese woche|heute|für kurze zeit|noch bis)|verpassen sie|(ganz |jetzt )neu|markenshop|amazon (shop|store)|sparset|vorteilspack|registrieren sie sich|melden sie sich ~4 an$|zum (vorzugs|einführungs|vorteils)preis',
+    'produkttester*|gratis(artikel|produkt*|proben)|percent ~2 mit \\w+ \\d+',
   ],
   externalContact: [
-    'whats ?app|telegram|wechat|skype|rufen sie (uns|mich|unser*|einfach|gern*)|ruf (uns|mich)|(uns|mich) ~3 anrufen|(erreichen|kontaktieren|schreiben|melden|senden|schicken) sie ~5 (telefonisch|per (e ?mail|mail|telefon|sms)|eine (e ?mail|mail|sms))|telefonisch ~3 (erreichbar|erreichen)|erreichen uns ~2 telefonisch|mailen sie|außerhalb (von )?amazon|an amazon vorbei|ohne amazon|unsere[rn]? (eigenen? )?(webseite|website|homepage|hotline|internetseite)',
+    'whats ?app|telegram|wechat|skype|rufen sie (uns|mich|unser*|~2 an)|ruf (uns|mich)|(uns|mich) ~3 anrufen|(erreichen|kontaktieren|schreiben|melden|senden|schicken) sie ~5 (telefonisch|per (e ?mail|mail|telefon|sms)|eine (e ?mail|mail|sms))|telefonisch ~3 (erreichbar|erreichen)|erreichen uns ~2 telefonisch|mailen sie|außerhalb (von )?amazon|an amazon vorbei|ohne amazon|unsere[rn]? (eigenen? )?(webseite|website|homepage|hotline|internetseite)',
     '(senden|schicken|nennen|geben|teilen) sie ~4 ihre ~1 (telefonnummer|handynummer|rufnummer|e ?mail*|mailadresse)',
   ],
   rightsDenial: [

@@ -1,12 +1,12 @@
 import type { PolicyPatterns } from './policyPatterns';
 
 const REVIEW =
-  '(avis|commentaires?|évaluations?|(?<=(une|la|votre|ta|cette|bonne|mauvaise|meilleure|belle|excellente|petite) )note|notation|appréciation|témoignage|feedback|étoiles?|starsymbol)';
+  '(avis|commentaires?|évaluations?|(?<=(une|la|votre|ta|cette|bonnes?|mauvaises?|meilleure|belle|excellente|petite) )notes?|notation|appréciation|témoignage|feedback|étoiles?|starsymbol)';
 const POSITIVE =
   '(positi(f|fs|ve|ves)|favorables?|élogieu*|sympa*|gentil*|enthousiaste|bienveillante?|maximale?|chaleureu*|excellente?)';
-const NEGATIVE = '(négati*|mauvaise?s?|défavorables?|critiques?)';
+const NEGATIVE = '(négati*|mauvaise?s?|défavorables?|critiques?|(à )?(une|1|deux|2) étoiles?)';
 const CHANGE =
-  '(modifi*|chang*|supprim*|suppression|retir*|retrait|enlev*|enlèv*|effac*|revoir|revoyez|révis*|reconsidér*|corrig*|rectifi*|actualis*|réévalu*|ajust*|rehauss*|remont*|augment*|amélior*|édit*|(mettre|mettez|mettiez|mise?) à jour|reven* sur)';
+  '(modifi*|chang*|supprim*|suppression|retir*|retrait|enlev*|enlèv*|effac*|revoir|revoyez|révis*|reconsidér*|repens*|réexamin*|réécri*|nuanc*|adouc*|annul*|corrig*|rectifi*|actualis*|réévalu*|ajust*|rehauss*|remont*|augment*|amélior*|édit*|(mettre|mettez|mettiez|mise?) à jour|reven* sur)';
 
 export const FRENCH_POLICY_PATTERNS: PolicyPatterns = {
   review: [
@@ -15,6 +15,8 @@ export const FRENCH_POLICY_PATTERNS: PolicyPatterns = {
   positiveSteering: [
     '(si|s) ~6 (satisfaite?s?|satisfaction|contente?s?|ravie?s?|(?<!s il vous )plaît|plu|aimez|appréciez|apprécié|convient|heureu*)',
     `(avant|au lieu|plutôt que) (de|d) ~1 (laisser|publier|poster|déposer|mettre|écrire|rédiger|donner)|(ne pas|éviter de|évitez de) ~1 (laisser|publier|poster|mettre|déposer)|(laissez|mettez|publiez) pas|(${REVIEW} ${NEGATIVE}|${NEGATIVE} ${REVIEW}) ~5 (nui*|pénalis*|tort|mal|préjudic*)`,
+    `(${REVIEW} ${NEGATIVE}|${NEGATIVE} ${REVIEW}) ~10 (d abord|avant|chance|petite)|(souffr*|petite|familiale) ~8 (${REVIEW} ${NEGATIVE}|${NEGATIVE} ${REVIEW})|^(satisfaite?|contente?|ravie?|conquise?|convaincue?|séduite?)(?! de vous| d avoir| que)|(êtes vous|vous êtes) (satisfaite?|contente?|ravie?)|^(vous aimez|~3 vous (plaît|a plu)$)|(combien|à quel point) vous|clients? (satisfaite?s?|heureux)|(uniquement|seulement) si`,
+    'si tout ~3 (bien|parfait|ordre|ok)|pas ~2 (pénalis*|sanctionn*|tenir rigueur)',
   ],
   positiveReviewRequest: [
     `(${REVIEW}|retour) (très |client )?${POSITIVE}|(bon|bons|bonne|bonnes|bel|belle|excellente?|super|gentil|gentille|meilleure|joli|jolie) (petite? )?${REVIEW}|(5|cinq|4|quatre) (belles )?(étoiles?|starsymbol)|starsymbol starsymbol starsymbol|maximum d étoiles|(mettre|mettez|donner|donnez|noter|notez|un|note de) ~1 5 (sur )?5`,
@@ -22,12 +24,14 @@ export const FRENCH_POLICY_PATTERNS: PolicyPatterns = {
   ],
   change: [
     `${CHANGE} ~4 ${REVIEW}|(le|la|l) ${CHANGE}|${REVIEW} ~5 (supprimée?|retirée?|modifiée?|effacée?|enlevée?|mise? à jour|dispar*|à la hausse)|étoiles? (de plus|supplémentaires?)`,
+    `${REVIEW} ~5 (toujours (d actualité|justifiée?)|plus d actualité|reflète)|seconde chance`,
+    `${REVIEW} ~5 (en tenir compte|refléter)`,
   ],
   reviewChangeRequest: [
     `${CHANGE} (votre|cette|ta) (critique|jugement|publication)|${CHANGE} ce que vous avez (écrit|publié)`,
   ],
   reward: [
-    'en (échange|contrepartie|remerciement)|pour vous (en )?remercier|récompens*|bons? (d achat|de réduction|cadeau)|cadeaux?|coupons?|réduction|une remise|gratuit*|offert*|offr*|percent|currency|bonus|tirage au sort|concours|gagne*|un avoir|paypal|extension de garantie|geste commercial',
+    'en (échange|contrepartie|remerciement)|pour vous (en )?remercier|récompens*|bons? (d achat|de réduction|cadeau)|cadeaux?|coupons?|réduction|une remise|gratuit*|offert*|offr*|percent|currency|bonus|est pour nous|à nos frais|surprise|chèque|(tirage|tirée?) au sort|concours|gagne*|un avoir|paypal|extension de garantie|geste commercial',
     `(contre|pour|après|dès|si|une fois|laissez|publiez|postez) ~6 ${REVIEW} ~8 (rembours*|remplac*|enverrons|recevrez|recevez)|(rembours*|remplac*) ~8 (si|dès|une fois|après|contre|à condition) ~6 ${REVIEW}`,
   ],
   marketing: [
@@ -35,6 +39,8 @@ export const FRENCH_POLICY_PATTERNS: PolicyPatterns = {
     '(découvr*|visit*|parcour*|explor*|essay*|consult*|œil|tour|manquez|voir) ~4 (notre|nos) ~2 (boutique|gamme|collection|produits|articles|nouveautés|catalogue|site|offres|accessoires|meilleures ventes|vitrine|modèles)|(découvrez|essayez|connaissez vous) ~1 (notre|nos)|(notre|nos) (toute? )?(nouvelle|nouveau|nouveaux|nouvelles|autres) (gamme|collection|produits?|modèles?|articles)',
     '(pourrait|pourraient|devrait) ~1 vous (plaire|intéresser)|vous (aimerez|pourriez aimer|adorerez|apprécierez) (aussi|également|notre|nos)|nous (vendons|proposons) (aussi|également)|venons de (lancer|sortir)|recommandez nous|parlez de nous|laissez vous tenter|craquez pour',
     '(suivez|rejoignez|retrouvez|identifiez) nous|abonnez vous|nous suivre|facebook|instagram|insta|tiktok|youtube|pinterest|réseaux sociaux|(command*|achet*) ~3 (directement|en direct) (sur notre|chez|auprès)|moins chers? sur notre',
+    '(nos autres|toute notre|le reste de notre) (?!clients|collègues|équipe|attention|entrepôts?)\\w+|(prochaine?s?|future?s?) (achats?|commandes?)|(cette semaine|aujourd hui|ce week end) (seulement|uniquement)|durée limitée|ne (manquez|ratez) pas (?!de)|commandez (vite|dès|maintenant)|nouveautés?|boutique amazon|complétez votre|inscrivez vous|(tarif|prix) (préférentiel|spécial|de lancement)',
+    '(actuellement|en ce moment) (à prix|moins cher|soldée?)|testeu(r|rs|se)|(produits|échantillons) gratuits|percent ~2 avec \\w+ \\d+',
   ],
   externalContact: [
     'whats ?app|telegram|wechat|skype|(appelez|téléphonez) (nous|moi|notre)|(nous|m) (appeler|téléphoner)|(contactez|écrivez|contacter|joindre|écrire|joignables?) ~3 par (téléphone|e ?mail|mail|courriel|sms)|envoyez (nous|moi) un (e ?mail|mail|courriel|sms)|(en dehors|hors) (d )?amazon|sans passer par amazon|notre (propre )?(site|hotline|boutique en ligne)',
@@ -44,8 +50,8 @@ export const FRENCH_POLICY_PATTERNS: PolicyPatterns = {
     '(acceptons|faisons|effectuons|accordons) (pas|aucun|jamais) (les |de )?(retours?|remboursements?)|aucun (retour|remboursement) ~3 (possible|accepté|accordé)|ni reprise?s? ni (échangée?s?|remboursée?s?)|non remboursables?|(pas de|aucun) droit (de|au|à)|aucune garantie|(retours?|remboursements?) (ne sont|n est) pas (acceptés?|possibles?|autorisés?)|ventes? (est|sont) (définitives?|fermes?)|n avez pas droit|ne (pouvez|peut) pas ~1 (retourner|retourné|renvoyer|remboursé)',
   ],
   permitted: [
-    `(merci|remercions|remercie) ~2 (pour|de|d avoir) ((votre|vos|cet|cette|ce|ces|les|laissé|pris le temps de|laisser|partagé|un|une|très|bon|bel|belle|bonne|gentil|excellente?|5|cinq) ){1,6}(${REVIEW}|retour)( (${POSITIVE}|(5|cinq) étoiles))?|(transm*|lu|pris en compte|prenons) (votre|vos) ${REVIEW}|(votre|vos) ${REVIEW} (nous aide*|a été transmis|ont été transmis)`,
-    'avis (de (passage|réception|livraison|expédition|mise)|d expédition|médical|d un (médecin|professionnel|pharmacien))|chang* d avis|à (mon|notre) avis|(pris|prenons|prends|prendre) bonne note|note de (crédit|frais)|évaluation (du|des|de (votre|la|l)) (dossier|dommages?|dégâts|demande|situation|problème|défaut|retour)|après évaluation',
+    `(merci|remercions|remercie) ~2 (pour|de(?! laisser)|d avoir) ((votre|vos|cet|cette|ce|ces|les|laissé|pris le temps de|laisser|partagé|un|une|très|bon|bel|belle|bonne|gentil|excellente?|5|cinq) ){1,6}(${REVIEW}|retour)( (${POSITIVE}|(5|cinq) étoiles))?|(transm*|lu|pris en compte|prenons) (votre|vos) ${REVIEW}|(votre|vos) ${REVIEW} (nous aide*|a été transmis|ont été transmis)`,
+    'avis (de (passage|réception|livraison|expédition|mise)|d expédition|médical|contraire|d un (médecin|professionnel|pharmacien))|chang* d avis|à (mon|notre) avis|(pris|prenons|prends|prendre) bonne note|note de (crédit|frais)|évaluation (du|des|de (votre|la|l)) (dossier|dommages?|dégâts|demande|situation|problème|défaut|retour)|après évaluation',
     `(indépendamment de|indépendante? de|quel(le)? que soit|ne dépend pas|pas (liée?|conditionnée?)|aucune? (incidence|lien|rapport)|que vous laissiez) ~5 ${REVIEW}|(demandons|demanderons|proposons|offrons|pouvons) (jamais|pas|aucune?) ~10 ${REVIEW}|(pas (besoin|obligée?|tenue?)|inutile|nullement obligée?) de ${CHANGE} ~4 ${REVIEW}`,
     '(code promo|bon d achat|coupon|bon de réduction|promotion) ~3 (utilisée?|appliquée?|a été)',
   ],

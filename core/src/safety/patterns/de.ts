@@ -1,10 +1,10 @@
 import type { SafetyPatterns } from '../hazards';
 
-const BODY_PART =
+export const BODY_PART =
   '(*finger|fingern|fingerkuppe|daumen|hand|hände|händen|handgelenk*|handfläche|arm|arme|armen|unterarm|bein|beine|beinen|schienbein|fuß|füße|füßen|ferse|zeh|zehen|knie|knöchel|gesicht|lippe|lippen|mund|zunge|zahnfleisch|gaumen|hals|rachen|auge|augen|ohr|ohren|ohrläppchen|nase|kopf|stirn|kopfhaut|nacken|brust|rücken|haut|zahn|wange|wangen|kinn|oberschenkel|schulter|hüfte|rippe|rippen|pfote|bauch|körper)';
-const DEPENDANT =
+export const DEPENDANT =
   '(sohn|sohnes|tochter|kind|kindes|kinder|baby|babys|kleinkind|säugling|enkel*|nichte|neffe|(der|die|unser|unsere|mein|meine) kleiner?|*jährige*|hund|hündin|welpe|katze|kater)';
-const PERSON = `(ich|mich|mir|wir|uns|frau|mann|mutter|vater|oma|opa|freund|freundin|${DEPENDANT})`;
+export const PERSON = `(ich|mich|mir|wir|uns|frau|mann|mutter|vater|oma|opa|freund|freundin|${DEPENDANT})`;
 const WOUNDED =
   '(geschnitten|aufgeschnitten|aufgeschlitzt|gestochen|verbrannt|verbrennt|verbrenne|eingeklemmt|geklemmt|gequetscht|aufgeschürft|geritzt|aufgeritzt|geprellt|verstaucht|weh ?getan)';
 const SYMPTOM =
@@ -18,7 +18,7 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
     `${BODY_PART} ~3 (${WOUNDED}|aufgerissen|aufgeschlagen|aufgekratzt|angeschlagen|getroffen|ausgebissen)|(schnitt|schneidet|stach|klemmte|verbrannte|quetschte) ~5 (${BODY_PART}|mich|sich)`,
     `(mir|sich) ~4 ${BODY_PART} ~1 (gebrochen|abgebrochen|gestoßen|verdreht|zerkratzt)|(splitter|scherbe|beule|schnitt|striemen) ~1 (im|am|in|an|auf) ~1 ${BODY_PART}|tiefe[nr] schnitt`,
     `(ins|in die|in das|an den|auf den|gegen den|über die|über den) ${BODY_PART} ~1 (geflogen|gespritzt|geschnellt|geschlagen|geknallt|gefallen|gesprungen)|(flog|spritzte|schlug|knallte|schnellte|fiel) ~5 (ins|an den|auf den|gegen den) ${BODY_PART}`,
-    'stromschl*|elektrische[nr] schlag|schlag (bekommen|gekriegt|versetzt)|(bekomm*|bekam|krieg*) ~6 einen ~1 schlag|gewischt (bekommen|gekriegt)|unter strom',
+    'stromschlag*|elektrische[nr] schlag|schlag (bekommen|gekriegt|versetzt)|(bekomm*|bekam|krieg*) ~6 einen ~1 schlag|gewischt (bekommen|gekriegt)|unter strom',
     'krankenhaus|notaufnahme|notarzt|krankenwagen|rettungswagen|rettungsdienst|notruf|giftnotruf*|klinik|tierklinik|ambulanz|notdienst|genäht werden|stichen genäht|ärztlich* (behand*|versorg*|hilfe)|(zum|beim|zur|bei der) (*arzt|*ärztin|doktor)|krankgeschrieben|schmerzensgeld',
     `gestürzt|stürzte|hingefallen|${PERSON} (ist|bin|sind|wäre) ~6 (heruntergefallen|runtergefallen|rausgefallen|herausgefallen|ausgerutscht|(boden|rücken|kopf) (gefallen|gelandet))`,
     `(unter|auf|mit|neben) ~1 ${PERSON} ~2 (zusammengebrochen|zusammengeklappt|eingeknickt|weggeknickt|umgekippt|gekippt|eingestürzt)|auf ~1 ${DEPENDANT} gefallen|(kippte|fiel|brach) ~4 (auf|unter) ~1 ${PERSON}`,
@@ -36,7 +36,7 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
   ],
   fire: [
     'feuer|feuerwehr|flammen|stichflamme|brand|(wohnungs|kabel|schwel|zimmer)brand|brand(geruch|fleck*|loch|spur*|gefahr|gefährlich|schaden)|gebrannt|abgebrannt|brannte|zu brennen|rauch|raucht|rauchte|rauchen|geraucht|rauchentwicklung|rauchwolke|qualm*|gequalmt|funken|funkt|funkte|gefunkt|funkenflug',
-    'geschmolzen*|angeschmolzen*|schmilzt|schmolz|schmelzen|verschmort*|geschmort|durchgeschmort|angeschmort*|schmort*|schmorgeruch|verkohlt*|angesengt|versengt|*kokel*|explodier*|explosion|(lauten?|lauter|einen|einem) knall|geknallt|überhitz*|kurzschluss|um die ohren geflogen|in die luft (geflogen|gegangen)',
+    'geschmolzen*|angeschmolzen*|schmilzt|schmolz|schmelzen|verschmort*|geschmort|durchgeschmort|angeschmort*|schmort*|schmorgeruch|verkohlt*|angesengt|versengt|sengfleck*|sengspur*|entzündete sich|sich ~2 entzündet(?<=(selbst|akku|gerät) \\w+)|feuerlöscher|*kokel*|explodier*|explosion|(lauten?|lauter|einen|einem) knall|geknallt|überhitz*|kurzschluss|um die ohren geflogen|in die luft (geflogen|gegangen)',
     '(riecht|roch|stinkt|stank|geruch) ~4 (verbrannt*|angebrannt*)|verbrannt* ~1 (geruch|gerochen|riecht)',
     `(so|zu) heiß ~7 (anfassen|berühren|halten|anzufassen)|(glühend|kochend) heiß|${ELECTRICAL_PART} ~5 ((extrem|sehr|total|richtig) heiß|aufgebläht|bläht|gewölbt|wölbt|aufgequollen|glüht*|zischt*|knistert*|verbrannt|schwarz (geworden|verfärbt))|aufgeblähte[rn]? akku`,
     '(sicherung*|fi|schutzschalter) ~4 (rausgeflogen|geflogen|raus|rausgehauen|ausgelöst|rausgesprungen)|(fliegt|flog) ~5 (sicherung|fi)',
@@ -56,8 +56,9 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
     'feuer und flamme|rauch (grau|glas)|brand neu|(frist|recht|rechte|pflicht*|vertrag|richtlinie*) ~2 verletz*|(pflicht|vertrags|rechts|markenrechts)verletzung*|(schokolade|pralinen|kerzen?|seife|gummibär*|eis|eiswürfel|butter|creme) ~5 (geschmolzen|schmilzt|schmelzen)|geschmolzen (an|angekommen|geliefert)|(klein|groß|eng|weit|schmal|kurz|lang|gut|schlecht|schief|knapp) geschnitten|(lampe|birne|led|licht|kerzen?|docht) ~6 (gebrannt|brannte)(?<=(stunden?|minuten|tage?|wochen?|kurz|lange|nie|einmal) \\w+)|den ausschlag (gab|gegeben)|(reiner|ein|alles|totaler) schwindel',
     '(war|lag|bin) ~4 im krankenhaus ~8 (*frist|verpasst|abholen|zurück*)',
     `(gegen|lindert|lindern|linderung|beruhigt|hilft|half|nimmt|reduziert|stoppt|verhindert|mildert|neige zu|leide (an|unter)) ~4 ${SYMPTOM}( (und |oder )?${SYMPTOM})?|(bei|für) ((meine[rmn]?|trockene[rn]?|starke[mn]?|leichte[mn]?|und) ){0,3}${SYMPTOM}`,
-    `${SYMPTOM} ((ist|sind|war|waren|hat|wurde|wird|lässt|ließ|ging|geht|sofort|schnell|deutlich|fast|komplett) ){0,4}(weg|verschwunden|gelindert|nachgelassen|zurückgegangen|abgeklungen|aufgehört|besser|weniger|zu lindern)`,
+    `${SYMPTOM} ((sehr|ist|sind|war|waren|hat|wurde|wird|lässt|ließ|ging|geht|sofort|schnell|deutlich|fast|komplett) ){0,4}(weg|verschwunden|gelindert|nachgelassen|zurückgegangen|abgeklungen|aufgehört|besser|weniger|zu lindern)`,
     `(kann|können|könnte) (es|das|man|sie|er|(der|die|das|diese[rs]?) \\w+) ~3 (überhitzen|explodieren|schmelzen|feuer fangen|ersticken|verletzen|(${SYMPTOM}|allergische reaktion*) (auslösen|verursachen|hervorrufen))`,
     '(?<=^|,|hallo |frage )(ist|sind) (es|das|(der|die|das|diese[rs]?) \\w+) (für ~1 \\w+ )?(gefährlich|gesundheitsschädlich)|(?<=^|,)(besteht|gibt es) ~4 (*gefahr)|überhitzungsschutz|(schutz (vor|gegen)|geschützt gegen) \\w+|verschluckt werden',
+    `(empfindliche|trockene|fettige|reife|sensible|helle)[rn]? haut|in der hand (ab|zer|auseinander|durch)?(gebrochen|gefallen|gegangen)|${BODY_PART} ~2 zu (eng|weit|groß|klein|kurz|lang)|zu (eng|weit|groß|klein) ~2 ${BODY_PART}|${BODY_PART} ~3 (toll|besser|weich|weicher|glatt|glatter|schön)|(scharf|heiß) genug|(nicht|kaum) ~2 (heiß|scharf)|wie heiß|(?<!(in|an|auf|mit|mir|sich) )(der|das|ein) (fuß|bein|arm|kopf)(?= (des|der|vom|ist|war) )|keine (reaktion|antwort)`,
   ],
 };

@@ -1,12 +1,12 @@
 import type { SafetyPatterns } from '../hazards';
 
-const BODY_PART =
+export const BODY_PART =
   '(finger*|thumbs?|hands?|palms?|wrists?|knuckles?|arms?|forearms?|legs?|foot|feet|heels?|toes?|knees?|ankles?|face|lips?|mouth|tongue|gums?|throat|eyes?|eyelids?|eyebrows?|ears?|earlobes?|nose|head|forehead|scalp|neck|chest|back|skin|tooth|teeth|cheeks?|chin|thighs?|lap|shins?|elbows?|shoulders?|hips?|ribs?|paws?|stomach|tummy|collarbone|tailbone|body)';
-const DEPENDANT =
+export const DEPENDANT =
   '(sons?|daughters?|child|childs|children|kids?|baby|babys|toddlers?|grandsons?|granddaughters?|grandchild*|nieces?|nephews?|boys?|girls?|little ones?|(year|yr|month) olds?|dogs?|puppy|puppys|cats?|kittens?)';
-const PERSON = `(i|me|he|him|she|her|we|us|wife|wifes|husbands?|partners?|mums?|moms?|mothers?|dads?|fathers?|friends?|someone|${DEPENDANT})`;
+export const PERSON = `(i|me|he|him|she|her|we|us|wife|wifes|husbands?|partners?|mums?|moms?|mothers?|dads?|fathers?|friends?|someone|${DEPENDANT})`;
 const SELF = '(myself|himself|herself|themselves|ourselves|yourself)';
-const OWN_BODY_PART = `(my|his|her|their|our|your) ~3 ${BODY_PART}`;
+export const OWN_BODY_PART = `(my|his|her|their|our|your) ~3 ${BODY_PART}`;
 const WOUNDED =
   '(cut|cuts|cutting|sliced|slicing|slashed|gashed|nicked|pierced|punctured|stabbed|pricked|jabbed|poked|grazed|scratched|scraped|burned|burnt|burns|burning|singed|pinched|trapped|crushed|bruised|hurt|sprained|fractured|dislocated|zapped)';
 const SYMPTOM =
@@ -15,7 +15,7 @@ const FOOD_CONTAMINANT = '(glass|metal|plastic|wire|needle|razor|screw)';
 
 export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
   injury: [
-    'injur*|wounded|(a|the|open|deep) wound|bleed*|bled|blood|gash|laceration*|concuss*|scalded|scalds?|bruises?|bruising|electrocut*|unconscious|fainted|passed out|blacked out|seizures?',
+    'injur*|wounded|(a|the|open|deep) wound|bleed*|bled|blood|gash|laceration*|concuss*|scalded|scalds?|bruises?|badly bruised|bruising|electrocut*|shok|unconscious|fainted|passed out|blacked out|seizures?',
     `${WOUNDED} (${SELF}|him|her|me(?! off))`,
     `${WOUNDED} ((open|into|through|up|both|two of|one of|the \\w+ of) )?(${OWN_BODY_PART}|(a )?(finger*|thumb|hand|lip))`,
     `${WOUNDED} (my|our) ~2 ${PERSON}`,
@@ -51,7 +51,7 @@ export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
     '(trouble|difficulty|difficulties|struggling|struggled|hard|can not|could not|barely|hardly|unable) (to )?(breathe?|breathing)|(short|shortness) of breath|breathing (problems|difficult*)|(gasping|struggling|fighting) for (air|breath)',
   ],
   fire: [
-    'fire|flames|ablaze|alight|ignited|combusted|smoke|smoked|smokes|smoking|smoulder*|smolder*|sparks?|sparked|sparking|arcing|scorch*|charred|singed|melted|melting|melts',
+    'fire|flames|caught light|went up in|flare up|fireball|extinguish*|ablaze|alight|ignited|combusted|smoke|smoked|smokes|smoking|smoulder*|smolder*|sparks?|sparked|sparking|arcing|scorch*|charred|singed|melted|melting|melts',
     'explod*|explosion|blew up|blown up|(loud|a|went) bang|overheat*|over heat*|short circuit*|shorted',
     '(burning|burnt|burned) (plastic |rubber |electrical )?(smell|odour|odor)|(smell*|smelt|stinks|stank) ~3 (burning|burnt|burned)',
     '(burned|burnt|burn|burning) (a hole|through|down|(my|the|our) ~1 (house|flat|carpet|table|worktop|desk|sofa|bed|duvet|pillow|socket|floor|hair))|(plug|socket|cable|wire|charger|adapter|outlet) ~3 (burned|burnt|blackened|(went|gone|turned|now|all) black|glowing|sizzl*|crackl*)',
@@ -83,5 +83,7 @@ export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
     `(?<!why )(can|could|does|do|will|would|might) (it|this|these|they|(the|this|these) \\w+) ((ever|easily|not) )?(overheat|catch fire|explode|smoke|spark|itch|(cause|trigger|give you) ~2 (${SYMPTOM}|reactions?|fire))`,
     '(is|are) (it|this|these|they|there|(the|this|these) ~1 \\w+) ((a|an|any) )?(dangerous|unsafe|hazardous|(choking|fire|safety) (hazards?|risks?)|(risk|danger|chance) of ~2 (fire|choking|overheating|injury|reactions?))',
     `(could|might|can|may) (choke on|swallow)|(easy|easier|hard|difficult) ~3 to swallow|(avoid|prevents?|protects? (against|from)) (overheating|injur*|choking|fire)|(overheat*|short circuit) (protection|cut off|sensor)`,
+    `(does|do|will|would|can) ~3 help (with|against|for) ~2 ${SYMPTOM}`,
+    `(sensitive|dry|oily|mature|combination|fair|dark) skin|(apart|off|broke|snapped|crumbled|away) in my hands?|(fit|fits|tight|loose|big|small|size|stay|stays|slips?|slipping|falls?|falling) ~2 ${OWN_BODY_PART}|(my|your) (money|refund|item|order|parcel) back|${OWN_BODY_PART} ~3 (great|better|amazing|lovely|soft|softer|smooth|smoother|glowing)|(sharp|hot) enough|(not|never|barely|hardly) ~2 (hot|sharp)|how hot|a (real )?pain(?! in my)`,
   ],
 };

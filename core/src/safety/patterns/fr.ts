@@ -1,10 +1,10 @@
 import type { SafetyPatterns } from '../hazards';
 
-const BODY_PART =
+export const BODY_PART =
   '(doigts?|pouce|index|mains?|paume|poignets?|bras|jambes?|pieds?|talons?|orteils?|genoux?|chevilles?|visage|figure|lèvres?|bouche|langue|gencives?|palais|gorge|œil|yeux|paupières?|oreilles?|lobes?|nez|tête|front|cuir chevelu|cou|nuque|poitrine|dos|peau|dents?|joues?|menton|cuisses?|coude|épaules?|hanche|côtes|pattes?|ventre|corps)';
-const DEPENDANT =
+export const DEPENDANT =
   '(fils|fille|enfants?|bébé|nourrisson|garçon|(mon|ma|le|la|notre) petite?|nièce|neveu|chien|chienne|chiot|chat|chatte|chaton)';
-const RELATIVE = `(femme|mari|épouse|époux|compagne|compagnon|mère|père|${DEPENDANT})`;
+export const RELATIVE = `(femme|mari|épouse|époux|compagne|compagnon|mère|père|${DEPENDANT})`;
 const REFLEXIVE =
   '(me suis|s est|c est|se sont|m a|m ont|l a|lui a|m être|failli (me|se)|nous sommes)';
 const WOUNDED =
@@ -32,9 +32,10 @@ export const FRENCH_SAFETY_PATTERNS: SafetyPatterns = {
   allergy: [
     'réactions? (allergique*|cutanée*)|(fait|eu|provoqué|déclenché|développé|donné|causé) ~3 (allergie*|réaction)|anaphyla*|antihistamini*|crise d asthme|quincke',
     '(mal|difficultés?|peine) (à|a|pour) respirer|(plus|pas) (à )?respirer|(gêne|détresse|difficultés?) respiratoire*',
+    '(perds|perdu|perte de|chute de) ~1 cheveux (par|après|depuis)',
   ],
   fire: [
-    '(pris|prend|prendre|mis le|mettre le|en|départ de|début de) feu|incendie|flammes|enflamm*|pompiers|fumée*|fume|fumer|fumait|étincelle*|fondue?s?|fondre|cramée?s?|cramer|carbonis*|calcin*|roussi',
+    '(pris|prend|prendre|mis le|mettre le|en|départ de|début de) feu|incendie|flammes|enflamm*|flamb*|embras(é|ée|er)|extincteur|pompiers|fumée*|fume|fumer|fumait|étincelle*|fondue?s?|fondre|cramée?s?|cramer|carbonis*|calcin*|roussi',
     'explose|explosée?s?|exploser|explosion|détonation|surchauff*|court circuit*',
     '(odeur|sent|sentait|senti|sentir|pue) ~4 (brûlée?|chaud)|(a|ont|failli|à) (brûlé|brûler)|traces? de brûlé',
     `(tellement|si|trop) chaude? ~7 (toucher|tenir)|chauffe (tellement|énormément|anormalement|dangereusement)|(devient|devenue?|est|était) ~1 brûlante?|${ELECTRICAL_PART} ~4 (gonfl*|bombée?|noirci*|brûlée?|grésill*|crépit*|(très|extrêmement) chaude?)`,
@@ -60,5 +61,6 @@ export const FRENCH_SAFETY_PATTERNS: SafetyPatterns = {
     `${SYMPTOM} ((a|ont|est|sont|se|s|vite|presque|complètement|totalement) ){0,4}(disparue?s?|diminué|cessé|calmée?s?|apaisée?s?|atténuée?s?)`,
     `(peut|peuvent|risque) (t )?(il|elle|ils|elles) ~1 (surchauffer|exploser|fondre|prendre feu|(provoquer|causer|donner) ~1 (${SYMPTOM}|réactions? allergique*))`,
     '(est (ce|il|elle)|sont (ils|elles)|est ce que ~3 (est|sont)) dangereu*|(y a t il|existe t il|présente t (il|elle)) ~1 (danger|risques? (de|d) \\w+( allergique)?)|(protection|sécurité|protégée?) ~2 (surchauffe*|courts? circuits?)',
+    `peaux? (sensibles?|sèches?|grasses?|matures?|mixtes?|claires?)|(cassée?|restée?) (dans|entre) (la|les|mes) mains?|trop (serrée?s?|grande?s?|petite?s?|larges?) ~3 ${BODY_PART}|${BODY_PART} ~3 (douce|doux|lisse|magnifiques?|belle|beaux)|assez (tranchante?|chaude?)|pas ~2 (chaude?|tranchante?|coupante?)|mains? propres?|(un|le) (pied|bras) (est|était|a|s est)(?= (cassé|fendu|tordu|abîmé|cédé|lâché|arrivé|détaché))`,
   ],
 };

@@ -13,9 +13,9 @@ export default function StudioResultRoute(): ReactNode {
   const { t } = useTranslation();
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const query = useJob(IMAGE_STUDIO_JOB, jobId);
-  const mainImage = query.data?.output?.images[0];
+  const output = query.data?.output;
   return (
-    <Screen title={t('common.jobs.kinds.imageStudio')} footer={mainImage && <SaveToGallery photoId={mainImage.photoId} />}>
+    <Screen title={t('common.jobs.kinds.imageStudio')} footer={output && <SaveToGallery photoId={output.mainPhotoId} />}>
       <JobView query={query} progressTitle={t('photos.studio.progress')} renderFailure={(failure) => (isUnusablePhoto(failure) ? <UnusablePhoto failure={failure} formRoute="/image-studio" /> : undefined)}>
         {(result, job) => <StudioResultView key={job.id} job={job} result={result} />}
       </JobView>

@@ -13,14 +13,20 @@ export default function ImageStudioRoute(): ReactNode {
   const footer = (
     <>
       <ErrorNotice error={form.error} />
-      <Button icon="color-wand" label={t('photos.studio.start')} isDisabled={!form.photo} isLoading={form.isPending} onPress={form.startJob} />
+      <Button
+        icon="color-wand"
+        label={t('photos.studio.start')}
+        isDisabled={!form.photo}
+        isLoading={form.isPending}
+        onPress={form.startJob}
+      />
     </>
   );
   return (
     <Screen title={t('common.jobs.kinds.imageStudio')} footer={footer}>
       <AppText color="neutral">{t('photos.studio.intro')}</AppText>
       <PhotoField value={form.photo} onChange={form.setPhoto} />
-      <RecentJobs kind="imageStudio" />
+      <RecentJobs kind="imageStudio" icon="image-outline" />
     </Screen>
   );
 }

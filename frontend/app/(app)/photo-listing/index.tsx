@@ -1,7 +1,14 @@
 import { PHOTO_LISTING_JOB, productFactsSchema } from '@shelfgrade/core/photos';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Card, ErrorNotice, MarketplacePicker, SectionHeader } from '../../../src/components/common';
+import {
+  AppText,
+  Button,
+  Card,
+  ErrorNotice,
+  MarketplacePicker,
+  SectionHeader,
+} from '../../../src/components/common';
 import { RecentJobs } from '../../../src/components/jobs/RecentJobs';
 import { Screen } from '../../../src/components/layout';
 import { FactFields } from '../../../src/components/photos/FactFields';
@@ -19,7 +26,13 @@ export default function PhotoListingRoute(): ReactNode {
   const footer = (
     <>
       <ErrorNotice error={form.error} />
-      <Button icon="sparkles" label={t('photos.listing.start')} isDisabled={!form.photo} isLoading={form.isPending} onPress={form.startJob} />
+      <Button
+        icon="sparkles"
+        label={t('photos.listing.start')}
+        isDisabled={!form.photo}
+        isLoading={form.isPending}
+        onPress={form.startJob}
+      />
     </>
   );
   return (
@@ -27,11 +40,22 @@ export default function PhotoListingRoute(): ReactNode {
       <MarketplacePicker value={marketplace} onSelect={setMarketplace} />
       <PhotoField value={form.photo} onChange={form.setPhoto} />
       <Card gap="md">
-        <SectionHeader title={t('photos.facts.title')} action={Object.values(facts).some(Boolean) && <Button variant="text" label={t('photos.facts.clear')} onPress={() => setFacts(undefined)} />} />
+        <SectionHeader
+          title={t('photos.facts.title')}
+          action={
+            Object.values(facts).some(Boolean) && (
+              <Button
+                variant="text"
+                label={t('photos.facts.clear')}
+                onPress={() => setFacts(undefined)}
+              />
+            )
+          }
+        />
         <AppText color="neutral">{t('photos.facts.explanation')}</AppText>
         <FactFields value={facts} onChange={setFacts} />
       </Card>
-      <RecentJobs kind="photoListing" />
+      <RecentJobs kind="photoListing" icon="image-outline" />
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export function PhotoListingView({ job, result }: { job: Job; result: PhotoListi
   const { t } = useTranslation();
   const { listing, mainImage } = result;
   const audit = useMemo(() => auditListing(listing, { mainImage }), [listing, mainImage]);
-  const [selectedPhotoId, setSelectedPhotoId] = useState(result.images[0].photoId);
+  const [selectedPhotoId, setSelectedPhotoId] = useState(result.mainPhotoId);
   const images = result.images.map(({ role, photoId }) => ({ photoId, label: t(`photos.roles.${role}`) }));
   return (
     <>

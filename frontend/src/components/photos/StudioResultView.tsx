@@ -10,7 +10,7 @@ import { CutOutWarnings } from './RetakeAdvice';
 
 export function StudioResultView({ job, result }: { job: Job; result: StudioResult }): ReactNode {
   const { t } = useTranslation();
-  const mainPhotoId = result.images[0].photoId;
+  const { mainPhotoId } = result;
   const [selectedPhotoId, setSelectedPhotoId] = useState(mainPhotoId);
   const images = [{ photoId: result.sourcePhotoId, label: t('photos.studio.before') }, { photoId: mainPhotoId, label: t('photos.studio.after') }];
   return (

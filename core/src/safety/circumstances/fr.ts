@@ -1,0 +1,63 @@
+import { BODY_PART, DEPENDANT, RELATIVE } from '../patterns/fr';
+import type { CircumstancePatterns } from './circumstancePatterns';
+
+export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
+  bodyPart: [
+    `(?!(pied|tête|dos|bras|corps) (du|de la|de l) )${BODY_PART}|aisselles|coccyx|estomac|cheveux|tibia`,
+  ],
+  dependant: [`${DEPENDANT}|nouveau né|jumeaux|bout de chou`],
+  mouth: [
+    'bouche|gueule|dans (le|son) nez|narine|sa couche|craché|touss*|(taper|tapes|claques) dans le dos|(mangé|mâchouill*|sucé) ~3 (morceaux?|bouts?|billes?|perles?|piles?|aimants?|rembourrage|peinture)',
+  ],
+  distress: [
+    '(toute?s?|devenue?s?|très|encore|et|est|sont|étaient|était) (rouges?|violette?s?)|écarlate|rougi|douleur*|douloureu*|(fait|ai|a|eu|très|encore|font) mal|lance|fourmill*|picot*|engourdi*|suint*|croûtes?|pus|infect*|bouffie?s?|gonfl*|bosse|boutons(?! (de|du|ne|sont) )|plaques|ampoules?|marques|traces rouges|pèle|pelé|à vif|brûl*|piqu*|larmoi*|pleurent|floue?|siffl*|coupure*|égratign*|griffure*|poignées de|réagi',
+    'toute? bleue?|(un|des|gros) bleus?|sale état',
+  ],
+  illness: [
+    'malades?|patraque|barbouillée?|amorphe|abattue?|(ai|a|eu|très|encore) mal(?! (à|au) (comprendre|ouvrir|monter))|douleurs?|crampes?|migraines?|fièvre|trembl*|a rendu|touss*|toux|tête qui tourne|cœur qui|boite(?= depuis)|(plus|à peine) ~1 (marcher|poser le pied|m asseoir|avaler)|pansement|bandage|antidouleur*|béquilles|plâtre|attelle|cortisone|médecin|docteur|vétérinaire|pharmacien*|hurl*|ne mange plus',
+    'sueurs?|bav(e|ait|er)|spasmes?|titub*|essouffl*|effets? (secondaires?|indésirables?)|symptômes?|tachycardie',
+  ],
+  exposure: [
+    '(après|depuis|dès|chaque fois|suite à) ~5 (utilis*|usage|appli*|port(e|é|ée|ées|és|er)|prise?s?|prends|mang*|bu|bois|mise?s?|essay*|touche*|vaporis*|respir*|gélules?|comprimés?|friandises|croquettes|cure)|(m|lui|nous) (a|ont) (donné|rendu|provoqué|causé)|à cause de',
+    '(après|depuis) ~3 (dose|cuillère|shampo*|pose)|(minutes|heures?) (après|plus tard)',
+  ],
+  harmfulAgent: [
+    '(eau|huile|thé|café|soupe|lait|cire|colle|liquide|contenu|boisson) (chaude?|bouillante?|brûlante?)|vapeur|acide|tranchante?s?|coupante?s?|rasoir|pointue?s?|éclats?|écharde*|(morceaux?|bouts?) de (verre|métal)|(aiguille|clou|agrafe|ressort|vis|épingle) ~3 (dépass*|plantée?|oubliée?|enfoncée?)|volé|projetée?s?|éjectée?|giclé|claqué|percuté|heurté|atterri',
+  ],
+  failure: [
+    'cassée?s?|brisée?|rompue?|pétée?|cédé|lâché|craqué|éclaté|fendue?|effondrée?|écroulée?|affaissée?|pliée?|repliée?|refermée?|basculé|renversée?|dérobée?|déchirée?|détachée?s?|détache|décrochée?|dévissée?|déboîtée?|décollée?|arrachée?|s est ouverte?|bloquée?',
+  ],
+  fall: [
+    `(je suis|j ai|me suis|${RELATIVE} (a|est|s est)) ~1 (tombée?|glissé|atterri|fini (sur|par|au)|basculé|chuté|valdingué|étalée?|retrouvée? (au sol|sur le))|chute|(couru|partie?|filé) sur la route|(centimètres|cm|juste à côté) (de|du) ~1 (${RELATIVE}|tête|berceau)`,
+    '(traversé|transpercé) (mon|ma) (pantalon|gant|chaussure|manche|jean)|(à travers|autre bout de) la (pièce|cuisine)|(verre|éclats) partout|(était|jouait|dormait) juste à côté|ose (même )?pas imaginer|de justesse|frôlé|(heureusement|par chance) ~6 (maison|pièce|réveillée?|côté|à temps|lunettes|là)',
+  ],
+  entrapment: [
+    '(coincée?s?|prise?s?|bloquée?s?) (entre|sous|derrière)|emmêlée?|entortillée?|piégée?',
+  ],
+  smallPart: [
+    'piles? boutons?|aimants?|billes?|perles?|petite?s? (pièces?|morceaux?|bouts?)|rembourrage',
+  ],
+  loadBearing: [
+    'échelle|escabeau|marchepied|tabouret|chaise|fauteuil|siège|banc|lit|berceau|balançoire|hamac|harnais|sangle|porte bébé|poussette|vélo|trottinette|pédale|guidon|freins?|selle|corde|mousqueton|barre (de traction|d appui)|barrière|cric|canne|déambulateur|trampoline|coffre de toit',
+  ],
+  inUse: [
+    `(alors|pendant|quand|lorsque|avec) ~3 (${RELATIVE}|j|je|moi) ~3 (était|étais|assise?|dessus|dedans|roulais|montais|dormait)|sur (l autoroute|la route)|dans (l escalier|les escaliers)|en (descente|roulant|pédalant|montant|m asseyant)`,
+  ],
+  electricalPart: [
+    '(la|une|ma) prise|multiprise|fiche|broches|branch*|chargeur|en charge|recharge|adaptateur|câble|cordon|fil|batterie|piles?|transfo*|alimentation|rallonge|interrupteur|radiateur|chauffage|chauffante?|appareil|usb|moteur|lampe|sèche cheveux|grille pain',
+  ],
+  heatDamage: [
+    '(devenue?|était) (marron|noire?|molle|mou)|ramolli*|bruni*|noirci*|(traces?|taches?|marques?) (noires?|brunes?|marron)|suie|déformée?|cloqué|rougeoi*|chauffe (trop|beaucoup|très|fort)|(devient|devenue?|est|était) ~2 (chaude?|bouillante?)|âcre|drôle d odeur|odeur (bizarre|étrange|suspecte|de plastique chaud)|siffl*|doublé de volume',
+  ],
+  discharge: ['un ~1 (éclair|flash|clac|claquement|boum|pop|arc)|fait (boum|pop|paf|pschitt)'],
+  powerLoss: [
+    '(plus|coupure|panne) (de|d) (courant|électricité)|compteur|tableau électrique|toute? (la maison|l appartement)|dans le noir',
+  ],
+  eating: [
+    'croqu*|mordu|mordant|mâch*|en (mangeant|buvant)|bouchée|dans (ma|mon|la|le|les|son|sa) (nourriture|boisson|céréales|biscuit|barre|assiette|biberon|bouche)',
+    'mang*|aval*|suc(é|er)',
+  ],
+  foreignObject: [
+    '(morceaux?|bouts?|éclats?|fragments?|débris|copeaux) (de|d) (verre|métal|plastique|fil|fer|os)|(un|une) (caillou|clou|vis|agrafe|aiguille)|asticots?|quelque chose de (dur|coupant)|corps étranger',
+  ],
+};
