@@ -44,7 +44,6 @@ test('pastes add up offline, are analysed with the AI down, and can be deleted',
   const reviewsField = page.getByRole('textbox', { name: 'Reviews' });
   await reviewsField.fill(LAMP_REVIEW_PAGE);
   await context.setOffline(true);
-  await page.getByRole('button', { name: 'Keep these and add more' }).click();
   await reviewsField.fill('The arm broke on the first day.');
   await page.getByRole('button', { name: 'Analyse 5 reviews' }).click();
   await expect(getVisibleText(page, /This needs a connection/)).toBeVisible();

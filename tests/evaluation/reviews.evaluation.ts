@@ -1,13 +1,19 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseReviewFile } from '@shelfgrade/backend/src/reviews/parseReviewFile';
+import { getFullText } from '@shelfgrade/core/review-import';
 import { analyzeReviews } from '@shelfgrade/core/reviews';
 import { getContentStems } from '@shelfgrade/core/text';
-import { groupItems } from '../../core/src/reviews/groupItems';
+import { findMode, groupItems } from '../../core/src/reviews/groupItems';
 import { readJsonLines } from './readJsonLines';
 
 const TOPIC_COUNT = 10;
 const MIN_ANNOTATION_COUNT = 3;
+const MATCH_DESCRIPTIONS = {
+  exact: 'label equal after stemming',
+  partial: 'label or commonest wording contains the term',
+  baseline: 'word frequency for comparison',
+};
 
 function getTermKey(term) {
   return getContentStems(term.replace('colour', 'color'), 'en').join(' ');
@@ -17,13 +23,25 @@ function getMean(values) {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-/** Counts the labels that equal, after stemming, a term that the annotators marked often enough. */
-function countAnnotatedLabels(labels, rows) {
-  const terms = rows.flatMap(({ aspects }) => aspects.flatMap(({ term }) => term ?? []));
-  const termsByKey = groupItems(terms, getTermKey);
-  return labels
-    .slice(0, TOPIC_COUNT)
-    .filter((label) => termsByKey.get(getTermKey(label))?.length >= MIN_ANNOTATION_COUNT).length;
+/** Returns the stems of the terms that the annotators marked often enough. */
+function listAnnotatedKeys(rows) {
+  const terms = rows.flatMap(({ aspects }) =>
+    aspects.flatMap(({ term, category }) => term ?? category ?? []),
+  );
+  return [...groupItems(terms, getTermKey)]
+    .filter(([, uses]) => uses.length >= MIN_ANNOTATION_COUNT)
+    .map(([key]) => key);
+}
+
+/** Returns the stems of a topic's label and of its commonest wording, such as "tech support". */
+function listTopicStems({ label, mentions }, reviews) {
+  const wordings = mentions.map(({ reviewIndex, startIndex, endIndex }) =>
+    getFullText(reviews[reviewIndex]).slice(startIndex, endIndex),
+  );
+  return [getTermKey(label), findMode(wordings.map(getTermKey))].flatMap((key) => [
+    key,
+    ...key.split(' '),
+  ]);
 }
 
 function listFrequentWords(reviews) {
@@ -39,21 +57,29 @@ function joinSentences(rows) {
   }));
 }
 
-function scoreProducts(rowsByProduct, getReviews) {
-  const scores = [...rowsByProduct.values()].map((rows) => {
-    const reviews = getReviews(rows);
-    const labels = analyzeReviews(reviews, 'en').topics.map(({ label }) => label);
+function scoreProduct(rows, reviews) {
+  const annotatedKeys = listAnnotatedKeys(rows);
+  const countMatches = (keyLists) =>
+    keyLists.slice(0, TOPIC_COUNT).filter((keys) => keys.some((key) => annotatedKeys.includes(key)))
+      .length;
+  const { topics } = analyzeReviews(reviews, 'en');
+  return {
+    exact: countMatches(topics.map(({ label }) => [getTermKey(label)])),
+    partial: countMatches(topics.map((topic) => listTopicStems(topic, reviews))),
+    baseline: countMatches(listFrequentWords(reviews).map((stem) => [stem])),
+  };
+}
+
+function evaluateTopics(dataName, rowsByProduct, getReviews) {
+  const scores = [...rowsByProduct.values()].map((rows) => scoreProduct(rows, getReviews(rows)));
+  return Object.entries(MATCH_DESCRIPTIONS).map(([match, description]) => {
+    const counts = scores.map((score) => score[match]);
     return {
-      topics: countAnnotatedLabels(labels, rows),
-      baseline: countAnnotatedLabels(listFrequentWords(reviews), rows),
+      measure: `${dataName}: annotated aspects among the first 10 topics, ${description}`,
+      result: `mean ${getMean(counts).toFixed(1)} (${counts.join(', ')})`,
+      isMet: counts.every((count) => count >= 7),
     };
   });
-  const counts = scores.map(({ topics }) => topics);
-  const baseline = getMean(scores.map((score) => score.baseline));
-  return {
-    counts,
-    result: `mean ${getMean(counts).toFixed(1)} (${counts.join(', ')}); word frequency ${baseline.toFixed(1)}`,
-  };
 }
 
 async function evaluateExports(dataDirectory) {
@@ -79,22 +105,19 @@ async function evaluateExports(dataDirectory) {
 }
 
 export default async function evaluateReviews(dataDirectory) {
-  const development = scoreProducts(
+  const [exactRow, ...otherRows] = evaluateTopics(
+    'Hu and Liu',
     groupItems(readJsonLines(dataDirectory, 'aspects_huliu.jsonl'), ({ productId }) => productId),
     joinSentences,
   );
-  const heldOut = scoreProducts(
-    groupItems(readJsonLines(dataDirectory, 'aspects_by_product.jsonl'), ({ asin }) => asin),
-    (rows) => rows.map(({ title, text, rating }) => ({ title, text, rating })),
-  );
   return [
-    {
-      measure: 'Annotated aspects among the first 10 topics of each product (Hu and Liu)',
-      result: development.result,
-      target: 'at least 7 for each',
-      isMet: development.counts.every((count) => count >= 7),
-    },
-    { measure: 'The same on two held-out products', result: heldOut.result },
+    { ...exactRow, target: 'at least 7 for each product' },
+    ...otherRows,
+    ...evaluateTopics(
+      'Held-out products',
+      groupItems(readJsonLines(dataDirectory, 'aspects_by_product.jsonl'), ({ asin }) => asin),
+      (rows) => rows,
+    ),
     await evaluateExports(dataDirectory),
   ];
 }

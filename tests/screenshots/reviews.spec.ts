@@ -24,7 +24,6 @@ test('review import screens', async ({ page, context, user }) => {
   await captureRoute(page, '/reviews/import', 'Paste from clipboard', 'reviews-import-empty');
   for (const text of [LAMP_REVIEW_PAGE, LAMP_REVIEW_PAGE.slice(150)]) {
     await page.getByRole('textbox', { name: 'Reviews' }).fill(text);
-    await page.getByRole('button', { name: 'Keep these and add more' }).click();
   }
   await page.getByRole('radio', { name: 'Import a file' }).click();
   await chooseReviewFile(page, BOTTLE_REVIEWS_PATH);
@@ -76,6 +75,7 @@ test("screens of Amazon's topics", async ({ page, user }) => {
   const missing = await user.completeJob(reviewTopicsContract, { product: CREAM });
   await setFaults([{ service: 'amazon', mode: 'malformed' }]);
   const failed = await user.completeJob(reviewTopicsContract, { product: BOTTLE });
+  await setFaults([]);
   await signIn(page, user);
   await captureRoute(page, `/reviews/topics/${done.job.id}`, 'Lid leaks', 'review-topics', 1250);
   await captureRoute(

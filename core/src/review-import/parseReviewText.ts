@@ -182,6 +182,10 @@ function parseParagraphs(lines: string[]): Review[] {
     .map(parseParagraph);
 }
 
+export function isReviewPage(text: string): boolean {
+  return findHeaders(cleanText(text).split('\n').filter(Boolean)).length > 0;
+}
+
 /** Reads reviews that were copied from an Amazon page or typed as plain paragraphs. */
 export function parseReviewText(text: string): ReviewImport {
   const allLines = cleanText(text)

@@ -69,6 +69,25 @@ describe('topics', () => {
     ).toEqual([]);
   });
 
+  it('include a noun from a title in title case', () => {
+    expect(listLabels(['Poor Strap', 'Bad Strap', 'The strap is thin.'], 'en')).toEqual(['strap']);
+  });
+
+  it('leave out French verbs that follow an object pronoun', () => {
+    expect(
+      listLabels(
+        ['Difficile de l’appliquer.', 'Impossible de l’appliquer.', 'Je l’applique mal.'],
+        'fr',
+      ),
+    ).toEqual([]);
+  });
+
+  it('count breakage in transit as damage, not durability', () => {
+    expect(listLabels(['Arrived damaged. Completely broken.'], 'en')).toEqual([
+      'condition on arrival',
+    ]);
+  });
+
   it('merge a common aspect across languages and name it in the requested one', () => {
     const reviews = [
       'It smells of rubber.',

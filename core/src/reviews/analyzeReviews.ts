@@ -1,5 +1,6 @@
 import type { Language } from '../marketplaces';
 import type { Review } from '../review-import';
+import { MIN_RELIABLE_REVIEW_COUNT } from '../review-results';
 import { countReviews, extractTopics, type Topic, type TopicExtraction } from './extractTopics';
 import { selectQuotes } from './quotes';
 
@@ -20,11 +21,13 @@ export interface TopicAnalysis extends TopicExtraction {
 /** Finds what `reviews` talk about, most mentioned first. Common aspects are named in `language`. */
 export function analyzeReviews(reviews: Review[], language: Language): TopicAnalysis {
   const { topics, ...extraction } = extractTopics(reviews, language);
+  const isSmallSample = reviews.length < MIN_RELIABLE_REVIEW_COUNT;
   return {
     ...extraction,
     topics: topics
       .filter(
-        ({ aspectId, mentions }) => aspectId !== undefined || mentions.length >= MIN_MENTION_COUNT,
+        ({ aspectId, mentions }) =>
+          (aspectId && isSmallSample) || mentions.length >= MIN_MENTION_COUNT,
       )
       .slice(0, MAX_TOPIC_COUNT)
       .map((topic) => ({

@@ -8,7 +8,7 @@ import type { ParsedText, Token } from './parseClauses';
 const MIN_NOUN_USE_RATIO = 0.25;
 /** A noun that is judged more rarely is a circumstance ("in my kitchen"), not a topic. */
 const MIN_JUDGED_USE_RATIO = 0.2;
-/** A word that is capitalised more often outside German is a brand or a model. */
+/** A word that is written as a name more often is a brand or a model. */
 const MAX_PROPER_NAME_RATIO = 0.5;
 /** Buyers say "this kettle" about the product, and "the lid" about its parts. */
 const MIN_DEMONSTRATIVE_RATIO = 0.1;
@@ -41,11 +41,18 @@ function isNoun(uses: NounCandidate[]): boolean {
   return countUses(uses, 'isNounUse') >= uses.length * MIN_NOUN_USE_RATIO;
 }
 
-function isProductName(uses: NounCandidate[]): boolean {
-  return (
-    countUses(uses, 'followsDemonstrative') >=
-    MIN_DEMONSTRATIVE_COUNT + Math.floor(uses.length * MIN_DEMONSTRATIVE_RATIO)
-  );
+/** Returns the head stems by which buyers call the product. The commonest noun needs less proof. */
+function findProductStems(uses: NounCandidate[]): string[] {
+  return [...groupItems(uses, ({ headStem }) => headStem)]
+    .sort((first, second) => second[1].length - first[1].length)
+    .filter(([, stemUses], index) => {
+      const ratio = index === 0 ? MIN_DEMONSTRATIVE_RATIO / 4 : MIN_DEMONSTRATIVE_RATIO;
+      return (
+        countUses(stemUses, 'followsDemonstrative') >=
+        MIN_DEMONSTRATIVE_COUNT + Math.floor(stemUses.length * ratio)
+      );
+    })
+    .map(([stem]) => stem);
 }
 
 function isTopic(uses: NounCandidate[], minJudgementCount: number): boolean {
@@ -96,9 +103,7 @@ export function findNouns(texts: ParsedText[]): Noun[] {
   ];
 
   // The head word makes "electric kettle" a name along with "kettle", and "Wasserkocher" with "Kocher".
-  const productStems = [...groupItems(nouns.flat(), ({ headStem }) => headStem)]
-    .filter(([, uses]) => isProductName(uses))
-    .map(([stem]) => stem);
+  const productStems = findProductStems(nouns.flat());
   const namesProduct = ([use]: NounCandidate[]): boolean =>
     productStems.some(
       (stem) =>

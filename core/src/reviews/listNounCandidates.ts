@@ -3,10 +3,13 @@ import { getStem, type TextRange } from '../text';
 import type { WordClass } from './lexicons/createLexicon';
 import { getTokenRange, type Clause, type ParsedText, type Token } from './parseClauses';
 
-const TOPIC_WORD_PATTERN = /^\p{L}[\p{L}\d]{2,39}$/u;
+const TOPIC_WORD_PATTERN = /^\p{L}[\p{L}\d]{1,39}$/u;
+const MODEL_NUMBER_PATTERN = /^(?:\d{4}|[a-z]{1,4}\d{2,4}[a-z]?)$/;
 const CAPITALIZED_PATTERN = /^\p{Ll}?\p{Lu}\p{Ll}/u;
 /** "de" and "à" introduce infinitives as well as nouns. */
 const INFINITIVE_PATTERN = /(?:[aei]re?|dre|é)$/;
+/** The French articles are also object pronouns, as in "l'appliquer" and "je le range". */
+const PRONOUN_AND_INFINITIVE_PATTERN = /^(?:l|le|la|les) \p{L}{3,}[^i]er$/u;
 /** How many words before a noun may belong to its phrase. */
 const MAX_MODIFIER_COUNT = 4;
 
@@ -42,11 +45,15 @@ function isArticle(wordClass: WordClass | undefined): boolean {
   return wordClass === 'nounIntroducer' || wordClass === 'demonstrative';
 }
 
+function hasLeadingModifiers(language: Language | undefined): boolean {
+  return language === 'en' || language === 'de';
+}
+
 function isInNounPosition(
   { tokens }: Clause,
   firstIndex: number,
   lastIndex: number,
-  hasLeadingModifiers: boolean,
+  language: Language | undefined,
 ): boolean {
   const previous = tokens[firstIndex - 1];
   const next = tokens[lastIndex + 1];
@@ -56,10 +63,18 @@ function isInNounPosition(
   if (previous.wordClass === 'compoundLink') {
     return !INFINITIVE_PATTERN.test(tokens[firstIndex]?.text ?? '');
   }
+  const isVerb =
+    tokens[firstIndex - 2]?.wordClass === 'subjectPronoun' ||
+    (language === 'fr' &&
+      PRONOUN_AND_INFINITIVE_PATTERN.test(`${previous.folded} ${tokens[firstIndex]?.folded}`));
+  // A German adjective is spelt like its adverb, which precedes verbs.
   const followsAdjective =
-    Boolean(previous.opinion?.sentiment) && !previous.opinion?.aspectId && !previous.wordClass;
-  const isModifier = hasLeadingModifiers && isContentWord(next);
-  return (followsAdjective || isArticle(previous.wordClass)) && !isModifier;
+    language !== 'de' &&
+    Boolean(previous.opinion?.sentiment) &&
+    !previous.opinion?.aspectId &&
+    !previous.wordClass;
+  const isModifier = hasLeadingModifiers(language) && isContentWord(next);
+  return (followsAdjective || isArticle(previous.wordClass)) && !isModifier && !isVerb;
 }
 
 function isJudged({ tokens, sentiment }: Clause, firstIndex: number, lastIndex: number): boolean {
@@ -82,6 +97,24 @@ function isJudged({ tokens, sentiment }: Clause, firstIndex: number, lastIndex: 
   );
 }
 
+/** A brand or model precedes a model number or, outside German and title case, is capitalised. */
+function isProperName(
+  { tokens }: Clause,
+  firstIndex: number,
+  lastIndex: number,
+  language: Language | undefined,
+): boolean {
+  const isCapitalized =
+    language !== 'de' && firstIndex > 0 && CAPITALIZED_PATTERN.test(tokens[firstIndex]?.text ?? '');
+  return (
+    MODEL_NUMBER_PATTERN.test(tokens[lastIndex + 1]?.folded ?? '') ||
+    (isCapitalized &&
+      tokens
+        .slice(Math.max(firstIndex - 2, 0), lastIndex + 3)
+        .some(({ text }) => /^\p{Ll}/u.test(text)))
+  );
+}
+
 function createCandidate(
   text: string,
   textIndex: number,
@@ -96,8 +129,11 @@ function createCandidate(
   const phrase = text.slice(startIndex, endIndex);
   // The English stemmer gives "fly" and "flies" different stems.
   const stems = tokens.map(({ folded }) => getStem(folded, language).replace(/y$/, 'i'));
-  const hasLeadingModifiers = language === 'en' || language === 'de';
-  const isCapitalized = firstIndex > 0 && CAPITALIZED_PATTERN.test(phrase);
+  const isGermanNoun =
+    language === 'de' && lastIndex > 0 && CAPITALIZED_PATTERN.test(tokens.at(-1)?.text ?? '');
+  const isGermanPair = language === 'de' && tokens.length > 1;
+  const isNounUse =
+    isGermanNoun || (!isGermanPair && isInNounPosition(clause, firstIndex, lastIndex, language));
   return {
     textIndex,
     clause,
@@ -105,14 +141,12 @@ function createCandidate(
     startIndex,
     endIndex,
     key: stems.join(' '),
-    headStem: stems.at(hasLeadingModifiers ? -1 : 0) ?? '',
+    headStem: stems.at(hasLeadingModifiers(language) ? -1 : 0) ?? '',
     label: language === 'de' ? phrase : phrase.toLowerCase(),
-    isNounUse:
-      (language === 'de' && isCapitalized) ||
-      isInNounPosition(clause, firstIndex, lastIndex, hasLeadingModifiers),
+    isNounUse,
     isJudged: isJudged(clause, firstIndex, lastIndex),
-    isProperName: language !== 'de' && isCapitalized,
-    followsDemonstrative: clause.tokens[firstIndex - 1]?.wordClass === 'demonstrative',
+    isProperName: isProperName(clause, firstIndex, lastIndex, language),
+    followsDemonstrative: isNounUse && clause.tokens[firstIndex - 1]?.wordClass === 'demonstrative',
   };
 }
 

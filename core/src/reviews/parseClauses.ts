@@ -75,6 +75,22 @@ function isNegated(
   );
 }
 
+/** True for "manual" in "the manual mode" and for "quality" in "picture quality". */
+function describesOtherNoun(
+  tokens: Token[],
+  { firstWordIndex, lastWordIndex, value }: PhraseMatch<Opinion>,
+  lexicon: Lexicon,
+): boolean {
+  const isUnclassified = (token: Token | undefined): boolean =>
+    token !== undefined && !token.wordClass && !token.opinion;
+  return (
+    lexicon.attributeNouns.has(tokens[lastWordIndex]?.folded ?? '') &&
+    value.sentiment === 0 &&
+    (isUnclassified(tokens[lastWordIndex + 1]) ||
+      (firstWordIndex === lastWordIndex && isUnclassified(tokens[firstWordIndex - 1])))
+  );
+}
+
 function parseClause(
   { tokens, isContrast, isQualified }: Omit<Clause, 'sentiment' | 'aspectPhrases'>,
   lexicon: Lexicon,
@@ -88,7 +104,7 @@ function parseClause(
       token.opinion = match.value;
     }
     clause.sentiment += sentiment;
-    if (aspectId) {
+    if (aspectId && !describesOtherNoun(tokens, match, lexicon)) {
       clause.aspectPhrases.push({ aspectId, sentiment, ...getTokenRange(phraseTokens) });
     }
   }
@@ -123,6 +139,25 @@ function splitClauses(text: string, tokens: Token[], lexicon: Lexicon): Clause[]
   );
 }
 
+/** In a text about a product that arrived damaged, "broken" says nothing about its durability. */
+function attributeBreakageToTransit(clauses: Clause[]): Clause[] {
+  if (
+    !clauses.some(({ aspectPhrases }) =>
+      aspectPhrases.some(({ aspectId, sentiment }) => aspectId === 'damage' && sentiment < 0),
+    )
+  ) {
+    return clauses;
+  }
+  return clauses.map((clause) => ({
+    ...clause,
+    aspectPhrases: clause.aspectPhrases.map((phrase) =>
+      phrase.aspectId === 'durability' && phrase.sentiment < 0
+        ? { ...phrase, aspectId: 'damage' }
+        : phrase,
+    ),
+  }));
+}
+
 export function getTokenRange(tokens: TextRange[]): TextRange {
   return { startIndex: tokens[0]?.startIndex ?? 0, endIndex: tokens.at(-1)?.endIndex ?? 0 };
 }
@@ -155,6 +190,10 @@ export function parseTexts(texts: string[], defaultLanguage: Language): ParsedTe
       [mainLexicon, ...LEXICONS],
       (candidate) => scores.get(candidate) ?? 0,
     );
-    return { text, lexicon, clauses: splitClauses(text, tokens, lexicon) };
+    return {
+      text,
+      lexicon,
+      clauses: attributeBreakageToTransit(splitClauses(text, tokens, lexicon)),
+    };
   });
 }

@@ -11,6 +11,7 @@ import { selectQuotes } from './quotes';
 import { getAverageRating } from './statistics';
 
 const MAX_RANKED_TOPIC_COUNT = 8;
+const MIN_REVIEW_RATIO = 0.01;
 /** By how much a noun must be more common in reviews of one tone to be tied to that tone. */
 const MIN_TONE_RATIO_EXCESS = 0.15;
 
@@ -90,7 +91,7 @@ function getRatingEffect(reviews: Review[], mentions: Mention[]): number | undef
   return average && averageWithout && hasRatedReview ? average - averageWithout : undefined;
 }
 
-/** Returns the complaints or the praise among `topics`, by effect on the average rating. */
+/** Returns the most frequent complaints or praise among `topics`, by effect on the average rating. */
 export function rankTopics(
   kind: TopicKind,
   reviews: Review[],
@@ -98,6 +99,7 @@ export function rankTopics(
 ): RankedTopicMentions[] {
   const sign = SENTIMENT_SIGNS[kind];
   const toneSigns = tones.map((tone) => TONE_SIGNS[tone]);
+  const minReviewCount = Math.max(reviews.length * MIN_REVIEW_RATIO, 2);
   const isSmallSample = reviews.length < MIN_RELIABLE_REVIEW_COUNT;
   return topics
     .filter(({ isProductName, aspectId }) => !isProductName && aspectId !== 'changedMind')
@@ -110,13 +112,17 @@ export function rankTopics(
         ratingEffect: getRatingEffect(reviews, mentions),
       };
     })
-    .filter(({ reviewCount, aspectId }) => reviewCount >= (isSmallSample && aspectId ? 1 : 2))
+    .filter(
+      ({ reviewCount, aspectId }) =>
+        reviewCount >= (isSmallSample && aspectId ? 1 : minReviewCount),
+    )
+    .sort((first, second) => second.reviewCount - first.reviewCount)
+    .slice(0, MAX_RANKED_TOPIC_COUNT)
     .sort(
       (first, second) =>
         sign * ((second.ratingEffect ?? 0) - (first.ratingEffect ?? 0)) ||
         second.reviewCount - first.reviewCount,
     )
-    .slice(0, MAX_RANKED_TOPIC_COUNT)
     .map(({ label, aspectId, mentions, reviewCount, ratingEffect }, index) => ({
       mentions,
       topic: {

@@ -1,5 +1,6 @@
 import type { Language } from '../marketplaces';
 import {
+  ASPECT_NAMES,
   OTHER_CAUSE_ID,
   type AspectId,
   type HazardSummary,
@@ -12,6 +13,8 @@ import { createQuote, MAX_QUOTE_COUNT } from './quotes';
 import { findSafetyMentions, summarizeHazards } from './safetyMentions';
 
 const MAX_CAUSE_COUNT = 10;
+/** Matches NOT_AS_DESCRIBED, but not the blank [ORDER_ID] that masking leaves. */
+const REASON_CODE_PATTERN = /(?<![[\w])[A-Z]{2,20}(?:_[A-Z]{1,20})+/g;
 const HEADER_PATTERN =
   /^(?:(?:return )?reasons?|(?:rückgabe|rücksende|retouren)?gr[uü]nde?|motifs?(?: d[eu] retour)?)(?::?$|[\t;])|^return.date\b/i;
 /** "3x too small" or "too small x3", but not the dimensions in "30 x 40 is too small". */
@@ -37,7 +40,10 @@ function parseReasonLine(line: string): { text: string; returnCount: number } {
   const reason = line.trim().replace(/^(?:[-•*]|\d{1,4}[.)]) /, '');
   const count = COUNT_PATTERN.exec(reason)?.slice(1).find(Boolean);
   return {
-    text: collapseWhitespace(reason.replace(COUNT_PATTERN, '')),
+    text: collapseWhitespace(reason.replace(COUNT_PATTERN, '')).replace(
+      REASON_CODE_PATTERN,
+      (code) => code.toLowerCase().replaceAll('_', ' '),
+    ),
     returnCount: Number(count ?? 1),
   };
 }
@@ -62,7 +68,7 @@ export function parseReturnReasons(
       const phrase = findMainPhrase(parsedText);
       const quote = createQuote(parsedText.text, phrase ?? { startIndex: 0, endIndex: 0 });
       return {
-        label: quote.text,
+        label: phrase ? ASPECT_NAMES[phrase.aspectId][language] : quote.text,
         aspectId: phrase?.aspectId,
         returnCount: reasons[index]?.returnCount,
         quotes: [quote],

@@ -43,6 +43,10 @@ const BOTTLE_TOPICS: KnownTopic[] = [
     },
   },
   {
+    labels: Object.values(ASPECT_NAMES.damage),
+    name: createTranslatedText('Arrived dented', 'Mit Delle geliefert', 'Arrivée cabossée'),
+  },
+  {
     labels: ['insulation', 'Isolierung', 'isolation'],
     name: createTranslatedText(
       'Keeps its temperature',
@@ -121,7 +125,10 @@ export const reviewOutputs: AiOutputs = {
     const groups = listKnownTopics(data).map(({ labels }) =>
       topics.filter(({ label }) => labels.includes(label)).map(({ id }) => id),
     );
-    return { groups, fillerIds: [] };
+    return {
+      groups,
+      fillerIds: topics.filter(({ label }) => label === 'gourde').map(({ id }) => id),
+    };
   },
 
   review_tones: (data) => {

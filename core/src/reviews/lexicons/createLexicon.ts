@@ -7,6 +7,7 @@ const WORD_CLASSES = [
   'functionWord',
   'filler',
   'genericNoun',
+  'subjectPronoun',
   'preposition',
   'nounIntroducer',
   'compoundLink',
@@ -38,6 +39,8 @@ interface LexiconSource {
   language?: Language;
   /** White-space-separated words. A word in several classes takes the last in WORD_CLASSES. */
   words: Partial<Record<WordClass, string>>;
+  /** Words of `aspects` that lose that meaning beside another noun. */
+  attributeNouns?: string;
   /** Comma-separated phrases, in the syntax of `createPhraseMatcher`. */
   positive: string;
   negative: string;
@@ -48,12 +51,14 @@ interface LexiconSource {
 export interface Lexicon {
   language?: Language;
   wordClasses: Map<string, WordClass>;
+  attributeNouns: ReadonlySet<string>;
   matchOpinions: PhraseMatcher<Opinion>;
 }
 
 export function createLexicon({
   language,
   words,
+  attributeNouns = '',
   positive,
   negative,
   aspects,
@@ -71,6 +76,7 @@ export function createLexicon({
         [...createWordSet(words[wordClass] ?? '')].map((word) => [word, wordClass] as const),
       ),
     ),
+    attributeNouns: createWordSet(attributeNouns),
     matchOpinions: createPhraseMatcher<Opinion>([
       ...aspectEntries,
       ...splitPhrases(positive).map((phrase) => [phrase, { sentiment: 1 }] as const),

@@ -18,7 +18,7 @@ export const ENGLISH = createLexicon({
       took taken taking go goes going went gone come comes came coming give gives gave given put try tried trying want wanted
       need needs needed think thought know knew say says said see seen saw seem seems seemed look looks looked looking find
       found keep keeps kept feel feels felt like likes liked let read tell told start started expect expected arrived leave
-      left turn turned set run runs lasts lasted stay stays hope wish thanks thank wow please worked working`,
+      left turn turned set run runs lasts lasted stay stays hope wish thanks thank wow please worked working ml cm mm kg mb gb oz oh`,
     genericNoun: `product products item items thing things stuff unit units device devices model models version brand brands
       purchase order amazon com review reviews reviewer reviewers star stars rating one ones others time times day days week
       weeks month months year years hour hours minute minutes seconds night nights morning evening moment summer winter
@@ -26,7 +26,8 @@ export const ENGLISH = createLexicon({
       point fact reason idea experience opinion difference end side rest place area world home house room work job
       people person friend friends family wife husband son daughter mum mom dad mother father kid kids child children guy
       money pros cons pro con plus deal choice option chance matter course help back bottom front line market case mind
-      return refund replacement question answer addition example change piece company`,
+      return refund replacement question answer addition example change piece company tool system solution result results
+      kitchen garden office flat apartment area areas treat charm`,
     preposition: 'in on at to for from by into onto than near around under over through like as',
     nounIntroducer: 'the a an my its your our their his her of with any some',
     demonstrative: 'this these',
@@ -36,6 +37,7 @@ export const ENGLISH = createLexicon({
     conjunction: 'and because so which when while',
     contrast: 'but however although though except unfortunately sadly downside drawback',
   },
+  attributeNouns: 'quality manual',
   positive: `good, great, excellent, amazing, awesome, fantastic, brilliant*, perfect*, love*, nice*, best, better, wonderful*,
     superb, outstanding, impress*, happy, pleased, satisfied, recommend*, beautiful*, fab, fabulous, decent, fine, pleasant,
     handy, useful, helpful, ideal, easy, simple, delighted, glad, incredible, gorgeous, terrific, exceptional, cool, soft,
@@ -52,7 +54,7 @@ export const ENGLISH = createLexicon({
       -no longer work*, -defect*, -faulty, -died, -flimsy, -fragile, -cracked/cracks, -rust/rusts/rusted/rusty/rusting, -wore/worn/wears out, -ripped/tore,
       +durable, durability, +sturdy, +robust, +reliable, -unreliable, reliability`,
     quality:
-      '-quality unacceptable, quality, +well made/built, -cheaply/poorly/badly made, -feel*/felt/look* cheap, -cheap plastic/material*, workmanship',
+      '-quality unacceptable, quality, build quality, +well made/built, -cheaply/poorly/badly made, -feel*/felt/look* cheap, -cheap plastic/material*, workmanship',
     leaks:
       '+leakproof, +leak/spill proof, +watertight, -leak*, -drip/drips/dripped/dripping, -spill/spills/spilled/spilt, -seep*',
     smell:
@@ -79,7 +81,7 @@ export const ENGLISH = createLexicon({
     instructions: 'instruction*, the/user/no manual, directions',
     cleaning:
       '+easy/simple to clean/wash/wipe, -hard/difficult/impossible/pain/awkward to clean/wash, dishwasher, +washable',
-    compatibility: '+compatible, compatibility, -incompatib*',
+    compatibility: '+works/worked with, +compatible, compatibility, -incompatib*',
     price: `price/prices/priced, cost/costs, -expensive, -overpriced, -over priced, -pricey/pricy, +affordable, +inexpensive, +bargain, value,
       +worth the/every money/price/penny, -rip off`,
     description:

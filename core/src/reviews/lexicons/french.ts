@@ -10,13 +10,15 @@ export const FRENCH = createLexicon({
     filler: `nouveau nouvelle premier première deuxième second seconde dernier dernière petit petite petits petites grand grande gros grosse
       seul seule deux trois quatre cinq vrai vraie long longue rapide rapidement vite longtemps fort forte totalement absolument complètement
       acheté acheter achète commandé reçu utilisé utilise utiliser essayé testé fait faire fais font mis mettre met laisse donne
-      trouve pense dire dit voir vu va vais reste arrivé arrive merci ok oui maintenant également simplement hyper ultra tellement franchement`,
+      trouve pense dire dit voir vu va vais reste arrivé arrive merci ok oui maintenant également simplement hyper ultra tellement franchement bien mal trop ml cm kg`,
     genericNoun: `produit produits article articles chose choses truc objet appareil marque achat achats commande amazon avis commentaire commentaires
       étoile étoiles note temps fois jour jours journée semaine semaines mois an ans année années heure heures minute minutes nuit matin
       soir moment instant hiver début fin bout suite cas part côté point place façon sorte type genre fait effet problème idée expérience
       différence impression rapport femme mari fils fille enfant enfants mère famille ami amie personne personnes gens monde maison
       argent euro euros utilisation utilisations usage application applications emploi essai test attente attentes besoin attention vie
-      cadeau retour remboursement contraire niveau top moitié nombre choix solution mieux plupart peine coup final`,
+      cadeau retour remboursement contraire niveau top moitié nombre choix solution mieux plupart peine coup final
+      lendemain amis travail job tonnerre merveille air chemin`,
+    subjectPronoun: 'je j il elle ils elles on nous vous ne ça cela',
     preposition: 'dans sur sous pour par chez contre en vers',
     nounIntroducer:
       'le la les l un une des du au aux mon ma mes son sa ses notre nos votre vos leur leurs',

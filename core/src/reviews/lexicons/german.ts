@@ -13,7 +13,7 @@ export const GERMAN = createLexicon({
     filler: `neue neuen neu alte alten erste ersten erster zweite zweiten letzten letzte nächsten kleine kleinen kleiner klein große großen groß
       ganze ganzen gleiche gleich kurze kurzer kurzem kurz lange lang einzige einziger einziges zwei drei vier fünf ok okay schnell
       schnelle leicht richtig gekauft kaufen kaufe bestellt bestellen benutzt benutze verwendet verwende erhalten bekommen gemacht macht
-      machen geht ging kommt kam lässt finde gesagt sagen erwartet probiert ausprobiert getestet gerne sofort vielen danke bitte wenigen naja`,
+      machen geht ging kommt kam lässt finde gesagt sagen erwartet probiert ausprobiert getestet gerne sofort vielen danke bitte wenigen naja ml cm kg`,
     genericNoun: `produkt produkte produkten produkts produktes artikel ware ding dinger teil teile zeug sache sachen gerät geräte mittel
       marke kauf bestellung amazon bewertung bewertungen rezension rezensionen stern sterne sternen punkt punkte zeit tag tage tagen
       woche wochen monat monate monaten jahr jahre jahren stunde stunden minute minuten sekunden nacht morgen abend moment sommer winter
@@ -21,7 +21,7 @@ export const GERMAN = createLexicon({
       frau mann sohn tochter kind kinder kindern mutter freund freundin familie leute menschen geld euro finger dank frage idee
       anwendung anwendungen gebrauch benutzung verwendung nutzung einsatz versuch test stelle stellen seite haus hause wohnung nähe
       rest stück menge gefühl alternative lösung wahl hilfe glück hoffnung erwartungen leben hersteller firma vorsicht achtung update
-      rückgabe rücksendung geschenk bisschen dauer`,
+      rückgabe rücksendung geschenk bisschen dauer teilen erstens zweitens schuld hype eigenschaften`,
     nounIntroducer:
       'der die das den dem des ein eine einen einem einer eines mein meine meinen meinem meiner mit',
     preposition:

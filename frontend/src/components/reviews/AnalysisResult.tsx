@@ -9,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openAnalysisReviews } from '../../hooks/reviews/useAnalysisReviews';
 import { ChipGroup, ListRow, Notice, RowGroup } from '../common';
+import { ExtendAnalysisRow } from './ExtendAnalysisRow';
 import { RankedTopicList } from './RankedTopicList';
 import { RatingCard } from './RatingCard';
 import { ResultHeading } from './ResultHeading';
@@ -66,6 +67,7 @@ export function AnalysisResult({
           description={t('reviews.analysis.allReviewsHint')}
           onPress={() => openAnalysisReviews(job.id, {})}
         />
+        <ExtendAnalysisRow job={job} product={analysis.product} />
         {analysis.complaints.length > 0 && (
           <ListRow
             icon="return-down-back"

@@ -77,11 +77,11 @@ export function ImportSummary({ draft }: { draft: ReviewSources }): ReactNode {
       {draft.sources.length > 0 && (
         <RowGroup>
           {draft.sources.map((source, index) => {
-            const name = source.fileName ?? t('reviews.import.pasteName', { number: index + 1 });
+            const name = source.name ?? t('reviews.import.pasteName', { number: index + 1 });
             return (
               <ListRow
                 key={source.id}
-                icon={source.fileName ? 'document-attach-outline' : 'clipboard-outline'}
+                icon={source.name ? 'document-attach-outline' : 'clipboard-outline'}
                 title={name}
                 maxTitleLines={1}
                 description={t('reviews.reviewCount', { count: source.reviews.length })}

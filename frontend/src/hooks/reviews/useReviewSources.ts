@@ -2,6 +2,7 @@ import { AppError } from '@shelfgrade/core/errors';
 import { MAX_REVIEW_FILE_BYTES } from '@shelfgrade/core/limits';
 import {
   combineImports,
+  isReviewPage,
   parseReviewText,
   reviewImportSchema,
   type CombinedImport,
@@ -16,11 +17,11 @@ import { useServices } from '../../context/ServicesContext';
 import { showToast } from '../../store/toastStore';
 import { useDraft } from '../common/useDraft';
 
-const sourceSchema = reviewImportSchema.extend({ id: z.string(), fileName: z.string().optional() });
+const sourceSchema = reviewImportSchema.extend({ id: z.string(), name: z.string().optional() });
 const sourcesSchema = z.array(sourceSchema);
 const textSchema = z.string();
 
-/** One paste or file. It holds parsed reviews only, so no reviewer's name. */
+/** One paste, file or earlier analysis. It holds parsed reviews only, so no reviewer's name. */
 export type ReviewSource = z.infer<typeof sourceSchema>;
 
 export interface ReviewSources {
@@ -29,6 +30,8 @@ export interface ReviewSources {
   text: string;
   setText: (text: string) => void;
   combined: CombinedImport;
+  /** Replaces an earlier source with the same ID. */
+  addSource: (source: ReviewSource) => void;
   addPaste: (text: string) => void;
   fileImport: UseMutationResult<ReviewSource | undefined, unknown, void>;
   removeSource: (id: string) => void;
@@ -49,8 +52,21 @@ export function useReviewSources(): ReviewSources {
   );
 
   function addSource(source: ReviewSource): void {
-    setSources([...sources, source]);
+    setSources([...sources.filter(({ id }) => id !== source.id), source]);
     showToast(t('reviews.import.added', { count: source.reviews.length }));
+  }
+
+  const addPaste = (pastedText: string): void =>
+    addSource({ id: randomUUID(), ...parseReviewText(pastedText) });
+
+  /** A page pasted into the field is added at once, so that its reviewers' names are never kept. */
+  function changeText(nextText: string): void {
+    const insertedText = nextText.replace(text, '');
+    if (isReviewPage(insertedText)) {
+      addPaste(insertedText);
+    } else {
+      setText(nextText);
+    }
   }
 
   const fileImport = useMutation({
@@ -65,7 +81,7 @@ export function useReviewSources(): ReviewSources {
       const { fileName, contentBase64 } = selection;
       return {
         id: randomUUID(),
-        fileName,
+        name: fileName,
         ...(await apiClient.readReviewFile.mutate({ fileName, contentBase64 })),
       };
     },
@@ -75,10 +91,11 @@ export function useReviewSources(): ReviewSources {
   return {
     sources,
     text,
-    setText,
+    setText: changeText,
     combined,
     fileImport,
-    addPaste: (pastedText) => addSource({ id: randomUUID(), ...parseReviewText(pastedText) }),
+    addSource,
+    addPaste,
     removeSource: (id) => {
       setSources(sources.filter((source) => source.id !== id));
       showToast(t('reviews.import.removed'), {

@@ -124,6 +124,8 @@ export const reviews: typeof english = {
     fewReviews_other: '{{count}} Rezensionen, wenig belastbar',
     topComplaint: 'Häufigste Kritik: {{name}}',
     allReviewsHint: 'Nach Sternen filtern oder antworten',
+    extend: 'Erneut analysieren',
+    extendHint: 'Diese Rezensionen übernehmen und ergänzen',
     returnReducerHint: 'Die Kritik mit Ihren Retouren abgleichen',
   },
   list: {

@@ -116,6 +116,8 @@ export const reviews = {
     fewReviews_other: '{{count}} reviews, too few to judge',
     topComplaint: 'Top complaint: {{name}}',
     allReviewsHint: 'Filter by stars, or start a reply',
+    extend: 'Analyse again',
+    extendHint: 'Start from these reviews and add more',
     returnReducerHint: 'Set these complaints beside your returns',
   },
   list: {
@@ -278,7 +280,7 @@ export const reviews = {
     reviewFileNotOpened:
       "This file couldn't be opened. If it is in cloud storage, download it to your phone first.",
     noReviewTopics:
-      'Amazon has no review topics for this product. It has them only for well-reviewed products in the UK, Germany, France, Italy and Spain. Add the reviews yourself instead.',
+      'Amazon has no review topics for this product. It has them only for products with many reviews in the UK, Germany, France, Italy and Spain. Add the reviews yourself instead.',
     noReturnTopics: "Amazon has no return topics for this product's category on this marketplace.",
     noReturnCauses: 'There are no complaints or return reasons in what you chose.',
   },

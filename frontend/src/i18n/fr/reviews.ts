@@ -121,6 +121,8 @@ export const reviews: typeof english = {
     fewReviews_other: '{{count}} avis, trop peu pour conclure',
     topComplaint: 'Critique principale : {{name}}',
     allReviewsHint: 'Filtrer par étoiles ou répondre',
+    extend: 'Analyser de nouveau',
+    extendHint: 'Reprendre ces avis et en ajouter',
     returnReducerHint: 'Rapprocher ces critiques de vos retours',
   },
   list: {
