@@ -30,7 +30,7 @@ interface ConsentRequest {
   renewal?: ConsentRenewal;
 }
 
-export interface ConsentCallback {
+interface ConsentCallback {
   state: string;
   /** Undefined when the seller refused. */
   authorization?: { sellerId: string; code: string };

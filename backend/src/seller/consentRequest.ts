@@ -5,7 +5,7 @@ import { handleConsentCallback } from './consent';
 import { addQuery, getDefaultReturnUrl, isAmazonCallbackUri } from './consentUrls';
 import { renderRenewalPage } from './renewalPage';
 
-export type ConsentResponse = { redirectUrl: string } | { status: number; html: string };
+type ConsentResponse = { redirectUrl: string } | { status: number; html: string };
 
 /** Answers a browser that Amazon sent to the redirect URI or to the login URI, which are one URL. */
 export async function handleConsentRequest(

@@ -20,7 +20,7 @@ const consentSchema = z.object({
   stateHash: z.string().optional(),
   grant: grantSchema.optional(),
 });
-export type Consent = z.infer<typeof consentSchema>;
+type Consent = z.infer<typeof consentSchema>;
 
 /** A user has one consent flow at a time: starting another invalidates the earlier one. */
 export function getConsentReference(context: UserContext): DocumentReference {

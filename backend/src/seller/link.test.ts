@@ -1,9 +1,20 @@
+import { HOUR_MS } from '@shelfgrade/core/time';
 import { describe, expect, it, vi } from 'vitest';
-import { followConsentRedirect, runSellerSync, seedSeller, submitConsentPage } from '../../../dev/seed/seedSeller';
-import { expireSellerGrant, revokeSellerGrant, setSellerCondition } from '../../../dev/seed/sellerControls';
+import {
+  followConsentRedirect,
+  runSellerSync,
+  seedSeller,
+  submitConsentPage,
+} from '../../../dev/seed/seedSeller';
+import {
+  expireSellerGrant,
+  revokeSellerGrant,
+  setSellerCondition,
+} from '../../../dev/seed/sellerControls';
 import { setUpTestBackend } from '../../../dev/testing/setUpTestBackend';
 import { getUserReference } from '../account/userStore';
 import { getOutbox } from '../notifications/outbox';
+import { sendDueNotifications } from '../notifications/sendNotifications';
 import { findCatalogAccess, getSellerContext, listLinkedSellerUids } from './access';
 import { findStoredLink } from './linkStore';
 import { listMarketplaceSales } from './salesStore';
@@ -18,9 +29,9 @@ vi.mock('firebase-functions/logger', () => {
 
 const backend = await setUpTestBackend();
 
-async function createSeller(marketplaces = ['DE']) {
-  const user = await backend.createUser();
-  await seedSeller(user, { marketplaces });
+async function createSeller() {
+  const user = await backend.createUser({ taskQueue: { enqueueTask: async () => {} } });
+  await seedSeller(user, { marketplaces: ['DE'], offerCount: 1 });
   return user;
 }
 
@@ -36,7 +47,11 @@ describe('the refresh token', () => {
     await runSellerSync(user);
     const { encryptedRefreshToken, ...link } = await findStoredLink(user.context);
 
-    const texts = [encryptedRefreshToken.toString('latin1'), JSON.stringify([link, await user.api.getSellerDashboard()]), ...logEntries];
+    const texts = [
+      encryptedRefreshToken.toString('latin1'),
+      JSON.stringify([link, await user.api.getSellerDashboard()]),
+      ...logEntries,
+    ];
 
     expect(logEntries).not.toEqual([]);
     expect(texts.filter((text) => /Atz[ar]\||RefreshToken/.test(text))).toEqual([]);
@@ -47,7 +62,9 @@ describe('the refresh token', () => {
     const encryptedToken = encryptToken(context, 'Atzr|token');
 
     expect(decryptToken(context, encryptedToken)).toBe('Atzr|token');
-    expect(() => decryptToken({ ...context, uid: 'other' }, encryptedToken)).toThrow('unable to authenticate');
+    expect(() => decryptToken({ ...context, uid: 'other' }, encryptedToken)).toThrow(
+      'unable to authenticate',
+    );
     encryptedToken[14] ^= 1;
     expect(() => decryptToken(context, encryptedToken)).toThrow('unable to authenticate');
   });
@@ -55,22 +72,35 @@ describe('the refresh token', () => {
   it("serves its owner's catalogue calls and no other user's", async () => {
     const [seller, otherUser] = await Promise.all([createSeller(), backend.createUser()]);
 
-    expect((await findCatalogAccess(seller.context)).refreshToken).not.toBe('Atzr|stand-in-operator');
-    expect((await findCatalogAccess(otherUser.context)).refreshToken).toBe('Atzr|stand-in-operator');
+    expect((await findCatalogAccess(seller.context)).refreshToken).not.toBe(
+      'Atzr|stand-in-operator',
+    );
+    expect((await findCatalogAccess(otherUser.context)).refreshToken).toBe(
+      'Atzr|stand-in-operator',
+    );
   });
 });
 
 describe('a lost link', () => {
-  it.each([['revoked', revokeSellerGrant], ['expired', expireSellerGrant]])('is marked %s after invalid_grant, which hides synced data and stops scheduling', async (status, endGrant) => {
-    const user = await createSeller();
-    await endGrant(user);
+  it.each([
+    ['revoked', revokeSellerGrant],
+    ['expired', expireSellerGrant],
+  ])(
+    'is marked %s after invalid_grant, which hides synced data and stops scheduling',
+    async (status, endGrant) => {
+      const user = await createSeller();
+      await endGrant(user);
 
-    await runSellerSync(user);
+      await runSellerSync(user);
 
-    expect(await user.api.getSellerDashboard()).toMatchObject({ link: { status }, marketplaces: [] });
-    await expect(user.api.listSellerProducts({})).rejects.toThrow('sellerLinkExpired');
-    expect(await listLinkedSellerUids(backend.dependencies)).not.toContain(user.uid);
-  });
+      expect(await user.api.getSellerDashboard()).toMatchObject({
+        link: { status },
+        marketplaces: [],
+      });
+      await expect(user.api.listSellerProducts({})).rejects.toThrow('sellerLinkExpired');
+      expect(await listLinkedSellerUids(backend.dependencies)).not.toContain(user.uid);
+    },
+  );
 
   it('queues one notification however many requests fail', async () => {
     const user = await createSeller();
@@ -88,7 +118,10 @@ describe('a lost link', () => {
 
     await runSellerSync(user);
 
-    expect(await user.api.getSellerDashboard()).toMatchObject({ link: { status: 'linked' }, syncStatus: 'failed' });
+    expect(await user.api.getSellerDashboard()).toMatchObject({
+      link: { status: 'linked' },
+      syncStatus: 'failed',
+    });
   });
 
   it('is not inferred from an expired access token', async () => {
@@ -97,7 +130,10 @@ describe('a lost link', () => {
 
     await runSellerSync(user);
 
-    expect(await user.api.getSellerDashboard()).toMatchObject({ link: { status: 'linked' }, syncStatus: 'done' });
+    expect(await user.api.getSellerDashboard()).toMatchObject({
+      link: { status: 'linked' },
+      syncStatus: 'done',
+    });
   });
 
   it("is not inferred from the expiry of the operator's client secret, which is logged", async () => {
@@ -108,7 +144,10 @@ describe('a lost link', () => {
       backend.standIn.grants.isClientSecretExpired = false;
     });
 
-    expect(await user.api.getSellerDashboard()).toMatchObject({ link: { status: 'linked' }, syncStatus: 'failed' });
+    expect(await user.api.getSellerDashboard()).toMatchObject({
+      link: { status: 'linked' },
+      syncStatus: 'failed',
+    });
     expect(logEntries.at(-1)).toContain('The LWA secret token you provided has expired.');
   });
 
@@ -136,13 +175,21 @@ describe('a lost link', () => {
 describe('unlinking', () => {
   it('leaves no document of the seller account', async () => {
     const user = await backend.createUser();
-    await setSellerCondition(user, { type: 'suppressed', sku: 'NV-BOTTLE-750', marketplace: 'DE', isActive: true });
-    await seedSeller(user, { marketplaces: ['DE'] });
+    await setSellerCondition(user, {
+      type: 'suppressed',
+      sku: 'NV-BOTTLE-750',
+      marketplace: 'DE',
+      isActive: true,
+    });
+    await seedSeller(user, { marketplaces: ['DE'], offerCount: 1 });
     await user.api.startSellerLink({ marketplace: 'DE', returnUrl: 'shelfgrade://seller-link' });
 
     expect(await user.api.unlinkSeller()).toEqual({ link: null, marketplaces: [] });
 
-    expect((await getUserReference(user.context).listCollections()).map(({ id }) => id)).toEqual([]);
+    await sendDueNotifications({ ...backend.dependencies, getNowMs: () => Date.now() + HOUR_MS });
+    expect((await getUserReference(user.context).listCollections()).map(({ id }) => id)).toEqual(
+      [],
+    );
   });
 
   it('stops a running sync from writing', async () => {
@@ -156,12 +203,18 @@ describe('unlinking', () => {
   });
 
   it("is implied by linking another seller account, which erases the first one's data", async () => {
-    const user = await createSeller(['IE']);
-    const { consentUrl } = await user.api.startSellerLink({ marketplace: 'DE', returnUrl: 'shelfgrade://seller-link' });
+    const user = await createSeller();
+    const { consentUrl } = await user.api.startSellerLink({
+      marketplace: 'DE',
+      returnUrl: 'shelfgrade://seller-link',
+    });
 
-    await user.api.completeSellerLink(await followConsentRedirect(user, await submitConsentPage(consentUrl, 'A2OTHER')));
+    await user.api.completeSellerLink(
+      await followConsentRedirect(user, await submitConsentPage(consentUrl, 'A2OTHER')),
+    );
 
-    expect((await listMarketplaceSales(user.context)).map(({ marketplace }) => marketplace)).toEqual(['DE', 'FR', 'UK']);
+    expect((await user.api.getSellerDashboard()).link.sellerId).toBe('A2OTHER');
+    expect(await listMarketplaceSales(user.context)).toEqual([]);
   });
 });
 
@@ -171,7 +224,9 @@ it("gives another user no access to a seller's link or data", async () => {
   expect(await api.getSellerDashboard()).toEqual({ link: null, marketplaces: [] });
   await expect(api.listSellerProducts({})).rejects.toThrow('sellerLinkRequired');
   await expect(api.listSellerIssues({})).rejects.toThrow('sellerLinkRequired');
-  await expect(api.getNextOfferToFix({ asin: 'B0ABCDE123', marketplace: 'DE' })).rejects.toThrow('sellerLinkRequired');
+  await expect(api.getNextOfferToFix({ asin: 'B0ABCDE123', marketplace: 'DE' })).rejects.toThrow(
+    'sellerLinkRequired',
+  );
   await expect(api.retrySellerSync()).rejects.toThrow('sellerLinkRequired');
   await api.unlinkSeller();
   expect((await seller.api.getSellerDashboard()).link.status).toBe('linked');

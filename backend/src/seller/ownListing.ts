@@ -7,7 +7,7 @@ import type { UserContext } from '../dependencies';
 import { findSellerContext } from './access';
 
 /** What a seller submitted for one SKU. A field that they did not submit is undefined. */
-export interface Submission extends AuditBasis {
+interface Submission extends AuditBasis {
   sku: string;
 }
 

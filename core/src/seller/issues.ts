@@ -22,7 +22,7 @@ export const offerIssueSchema = listingIssueSchema.extend({
 });
 export type OfferIssue = z.infer<typeof offerIssueSchema>;
 
-export type IssueTopic =
+type IssueTopic =
   | 'image'
   | 'text'
   | 'safety'

@@ -13,7 +13,7 @@ export interface SellerProduct {
   offers: [Offer, ...Offer[]];
 }
 
-export interface RuleCount {
+interface RuleCount {
   ruleId: RuleId;
   productCount: number;
 }

@@ -13,7 +13,7 @@ const salesAmountsSchema = z.object({ revenue: z.number(), unitCount: z.number()
 export type SalesAmounts = z.infer<typeof salesAmountsSchema>;
 
 /** `date` is 'YYYY-MM-DD' in the marketplace's time zone, and `revenue` is in its currency. */
-export const salesDaySchema = salesAmountsSchema.extend({ date: z.string() });
+const salesDaySchema = salesAmountsSchema.extend({ date: z.string() });
 export type SalesDay = z.infer<typeof salesDaySchema>;
 
 export const marketplaceSalesSchema = z.object({

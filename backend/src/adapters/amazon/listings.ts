@@ -73,7 +73,7 @@ interface ListingSearch extends ListingScope {
   pageToken?: string;
 }
 
-export interface ListingPage {
+interface ListingPage {
   items: OwnListing[];
   /** Can exceed the MAX_WATCHED_OFFERS_PER_MARKETPLACE items that paging reaches. */
   resultCount: number;
@@ -87,7 +87,7 @@ export interface ListingPatch extends ListingScope {
   mode?: 'VALIDATION_PREVIEW';
 }
 
-export interface ListingPatchResult {
+interface ListingPatchResult {
   /** ACCEPTED means submitted, not published. */
   status: z.infer<typeof patchResponseSchema>['status'];
   issues: ListingIssue[];

@@ -44,8 +44,7 @@ const reportContentSchema = z.object({
   ),
 });
 
-export type ReportProgress =
-  { status: 'pending' | 'failed' } | { status: 'done'; documentId: string };
+type ReportProgress = { status: 'pending' | 'failed' } | { status: 'done'; documentId: string };
 
 /** Requests sales by SKU for the sales period that ended yesterday, and returns the report's ID. */
 export async function createSkuSalesReport(

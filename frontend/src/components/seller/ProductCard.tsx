@@ -110,23 +110,26 @@ export function ProductCard({
 }: ProductCardProps): ReactNode {
   const styles = useStyles();
   const language = useLanguage();
-  const { title, thumbnailUrl, asin, sku } =
+  const headerOffer =
     offers.find(({ marketplace }) => MARKETPLACE_DETAILS[marketplace].language === language) ??
     offers[0];
+  const { title, thumbnailUrl, asin, sku } = headerOffer;
   const hasOneSku = offers.every((offer) => offer.sku === sku);
   return (
     <Card gap="none" style={[styles.card, isOutlined && styles.outline]}>
-      <Row gap="md" style={styles.header}>
-        <ProductThumbnail url={thumbnailUrl} />
-        <Column fill gap="none">
-          <AppText role="heading" variant="subheading" numberOfLines={2}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="neutral">
-            {[asin, hasOneSku && sku].filter(Boolean).join(' · ')}
-          </AppText>
-        </Column>
-      </Row>
+      <Touchable onPress={() => onSelectOffer(headerOffer)}>
+        <Row gap="md" style={styles.header}>
+          <ProductThumbnail url={thumbnailUrl} />
+          <Column fill gap="none">
+            <AppText variant="subheading" numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="neutral">
+              {[asin, hasOneSku && sku].filter(Boolean).join(' · ')}
+            </AppText>
+          </Column>
+        </Row>
+      </Touchable>
       {offers.map((offer) => (
         <Fragment key={`${offer.marketplace} ${offer.sku}`}>
           <Divider />

@@ -30,3 +30,13 @@ export function useSellerMarketplaces(): Marketplace[] {
       .data ?? []
   );
 }
+
+/** Returns the time of the oldest offer sync of `marketplace`, or of all marketplaces. */
+export function useOffersSyncedAtMs(marketplace: Marketplace | undefined): number | undefined {
+  return useDashboardPart(({ marketplaces }) => {
+    const times = marketplaces
+      .filter((entry) => !marketplace || entry.marketplace === marketplace)
+      .flatMap(({ offers }) => offers?.syncedAtMs ?? []);
+    return times.length > 0 ? Math.min(...times) : undefined;
+  }).data;
+}

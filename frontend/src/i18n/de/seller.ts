@@ -4,7 +4,7 @@ export const seller: typeof english = {
   allMarketplaces: 'Alle',
   link: {
     title: 'Verkäuferkonto',
-    cardTitle: 'Sofort wissen, wenn ein Angebot ausfällt',
+    cardTitle: 'Früh wissen, wenn ein Angebot ausfällt',
     cardMessage:
       'Verknüpfen Sie Ihr Amazon-Verkäuferkonto: Sie sehen Ihren Umsatz, die Punktzahl jedes Angebots und Probleme binnen Minuten.',
     assurance:
@@ -52,8 +52,8 @@ export const seller: typeof english = {
   },
   issues: {
     title: 'Offene Probleme',
-    count_one: 'Amazon meldet {{count, number}} Problem',
-    count_other: 'Amazon meldet {{count, number}} Probleme, die dringendsten zuerst',
+    count_one: '{{count, number}} Problem',
+    count_other: '{{count, number}} Probleme, dringendste zuerst',
     emptyTitle: 'Keine offenen Probleme',
     emptyMessage:
       'Amazon meldet zu diesen Angeboten kein Problem. Sehen Sie nach, welche sich besser verkaufen könnten.',

@@ -46,8 +46,8 @@ export const seller = {
   },
   issues: {
     title: 'Open issues',
-    count_one: '{{count, number}} issue reported by Amazon',
-    count_other: '{{count, number}} issues reported by Amazon, most urgent first',
+    count_one: '{{count, number}} issue',
+    count_other: '{{count, number}} issues, most urgent first',
     emptyTitle: 'No open issues',
     emptyMessage:
       'Amazon reports no problem with these offers. See which of them could sell better.',

@@ -52,8 +52,8 @@ export const seller: typeof english = {
   },
   issues: {
     title: 'Problèmes en cours',
-    count_one: '{{count, number}} problème signalé par Amazon',
-    count_other: '{{count, number}} problèmes signalés par Amazon, les plus urgents d’abord',
+    count_one: '{{count, number}} problème',
+    count_other: '{{count, number}} problèmes, par ordre d’urgence',
     emptyTitle: 'Aucun problème en cours',
     emptyMessage:
       'Amazon ne signale rien sur ces offres. Voyez lesquelles pourraient mieux se vendre.',
