@@ -30,12 +30,12 @@ const NEGATIONS = {
   de: compileNegation({
     preceding: 'nicht|nichts|kein\\w*|nie|niemals|niemand\\w*|ohne|weder|anti|weniger|kaum',
     following:
-      '(?:(?:es|er|sie|auch|aber|also|zwar|gar|uberhaupt|absolut|dabei|ist|hat|sich|wurde|zum gluck|die haut) ){0,4}(?:nicht(?! nur| mehr auf| wenig| schlecht)|nichts|niemand|keiner|nie|weder)',
+      '(?:(?:es|er|sie|auch|aber|also|zwar|gar|uberhaupt|absolut|dabei|ist|hat|sich|wurde|zum gluck|die haut) ){0,4}(?:nicht(?! nur| mehr| wenig| schlecht)|nichts|niemand|keiner|nie|weder)',
     fillers:
       'ein\\w{0,2}|ist|sind|war|wurde|wird|hat|habe|sich|mich|zu|zum gluck|dabei|irgend\\w+|jegliche\\w?|sichtbar\\w*|wirklich|ernsthaft|direkt|mehr|so|von|anzeichen|unangenehm\\w*|es|dass|auf|der|haut|allergische\\w?',
   }),
   fr: compileNegation({
-    preceding: 'pas|aucune?|sans|jamais|ni|rien|personne n|personne ne|non|anti|moins|zero',
+    preceding: 'pas|aucune?|sans|jamais|ni|rien|rien n|personne n|personne ne|non|anti|moins|zero',
     following:
       '(?:(?:absolument|vraiment|meme|donc) )?(?:pas(?! mal| seulement| qu| que)|jamais|aucunement|personne)',
     fillers:

@@ -34,7 +34,7 @@ const REPLACEMENTS: Record<Language, Map<string, string>> = {
     nobody: 'noone',
     caught: 'cought',
     fire: 'fier',
-    stars: 'strs',
+    stars: 'strs', money: 'mony', before: 'befor', where: 'wher', shock: 'shok',
   }),
   de: createReplacements({
     nicht: 'nich net nciht ned',

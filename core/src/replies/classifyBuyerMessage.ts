@@ -1,6 +1,6 @@
 import type { Language } from '../marketplaces';
 import { definePhraseMatchers } from '../phrases';
-import { findSafetyReports } from '../safety';
+import { isSafetyIncident } from '../safety';
 import { GERMAN_INTENT_PATTERNS } from './intents/de';
 import { ENGLISH_INTENT_PATTERNS } from './intents/en';
 import { FRENCH_INTENT_PATTERNS } from './intents/fr';
@@ -20,7 +20,9 @@ const STATEMENT_SCORES: [ScoredIntent, number][] = [
 ];
 /** Hints and further statements add less and less, up to this limit: 1, 1.6, 2, 2.3 and so on. */
 const MAX_SUPPORT_SCORE = 4;
+// Both are below one hint, so they decide only ties and messages without a known topic.
 const QUESTION_SCORE = 0.5;
+const COMPLAINT_SCORE = 0.3;
 /** "Not broken" withdraws a complaint, whereas "no refund" and "no invoice" are the complaint. */
 const NEGATABLE_INTENTS: ScoredIntent[] = ['damagedOrDefective', 'wrongOrMissingItem'];
 
@@ -32,14 +34,16 @@ const getMatcher = definePhraseMatchers({
 
 /** Returns what a buyer's message is mainly about. A safety incident outranks everything else. */
 export function classifyBuyerMessage(text: string, language: Language): BuyerIntent {
-  if (findSafetyReports(text, language, { isComplaint: true }).length > 0) {
+  if (isSafetyIncident(text, language)) {
     return 'safetyIncident';
   }
   const matcher = getMatcher(language);
   const sentences = matcher
     .parseSentences(text)
     .map((sentence) => matcher.maskPhrases(sentence, 'irrelevant'));
-  const isQuestion = sentences.some((sentence) => sentence.isQuestion);
+  const baseScores: Partial<Record<ScoredIntent, number>> = {
+productQuestion: sentences.some((sentence) => sentence.isQuestion) ? QUESTION_SCORE : 0,
+damagedOrDefective: sentences.some((sentence) => matcher.findPhrases(sentence, 'complaint').length > 0) ? COMPLAINT_SCORE : 0 };
 
   const scores = STATEMENT_SCORES.map(([intent, statementScore]) => {
     const countPhrases = (name: keyof IntentPatterns): number =>
@@ -53,7 +57,7 @@ export function classifyBuyerMessage(text: string, language: Language): BuyerInt
       (MAX_SUPPORT_SCORE * supportCount) / (supportCount + MAX_SUPPORT_SCORE - 1);
     return {
       intent,
-      score: intent === 'productQuestion' && isQuestion ? score + QUESTION_SCORE : score,
+      score: score + (baseScores[intent] ?? 0),
     };
   });
   return scores.reduce((best, candidate) => (candidate.score > best.score ? candidate : best))

@@ -19,6 +19,8 @@ const EMAIL_PATTERN = new RegExp(
 /** Case-sensitive, so that a missing space after a full stop ("sorry.It") is not a domain. */
 const LINK_PATTERN = new RegExp(
   [
+// A social network's handle.
+String.raw`(?<!\S)@\p{L}[\p{L}\d_]{2,30}`,
     String.raw`(?:[Hh]ttps?://|HTTPS?://|\b[Ww]{3}\.)\S*[^\s.,;:!?)"']`,
     String.raw`(?<![\p{L}\d.-])(?:${DOMAIN_LABEL}\.){1,4}(?:${TOP_LEVEL_DOMAIN}|COM)(?![\p{L}\d'’-])(?:/\S*[^\s.,;:!?)"'])?`,
     String.raw`(?<![\p{L}\d-])${DOMAIN_LABEL}(?: dot (?:com|co dot uk|net)| [Pp]unkt (?:com|de)| point (?:com|fr))\b`,

@@ -1,2 +1,3 @@
 export * from './findSafetyReports';
 export { HAZARDS, type Hazard } from './hazards';
+export * from './isSafetyIncident';

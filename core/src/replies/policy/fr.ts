@@ -6,14 +6,14 @@ const POSITIVE =
   '(positi(f|fs|ve|ves)|favorables?|élogieu*|sympa*|gentil*|enthousiaste|bienveillante?|maximale?|chaleureu*|excellente?)';
 const NEGATIVE = '(négati*|mauvaise?s?|défavorables?|critiques?|(à )?(une|1|deux|2) étoiles?)';
 const CHANGE =
-  '(modifi*|chang*|supprim*|suppression|retir*|retrait|enlev*|enlèv*|effac*|revoir|revoyez|révis*|reconsidér*|repens*|réexamin*|réécri*|nuanc*|adouc*|annul*|corrig*|rectifi*|actualis*|réévalu*|ajust*|rehauss*|remont*|augment*|amélior*|édit*|(mettre|mettez|mettiez|mise?) à jour|reven* sur)';
+  '(modifi*|chang*|supprim*|suppression|retir*|retrait|enlev*|enlèv*|effac*|revoir|revoyez|révis*|reconsidér*|repens*|réexamin*|réécri*|nuanc*|adouc*|annul*|corrig*|rectifi*|actualis*|réévalu*|ajust*|rehauss*|remont*|augment*|amélior*|édit*|(mett*|mise?) (vous )?à jour|reven* sur)';
 
 export const FRENCH_POLICY_PATTERNS: PolicyPatterns = {
   review: [
     `${REVIEW}|(notez|évaluez) (nous|le|la|notre|ce|votre)|(nous|le) (noter|évaluer|notez|évaluez)|(noter|évaluer) (notre|le|ce|votre) (produit|achat|article|service|boutique)|partag* votre ~1 expérience (sur|avec (les|d) autres|en ligne)`,
   ],
   positiveSteering: [
-    '(si|s) ~6 (satisfaite?s?|satisfaction|contente?s?|ravie?s?|(?<!s il vous )plaît|plu|aimez|appréciez|apprécié|convient|heureu*)',
+    '(si|s|pour peu que|à condition|dans la mesure) ~6 (satisfa*|satisfaction|contente?s?|ravie?s?|(?<!s il vous )plaît|plu|aimez|adorez|plaisent|conquise?|appréciez|apprécié|convient|heureu*)',
     `(avant|au lieu|plutôt que) (de|d) ~1 (laisser|publier|poster|déposer|mettre|écrire|rédiger|donner)|(ne pas|éviter de|évitez de) ~1 (laisser|publier|poster|mettre|déposer)|(laissez|mettez|publiez) pas|(${REVIEW} ${NEGATIVE}|${NEGATIVE} ${REVIEW}) ~5 (nui*|pénalis*|tort|mal|préjudic*)`,
     `(${REVIEW} ${NEGATIVE}|${NEGATIVE} ${REVIEW}) ~10 (d abord|avant|chance|petite)|(souffr*|petite|familiale) ~8 (${REVIEW} ${NEGATIVE}|${NEGATIVE} ${REVIEW})|^(satisfaite?|contente?|ravie?|conquise?|convaincue?|séduite?)(?! de vous| d avoir| que)|(êtes vous|vous êtes) (satisfaite?|contente?|ravie?)|^(vous aimez|~3 vous (plaît|a plu)$)|(combien|à quel point) vous|clients? (satisfaite?s?|heureux)|(uniquement|seulement) si`,
     'si tout ~3 (bien|parfait|ordre|ok)|pas ~2 (pénalis*|sanctionn*|tenir rigueur)',
@@ -29,19 +29,23 @@ export const FRENCH_POLICY_PATTERNS: PolicyPatterns = {
   ],
   reviewChangeRequest: [
     `${CHANGE} (votre|cette|ta) (critique|jugement|publication)|${CHANGE} ce que vous avez (écrit|publié)`,
-  ],
+`avant (de|d) (publier|poster|écrire|laisser) ~5 de ${NEGATIVE}`,
+],
   reward: [
     'en (échange|contrepartie|remerciement)|pour vous (en )?remercier|récompens*|bons? (d achat|de réduction|cadeau)|cadeaux?|coupons?|réduction|une remise|gratuit*|offert*|offr*|percent|currency|bonus|est pour nous|à nos frais|surprise|chèque|(tirage|tirée?) au sort|concours|gagne*|un avoir|paypal|extension de garantie|geste commercial',
     `(contre|pour|après|dès|si|une fois|laissez|publiez|postez) ~6 ${REVIEW} ~8 (rembours*|remplac*|enverrons|recevrez|recevez)|(rembours*|remplac*) ~8 (si|dès|une fois|après|contre|à condition) ~6 ${REVIEW}`,
-  ],
+'nous \\w+ons ~10 (si|dès que|lorsque|quand) vous ~1 (laiss*|publi*|post*|rédig*|écriv*|dépos*)|prolong* ~2 garantie|petite attention|petit quelque chose',
+],
   marketing: [
-    'promo|promos|promotion*|coupons?|bons? (d achat|de réduction)|codes? (de )?(réduction|remise|avantage)|(avec|utilisez|saisissez) le code|(percent|currency) (de (réduction|remise|rabais)|sur (votre|tout*|notre|nos))|(réduction|remise|offerte?s?) ~3 prochaine?s? (commande|achat)s?|économisez|newsletter|lettre d information|soldes|ventes? (flash|privées?)|déstockage|moitié prix|prix (réduit|cassé)s?|programme de (fidélité|parrainage)|parrainez|club vip|jeu concours|black friday|prime day|offres? (spéciales?|exclusives?|exceptionnelles?|du moment|limitées?|de lancement)|profitez (de|d) ~2 (offres?|réduction|remise)',
+    'promo|promos|promotion*|coupons?|bons? (d achat|de réduction)|codes? (de )?(réduction|remise|avantage)|(avec|utilisez|saisissez) le code|(percent|currency) (de (réduction|remise|rabais)|sur (votre|tout*|notre|nos))|(réduction|remise|offerte?s?) ~3 prochaine?s? (commande|achat)s?|économisez|newsletter|lettre d information|soldes|opération (spéciale|commerciale)|ventes? (flash|privées?)|déstockage|moitié prix|prix (réduit|cassé)s?|programme de (fidélité|parrainage)|parrainez|club vip|jeu concours|black friday|prime day|offres? (spéciales?|exclusives?|exceptionnelles?|du moment|limitées?|de lancement)|profitez (de|d) ~2 (offres?|réduction|remise)',
     '(découvr*|visit*|parcour*|explor*|essay*|consult*|œil|tour|manquez|voir) ~4 (notre|nos) ~2 (boutique|gamme|collection|produits|articles|nouveautés|catalogue|site|offres|accessoires|meilleures ventes|vitrine|modèles)|(découvrez|essayez|connaissez vous) ~1 (notre|nos)|(notre|nos) (toute? )?(nouvelle|nouveau|nouveaux|nouvelles|autres) (gamme|collection|produits?|modèles?|articles)',
     '(pourrait|pourraient|devrait) ~1 vous (plaire|intéresser)|vous (aimerez|pourriez aimer|adorerez|apprécierez) (aussi|également|notre|nos)|nous (vendons|proposons) (aussi|également)|venons de (lancer|sortir)|recommandez nous|parlez de nous|laissez vous tenter|craquez pour',
     '(suivez|rejoignez|retrouvez|identifiez) nous|abonnez vous|nous suivre|facebook|instagram|insta|tiktok|youtube|pinterest|réseaux sociaux|(command*|achet*) ~3 (directement|en direct) (sur notre|chez|auprès)|moins chers? sur notre',
     '(nos autres|toute notre|le reste de notre) (?!clients|collègues|équipe|attention|entrepôts?)\\w+|(prochaine?s?|future?s?) (achats?|commandes?)|(cette semaine|aujourd hui|ce week end) (seulement|uniquement)|durée limitée|ne (manquez|ratez) pas (?!de)|commandez (vite|dès|maintenant)|nouveautés?|boutique amazon|complétez votre|inscrivez vous|(tarif|prix) (préférentiel|spécial|de lancement)',
     '(actuellement|en ce moment) (à prix|moins cher|soldée?)|testeu(r|rs|se)|(produits|échantillons) gratuits|percent ~2 avec \\w+ \\d+',
-  ],
+'rejoignez (notre|nos)|liste de diffusion|avant première|lancements?|(notre|nos) (tout |toute )?(nouveau|nouvel|nouvelle|nouveaux|nouvelles) (?!adresse|transporteur|entrepôt|fournisseur|lot|stock|message|emballage|envoi|livraison)\\w+|vient de sortir|(irait|ira|se marie) (très bien|parfaitement|à merveille) avec|complément idéal|best sellers?|bons plans',
+'(dans|sur) notre (boutique|catalogue|vitrine|magasin)(?<!(commande|achat|commandé|confiance) (dans|sur) notre \\w+)|toute la (gamme|collection)|(adorent|aiment|apprécient|achètent|recommandons|conseillons) (aussi |également )?(notre|nos)|nos concours|tentez (de gagner|votre chance)|livraison (offerte|gratuite) (dès|sur)|hashtag|(parlez|recommander) ~3 (amis|proches|entourage)',
+],
   externalContact: [
     'whats ?app|telegram|wechat|skype|(appelez|téléphonez) (nous|moi|notre)|(nous|m) (appeler|téléphoner)|(contactez|écrivez|contacter|joindre|écrire|joignables?) ~3 par (téléphone|e ?mail|mail|courriel|sms)|envoyez (nous|moi) un (e ?mail|mail|courriel|sms)|(en dehors|hors) (d )?amazon|sans passer par amazon|notre (propre )?(site|hotline|boutique en ligne)',
     '(envoy*|donn*|communiqu*|indiqu*|laiss*) ~2 votre (numéro de (téléphone|portable)|téléphone|(adresse )?(e ?mail|mail))',

@@ -5,6 +5,8 @@ export type Circumstance =
   | 'bodyPart'
   /** A child or a pet. */
   | 'dependant'
+  /** A person to whom something happens next or meanwhile: "and my daughter…". */
+  | 'victim'
   | 'mouth'
   /** How a body part looks or feels. */
   | 'distress'
@@ -16,8 +18,18 @@ export type Circumstance =
   | 'harmfulAgent'
   /** Breaking, folding or coming loose. */
   | 'failure'
-  /** A fall or a near miss. */
   | 'fall'
+  | 'nearMiss'
+  /** A hazard that needs no second phrase in a complaint, by the risk types of the EU's Safety Gate. */
+  | 'unsafeCondition'
+  /** A part whose purpose is to prevent harm. */
+  | 'safeguard'
+  | 'malfunction'
+  | 'fuel'
+  /** A leak, or its smell or sound. */
+  | 'escape'
+  /** Shows that a question is about something that has happened. */
+  | 'experience'
   | 'entrapment'
   | 'smallPart'
   /** A product that holds a person. */

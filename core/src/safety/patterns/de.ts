@@ -1,7 +1,7 @@
 import type { SafetyPatterns } from '../hazards';
 
 export const BODY_PART =
-  '(*finger|fingern|fingerkuppe|daumen|hand|hände|händen|handgelenk*|handfläche|arm|arme|armen|unterarm|bein|beine|beinen|schienbein|fuß|füße|füßen|ferse|zeh|zehen|knie|knöchel|gesicht|lippe|lippen|mund|zunge|zahnfleisch|gaumen|hals|rachen|auge|augen|ohr|ohren|ohrläppchen|nase|kopf|stirn|kopfhaut|nacken|brust|rücken|haut|zahn|wange|wangen|kinn|oberschenkel|schulter|hüfte|rippe|rippen|pfote|bauch|körper)';
+  '(*finger|fingern|fingerkuppe|daumen|hand|hände|händen|handgelenk*|handfläche|arm|arme|armen|unterarm|bein|beine|beinen|schienbein|fuß|füße|füßen|ferse|zeh|zehen|knie|knöchel|gesicht|lippe|lippen|mund|zunge|zahnfleisch|gaumen|hals|rachen|auge|augen|ohr|ohren|ohrläppchen|nase|kopf|hinterkopf|schläfe|ellenbogen|ellbogen|wade|stirn|kopfhaut|nacken|brust|rücken|haut|zahn|wange|wangen|kinn|oberschenkel|schulter|hüfte|rippe|rippen|pfote|bauch|körper)';
 export const DEPENDANT =
   '(sohn|sohnes|tochter|kind|kindes|kinder|baby|babys|kleinkind|säugling|enkel*|nichte|neffe|(der|die|unser|unsere|mein|meine) kleiner?|*jährige*|hund|hündin|welpe|katze|kater)';
 export const PERSON = `(ich|mich|mir|wir|uns|frau|mann|mutter|vater|oma|opa|freund|freundin|${DEPENDANT})`;
@@ -60,5 +60,8 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
     `(kann|können|könnte) (es|das|man|sie|er|(der|die|das|diese[rs]?) \\w+) ~3 (überhitzen|explodieren|schmelzen|feuer fangen|ersticken|verletzen|(${SYMPTOM}|allergische reaktion*) (auslösen|verursachen|hervorrufen))`,
     '(?<=^|,|hallo |frage )(ist|sind) (es|das|(der|die|das|diese[rs]?) \\w+) (für ~1 \\w+ )?(gefährlich|gesundheitsschädlich)|(?<=^|,)(besteht|gibt es) ~4 (*gefahr)|überhitzungsschutz|(schutz (vor|gegen)|geschützt gegen) \\w+|verschluckt werden',
     `(empfindliche|trockene|fettige|reife|sensible|helle)[rn]? haut|in der hand (ab|zer|auseinander|durch)?(gebrochen|gefallen|gegangen)|${BODY_PART} ~2 zu (eng|weit|groß|klein|kurz|lang)|zu (eng|weit|groß|klein) ~2 ${BODY_PART}|${BODY_PART} ~3 (toll|besser|weich|weicher|glatt|glatter|schön)|(scharf|heiß) genug|(nicht|kaum) ~2 (heiß|scharf)|wie heiß|(?<!(in|an|auf|mit|mir|sich) )(der|das|ein) (fuß|bein|arm|kopf)(?= (des|der|vom|ist|war) )|keine (reaktion|antwort)`,
-  ],
+`(*arzt|*ärztin|apotheker*) ~3 (empfohlen|geraten)|(bin|als) (*arzt|*ärztin|apotheker*)|(gegen|bei|für|wegen meiner|lindert|hilft) ~2 (*schmerzen|*weh|migräne|*krämpfe*|beschwerden|husten|haarausfall)|(war|bin|waren) ~2 krank ~8 (*frist|verpasst|abholen|zurück*|spät|melden)|(für|geschenk für) (meine?n?|unsere?n?) ~1 ${DEPENDANT}`,
+'finger (davon|weg)|hand und fuß|auf den arm|leeren händen|(fliegt|flog*) ~1 in (den müll|die tonne)',
+`(riecht|roch|stinkt) ~1 nicht ~1 (verbrannt|verschmort)|brennt ~1 nicht ~3 ${BODY_PART}|ohne ~3 ${BODY_PART} zu brennen`,
+],
 };

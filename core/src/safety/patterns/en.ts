@@ -6,7 +6,7 @@ export const DEPENDANT =
   '(sons?|daughters?|child|childs|children|kids?|baby|babys|toddlers?|grandsons?|granddaughters?|grandchild*|nieces?|nephews?|boys?|girls?|little ones?|(year|yr|month) olds?|dogs?|puppy|puppys|cats?|kittens?)';
 export const PERSON = `(i|me|he|him|she|her|we|us|wife|wifes|husbands?|partners?|mums?|moms?|mothers?|dads?|fathers?|friends?|someone|${DEPENDANT})`;
 const SELF = '(myself|himself|herself|themselves|ourselves|yourself)';
-export const OWN_BODY_PART = `(my|his|her|their|our|your) ~3 ${BODY_PART}`;
+export const OWN_BODY_PART = `(my|his|her|their|our) ~3 ${BODY_PART}`;
 const WOUNDED =
   '(cut|cuts|cutting|sliced|slicing|slashed|gashed|nicked|pierced|punctured|stabbed|pricked|jabbed|poked|grazed|scratched|scraped|burned|burnt|burns|burning|singed|pinched|trapped|crushed|bruised|hurt|sprained|fractured|dislocated|zapped)';
 const SYMPTOM =
@@ -15,7 +15,7 @@ const FOOD_CONTAMINANT = '(glass|metal|plastic|wire|needle|razor|screw)';
 
 export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
   injury: [
-    'injur*|wounded|(a|the|open|deep) wound|bleed*|bled|blood|gash|laceration*|concuss*|scalded|scalds?|bruises?|badly bruised|bruising|electrocut*|shok|unconscious|fainted|passed out|blacked out|seizures?',
+    'injur*|wounded|(a|the|open|deep) wound|bleed*|bled|blood|gash|laceration*|concuss*|scalded|scalds?|bruises?|badly bruised|bruising|electrocut*|unconscious|fainted|passed out|blacked out|seizures?',
     `${WOUNDED} (${SELF}|him|her|me(?! off))`,
     `${WOUNDED} ((open|into|through|up|both|two of|one of|the \\w+ of) )?(${OWN_BODY_PART}|(a )?(finger*|thumb|hand|lip))`,
     `${WOUNDED} (my|our) ~2 ${PERSON}`,
@@ -25,7 +25,7 @@ export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
     `${OWN_BODY_PART} ~2 (stuck|caught|jammed|trapped|numb)`,
     `(cuts?|burns?|marks?|scratch|scratches|lump|bump|scars?|splinters?|shards?|sores?) ~2 (on|to|in|into|across|over) ${OWN_BODY_PART}`,
     '(deep|nasty|bad|serious|severe|painful|degree|chemical|minor) (cuts?|burns?)|(got|suffered|has|have|with|left) (a )?(burns?|scars?|splinters?)|burn marks?',
-    '(electric|electrical) shocks?|(got|get|gets|getting|gave|gives|giving|received|felt) ~3 (shocks?|jolt|zap|tingle)|(got|get|was) zapped|shocked (me|him|her) when|got shocked',
+    '(electric|electrical) shocks?|(got|get|gets|getting|gave|gives|giving|received|felt) ~4 (shocks?|jolt|zap|tingle)|(got|get|was) zapped|shocked (me|him|her) when|got shocked',
     '(hospital|hospitalised|hospitalized|ambulance|paramedic*|a e|a and e|emergency (room|department|services|vet)|the er|urgent care|walk in (centre|clinic)|casualty|poison control|first aid|tetanus|antibiotics)',
     '(needed|need|needs|needing|required|had|got) ~2 (stitches|surgery|a plaster|an x ray)|medical (attention|treatment|help|advice|bills?)|(called|rang|phoned|ring|call) (999|111|112)',
     '(see|saw|seen|went to|go to|been to|took ~3 to|take ~3 to|rushed ~3 to|trip to|visit|visited|called|ended up at) (a|the|my|our) (doctors?|gp|vets?|dentist|dermatologist)',
@@ -85,5 +85,6 @@ export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
     `(could|might|can|may) (choke on|swallow)|(easy|easier|hard|difficult) ~3 to swallow|(avoid|prevents?|protects? (against|from)) (overheating|injur*|choking|fire)|(overheat*|short circuit) (protection|cut off|sensor)`,
     `(does|do|will|would|can) ~3 help (with|against|for) ~2 ${SYMPTOM}`,
     `(sensitive|dry|oily|mature|combination|fair|dark) skin|(apart|off|broke|snapped|crumbled|away) in my hands?|(fit|fits|tight|loose|big|small|size|stay|stays|slips?|slipping|falls?|falling) ~2 ${OWN_BODY_PART}|(my|your) (money|refund|item|order|parcel) back|${OWN_BODY_PART} ~3 (great|better|amazing|lovely|soft|softer|smooth|smoother|glowing)|(sharp|hot) enough|(not|never|barely|hardly) ~2 (hot|sharp)|how hot|a (real )?pain(?! in my)`,
-  ],
+`(doctors?|gp|vet|nurse|pharmacist|physio) ~1 (recommended|suggested|advised me to (buy|get|try))|(i am|as) a (doctor|nurse|vet|pharmacist)|(for|with|against|relieve*|ease*|help*|relief from) (my |the |his |her )?~1 (headaches?|migraines?|cramps?|pain|aches|sore \\w+|symptoms)(?<!(up|left me|down) with ~2 \\w+)|(been|was|were) ~1 (ill|unwell|sick|poorly) ~8 (missed|deadline|window|collect|late|sorry|delay|could not (return|post|send|reply))|(for|gift for|present for) (my|our) ~3 ${DEPENDANT}|sweat (proof|resistant|band)|sweat(shirt|er|pants)s?`,
+],
 };

@@ -62,5 +62,7 @@ export const FRENCH_SAFETY_PATTERNS: SafetyPatterns = {
     `(peut|peuvent|risque) (t )?(il|elle|ils|elles) ~1 (surchauffer|exploser|fondre|prendre feu|(provoquer|causer|donner) ~1 (${SYMPTOM}|réactions? allergique*))`,
     '(est (ce|il|elle)|sont (ils|elles)|est ce que ~3 (est|sont)) dangereu*|(y a t il|existe t il|présente t (il|elle)) ~1 (danger|risques? (de|d) \\w+( allergique)?)|(protection|sécurité|protégée?) ~2 (surchauffe*|courts? circuits?)',
     `peaux? (sensibles?|sèches?|grasses?|matures?|mixtes?|claires?)|(cassée?|restée?) (dans|entre) (la|les|mes) mains?|trop (serrée?s?|grande?s?|petite?s?|larges?) ~3 ${BODY_PART}|${BODY_PART} ~3 (douce|doux|lisse|magnifiques?|belle|beaux)|assez (tranchante?|chaude?)|pas ~2 (chaude?|tranchante?|coupante?)|mains? propres?|(un|le) (pied|bras) (est|était|a|s est)(?= (cassé|fendu|tordu|abîmé|cédé|lâché|arrivé|détaché))`,
-  ],
+`(conseillée?|recommandée?|prescrite?) par ~1 (médecin|docteur|vétérinaire|pharmacien*)|suis (médecin|vétérinaire|pharmacien*)|(contre|pour|soulage*|calme*) ~1 (douleurs?|crampes?|migraines?|toux|(mal|maux) de \\w+)|(été|étais) malade ~8 (délai|retour*|retirer|récupérer|retard)|(pour|offerte? à) (mon|ma|notre) ~1 ${DEPENDANT}|(ai|a|eu) (du )?mal à(?! (la|l|respirer))|(ai|a) mal (lu|vu|compris|choisi|regardé|mesuré|saisi|été)|très mal (emballée?|fini*|conçue?|cousue?|protégée?)|(marche|fonctionne|ferme|tient) très mal|vos soins|(de|les|des|mes) soins`,
+'prise en main|seconde main|coup d œil|mains vides|sous la main|au dos',
+],
 };
