@@ -1,6 +1,17 @@
-import { IMAGE_STUDIO_JOB, PHOTO_LISTING_JOB, PHOTO_RETENTION_DAYS, type ProductImage, type StudioResult } from '@shelfgrade/core/photos';
+import {
+  imageStudioContract,
+  photoListingContract,
+  PHOTO_RETENTION_DAYS,
+  type ProductImage,
+  type StudioResult,
+} from '@shelfgrade/core/photos';
 import { measureMainImage } from '../checks/measureMainImage';
-import { defineJobHandler, type JobContext, type JobHandler, type JobResult } from '../jobs/defineJobHandler';
+import {
+  defineJobHandler,
+  type JobContext,
+  type JobHandler,
+  type JobResult,
+} from '../jobs/defineJobHandler';
 import { composeFeatureImage } from './composeFeatureImage';
 import { composeCloseUp, composeMainImage } from './composeImages';
 import { cutOutProduct, type CutOut } from './cut-out/cutOutProduct';
@@ -17,32 +28,43 @@ async function processPhoto(context: JobContext, photoId: string): Promise<Proce
   return { photoId, jpeg, ...(await cutOutProduct(context.segmenter, jpeg)) };
 }
 
-async function buildStudioResult(context: JobContext, source: ProcessedPhoto, furtherImages: { role: ProductImage['role']; jpeg: Buffer }[] = []): Promise<JobResult<StudioResult>> {
+async function buildStudioResult(
+  context: JobContext,
+  source: ProcessedPhoto,
+  furtherImages: { role: ProductImage['role']; jpeg: Buffer }[] = [],
+): Promise<JobResult<StudioResult>> {
   const getPhotoId = (role: ProductImage['role']): string => `${context.jobId}-${role}`;
   const mainImage = { role: 'main', jpeg: await composeMainImage(source.product) } as const;
-  const images = [mainImage, ...furtherImages].map((image) => ({ ...image, photoId: getPhotoId(image.role) }));
+  const images = [mainImage, ...furtherImages].map((image) => ({
+    ...image,
+    photoId: getPhotoId(image.role),
+  }));
   return {
     output: {
-      sourcePhotoId: source.photoId, mainPhotoId: getPhotoId('main'),
+      sourcePhotoId: source.photoId,
+      mainPhotoId: getPhotoId('main'),
       images: images.map(({ role, photoId }) => ({ role, photoId })),
       mainImage: await measureMainImage(mainImage.jpeg),
       warnings: source.warnings,
     },
     writeRecords: (transaction) => {
       // The source is written again so that it lasts as long as this result.
-      for (const { photoId, jpeg } of [source, ...images]) { writePhoto(context, transaction, photoId, jpeg); }
+      for (const { photoId, jpeg } of [source, ...images]) {
+        writePhoto(context, transaction, photoId, jpeg);
+      }
     },
   };
 }
 
 export const photoJobHandlers: JobHandler[] = [
-  defineJobHandler(IMAGE_STUDIO_JOB, {
+  defineJobHandler(imageStudioContract, {
     retentionDays: PHOTO_RETENTION_DAYS,
     getSubject: () => '',
-    run: async (context, { photoId }) => buildStudioResult(context, await processPhoto(context, photoId)),
+    run: async (context, { photoId }) =>
+      buildStudioResult(context, await processPhoto(context, photoId)),
   }),
 
-  defineJobHandler(PHOTO_LISTING_JOB, {
+  defineJobHandler(photoListingContract, {
     retentionDays: PHOTO_RETENTION_DAYS,
     getSubject: ({ facts }) => facts.brand ?? '',
     run: async (context, input) => {
@@ -55,7 +77,16 @@ export const photoJobHandlers: JobHandler[] = [
         { role: 'closeUp', jpeg: await composeCloseUp(source.product) },
         { role: 'feature', jpeg: await composeFeatureImage(source.product, benefits) },
       ]);
-      return { output: { ...output, listing: { ...listing, imageCount: output.images.length }, facts: input.facts, missingFacts }, subject: listing.title, writeRecords };
+      return {
+        output: {
+          ...output,
+          listing: { ...listing, imageCount: output.images.length },
+          facts: input.facts,
+          missingFacts,
+        },
+        subject: listing.title,
+        writeRecords,
+      };
     },
   }),
 ];

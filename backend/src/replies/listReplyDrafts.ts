@@ -1,4 +1,4 @@
-import { BUYER_REPLY_JOB, type ReplyDraft } from '@shelfgrade/core/replies';
+import { buyerReplyContract, type ReplyDraft } from '@shelfgrade/core/replies';
 import type { UserContext } from '../dependencies';
 import { getJobOutput, listJobs } from '../jobs/jobStore';
 
@@ -9,9 +9,22 @@ export interface StoredReplyDraft extends ReplyDraft {
 }
 
 /** Returns the drafts of the user's latest `jobCount` reply jobs, newest first. */
-export async function listReplyDrafts(context: UserContext, jobCount: number): Promise<StoredReplyDraft[]> {
-  const { jobs } = await listJobs(context, { kinds: [BUYER_REPLY_JOB.kind], pageSize: jobCount });
+export async function listReplyDrafts(
+  context: UserContext,
+  jobCount: number,
+): Promise<StoredReplyDraft[]> {
+  const { jobs } = await listJobs(context, {
+    kinds: [buyerReplyContract.kind],
+    pageSize: jobCount,
+  });
   return Promise.all(
-    jobs.filter((job) => job.status === 'done').map(async ({ id, createdAtMs, isReported }) => ({ ...(await getJobOutput(context, BUYER_REPLY_JOB, id)), jobId: id, createdAtMs, isReported })),
+    jobs
+      .filter((job) => job.status === 'done')
+      .map(async ({ id, createdAtMs, isReported }) => ({
+        ...(await getJobOutput(context, buyerReplyContract, id)),
+        jobId: id,
+        createdAtMs,
+        isReported,
+      })),
   );
 }

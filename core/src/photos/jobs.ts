@@ -18,15 +18,15 @@ export type ProductImage = z.infer<typeof productImageSchema>;
 const studioInputSchema = z.strictObject({ photoId: documentIdSchema });
 const studioResultSchema = z.object({
   sourcePhotoId: z.string(),
-mainPhotoId: z.string(),
-/** Includes the main image. */
-images: z.array(productImageSchema),
+  mainPhotoId: z.string(),
+  /** Includes the main image. */
+  images: z.array(productImageSchema),
   mainImage: mainImageMeasurementsSchema,
   warnings: z.array(cutOutWarningSchema),
 });
 export type StudioResult = z.infer<typeof studioResultSchema>;
 
-export const IMAGE_STUDIO_JOB: JobContract<z.infer<typeof studioInputSchema>, StudioResult> = {
+export const imageStudioContract: JobContract<z.infer<typeof studioInputSchema>, StudioResult> = {
   kind: 'imageStudio',
   inputSchema: studioInputSchema,
   outputSchema: studioResultSchema,
@@ -68,7 +68,7 @@ export type PhotoListing = z.infer<typeof photoListingSchema>;
 /** In the order in which they run. */
 export const PHOTO_LISTING_STAGES = ['cutOut', 'text', 'images'] as const;
 
-export const PHOTO_LISTING_JOB: JobContract<PhotoListingInput, PhotoListing> = {
+export const photoListingContract: JobContract<PhotoListingInput, PhotoListing> = {
   kind: 'photoListing',
   inputSchema: photoListingInputSchema,
   outputSchema: photoListingSchema,

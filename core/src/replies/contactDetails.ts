@@ -19,8 +19,8 @@ const EMAIL_PATTERN = new RegExp(
 /** Case-sensitive, so that a missing space after a full stop ("sorry.It") is not a domain. */
 const LINK_PATTERN = new RegExp(
   [
-// A social network's handle.
-String.raw`(?<!\S)@\p{L}[\p{L}\d_]{2,30}`,
+    // A social network's handle.
+    String.raw`(?<!\S)@\p{L}[\p{L}\d_]{2,30}`,
     String.raw`(?:[Hh]ttps?://|HTTPS?://|\b[Ww]{3}\.)\S*[^\s.,;:!?)"']`,
     String.raw`(?<![\p{L}\d.-])(?:${DOMAIN_LABEL}\.){1,4}(?:${TOP_LEVEL_DOMAIN}|COM)(?![\p{L}\d'’-])(?:/\S*[^\s.,;:!?)"'])?`,
     String.raw`(?<![\p{L}\d-])${DOMAIN_LABEL}(?: dot (?:com|co dot uk|net)| [Pp]unkt (?:com|de)| point (?:com|fr))\b`,
@@ -33,9 +33,9 @@ const DIGIT_SEQUENCE_PATTERN =
 const DATE_PATTERN = /(?<![\d.])\d{1,2}([./-])\d{1,2}\1(?:20\d\d|\d\d)(?!\1?\d)|\d{1,2}:\d\d/g;
 const LABEL_CONTEXT_LENGTH = 40;
 const PHONE_LABEL_PATTERN =
-  /(?:\bt[eé]l|phone|\bcall|\bring|\btext|mobil|handy|\bruf|anruf|erreich|appel|joign|joindre|portable|whatsapp|\bfax|hotline)[^\d]*$/i;
+  /(?:\bt[eé]l|phone(?!\])|\bcall|\bring|\btext|mobil|handy|\bruf|anruf|erreich|appel|joign|joindre|portable|whatsapp|\bfax|hotline|cellulare|chiama|ll[aá]ma|m[oó]vil)[^\d[]*$/i;
 const REFERENCE_LABEL_PATTERN =
-  /\b(?:tracking|parcel|consignment|order|invoice|ref|serial|model|batch|ean|upc|barcode|vat|sendung|paket|bestell|rechnung|artikel|serien|charge|vorgang|retour|return|suivi|colis|commande|facture|r[eé]f[eé]rence|s[eé]rie|lot|dossier)\S*(?: (?:number|no|nr|id|code|is|lautet|ist|est|le|n°|numéro)\.?){0,3}[\s:#]*$/i;
+  /\b(?:tracking|parcel|consignment|order|invoice|ref|serial|model|batch|ean|upc|barcode|vat|sendung|paket|bestell|rechnung|artikel|serien|charge|vorgang|retour|return|suivi|colis|commande|facture|r[eé]f[eé]rence|s[eé]rie|lot|dossier)[\p{L}-]*(?:(?<=nr|ref)\.)?(?: (?:number|no|nr|id|code|is|lautet|ist|est|le|n°|numéro)\.?){0,3}[ :#]*$/iu;
 
 function hideMatches(text: string, pattern: RegExp): string {
   return text.replace(pattern, (match) => '_'.repeat(match.length));
@@ -54,6 +54,10 @@ function isPhoneNumber(candidate: string, precedingText: string): boolean {
   }
   if (/^\(?00[1-9]/.test(candidate)) {
     return digitCount >= 11 && digitCount <= 16;
+  }
+  // Italian, Spanish and Polish mobile numbers have no leading zero.
+  if (/^[3-8]\d\d(?:[ -]\d{2,4}){2,3}$/.test(candidate)) {
+    return digitCount === 9 || digitCount === 10;
   }
   // A longer run without separators is a parcel number.
   return (

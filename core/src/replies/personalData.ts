@@ -1,3 +1,4 @@
+import { MAX_TEXT_LENGTH } from '../limits';
 import type { TextRange } from '../text';
 import { fillBlanks } from './blanks';
 import { findEmailAddresses, findPhoneNumbers, ORDER_ID_PATTERN } from './contactDetails';
@@ -14,7 +15,10 @@ function replaceRanges(text: string, ranges: TextRange[], replacement: string): 
 }
 
 /** Replaces order IDs, e-mail addresses and phone numbers with blanks. It is idempotent. */
-export function maskPersonalData(text: string, knownOrderIds: string[] = []): { maskedText: string; orderIds: string[] } {
+export function maskPersonalData(
+  text: string,
+  knownOrderIds: string[] = [],
+): { maskedText: string; orderIds: string[] } {
   const orderIds = new Set(knownOrderIds);
   const partlyMaskedText = replaceRanges(text, findEmailAddresses(text), '[EMAIL]').replace(
     ORDER_ID_PATTERN,
@@ -29,10 +33,21 @@ export function maskPersonalData(text: string, knownOrderIds: string[] = []): { 
   };
 }
 
-export function maskReplyRequest(request: ReplyRequest): { maskedRequest: ReplyRequest; orderIds: string[] } {
+export function maskReplyRequest(request: ReplyRequest): {
+  maskedRequest: ReplyRequest;
+  orderIds: string[];
+} {
   const message = maskPersonalData(request.message);
   const note = maskPersonalData(request.note ?? '', message.orderIds);
-  return { maskedRequest: { ...request, message: message.maskedText, note: note.maskedText || undefined }, orderIds: note.orderIds };
+  return {
+    maskedRequest: {
+      ...request,
+      // A blank can be longer than what it replaces.
+      message: message.maskedText.slice(0, MAX_TEXT_LENGTH),
+      note: note.maskedText || undefined,
+    },
+    orderIds: note.orderIds,
+  };
 }
 
 /** Puts the `orderIds` that `maskPersonalData` returned back into `text`. */

@@ -52,7 +52,10 @@ export const RESOLUTIONS_BY_INTENT: Record<BuyerIntent, [Resolution, ...Resoluti
 };
 
 /** Returns `preferredResolution` if it suits `intent`, and otherwise the intent's default. */
-export function selectResolution(intent: BuyerIntent, preferredResolution: Resolution | undefined): Resolution {
+export function selectResolution(
+  intent: BuyerIntent,
+  preferredResolution: Resolution | undefined,
+): Resolution {
   const resolutions = RESOLUTIONS_BY_INTENT[intent];
   return resolutions.find((resolution) => resolution === preferredResolution) ?? resolutions[0];
 }
@@ -84,13 +87,17 @@ const replyRequestSchema = replyOptionsSchema
   .extend({
     message: z.string().trim().min(1).max(MAX_TEXT_LENGTH),
     source: replySourceSchema,
-/** What the seller wants the reply to say, in any language. */
-note: z.string().trim().max(MAX_TEXT_LENGTH).optional(),
+    /** What the seller wants the reply to say, in any language. */
+    note: z.string().trim().max(MAX_TEXT_LENGTH).optional(),
   })
   .refine(({ intent, resolution }) => RESOLUTIONS_BY_INTENT[intent].includes(resolution));
 export type ReplyRequest = z.infer<typeof replyRequestSchema>;
 
-export const fallbackReasonSchema = z.enum(['aiUnavailable', 'aiQuotaExceeded', 'aiOutputRejected']);
+export const fallbackReasonSchema = z.enum([
+  'aiUnavailable',
+  'aiQuotaExceeded',
+  'aiOutputRejected',
+]);
 
 const replyDraftSchema = z.object({
   /** Its message is masked. */
@@ -104,7 +111,7 @@ const replyDraftSchema = z.object({
 });
 export type ReplyDraft = z.infer<typeof replyDraftSchema>;
 
-export const BUYER_REPLY_JOB: JobContract<ReplyRequest, ReplyDraft> = {
+export const buyerReplyContract: JobContract<ReplyRequest, ReplyDraft> = {
   kind: 'buyerReply',
   inputSchema: replyRequestSchema,
   outputSchema: replyDraftSchema,

@@ -1,4 +1,4 @@
-import { IMAGE_STUDIO_JOB } from '@shelfgrade/core/photos';
+import { imageStudioContract } from '@shelfgrade/core/photos';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +12,22 @@ import { useJob } from '../../../src/hooks/jobs/useJob';
 export default function StudioResultRoute(): ReactNode {
   const { t } = useTranslation();
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
-  const query = useJob(IMAGE_STUDIO_JOB, jobId);
+  const query = useJob(imageStudioContract, jobId);
   const output = query.data?.output;
   return (
-    <Screen title={t('common.jobs.kinds.imageStudio')} footer={output && <SaveToGallery photoId={output.mainPhotoId} />}>
-      <JobView query={query} progressTitle={t('photos.studio.progress')} renderFailure={(failure) => (isUnusablePhoto(failure) ? <UnusablePhoto failure={failure} formRoute="/image-studio" /> : undefined)}>
+    <Screen
+      title={t('common.jobs.kinds.imageStudio')}
+      footer={output && <SaveToGallery photoId={output.mainPhotoId} />}
+    >
+      <JobView
+        query={query}
+        progressTitle={t('photos.studio.progress')}
+        renderFailure={(failure) =>
+          isUnusablePhoto(failure) ? (
+            <UnusablePhoto failure={failure} formRoute="/image-studio" />
+          ) : undefined
+        }
+      >
         {(result, job) => <StudioResultView key={job.id} job={job} result={result} />}
       </JobView>
     </Screen>

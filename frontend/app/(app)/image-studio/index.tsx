@@ -1,15 +1,15 @@
-import { IMAGE_STUDIO_JOB } from '@shelfgrade/core/photos';
+import { imageStudioContract } from '@shelfgrade/core/photos';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, ErrorNotice } from '../../../src/components/common';
-import { RecentJobs } from '../../../src/components/jobs/RecentJobs';
+import { RecentResults } from '../../../src/components/tools/RecentResults';
 import { Screen } from '../../../src/components/layout';
 import { PhotoField } from '../../../src/components/photos/PhotoField';
 import { usePhotoJob } from '../../../src/hooks/photos/usePhotoJob';
 
 export default function ImageStudioRoute(): ReactNode {
   const { t } = useTranslation();
-  const form = usePhotoJob(IMAGE_STUDIO_JOB, (photoId) => ({ photoId }));
+  const form = usePhotoJob(imageStudioContract, (photoId) => ({ photoId }));
   const footer = (
     <>
       <ErrorNotice error={form.error} />
@@ -26,7 +26,7 @@ export default function ImageStudioRoute(): ReactNode {
     <Screen title={t('common.jobs.kinds.imageStudio')} footer={footer}>
       <AppText color="neutral">{t('photos.studio.intro')}</AppText>
       <PhotoField value={form.photo} onChange={form.setPhoto} />
-      <RecentJobs kind="imageStudio" icon="image-outline" />
+      <RecentResults kinds={['imageStudio']} />
     </Screen>
   );
 }

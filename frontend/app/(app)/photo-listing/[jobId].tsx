@@ -1,4 +1,4 @@
-import { PHOTO_LISTING_JOB, PHOTO_LISTING_STAGES } from '@shelfgrade/core/photos';
+import { photoListingContract, PHOTO_LISTING_STAGES } from '@shelfgrade/core/photos';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,19 +14,34 @@ import { useJob } from '../../../src/hooks/jobs/useJob';
 export default function PhotoListingResultRoute(): ReactNode {
   const { t } = useTranslation();
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
-  const query = useJob(PHOTO_LISTING_JOB, jobId);
+  const query = useJob(photoListingContract, jobId);
   const openEditor = useOpenListingEditor();
   const output = query.data?.output;
   const footer = output && (
     <Row>
       <CopyListingButton fill variant="outlined" listing={output.listing} />
-      <Button fill label={t('photos.listing.openEditor')} onPress={() => openEditor(output.listing, { context: { mainImage: output.mainImage } })} />
+      <Button
+        fill
+        label={t('photos.listing.openEditor')}
+        onPress={() => openEditor(output.listing, { context: { mainImage: output.mainImage } })}
+      />
     </Row>
   );
   return (
     <Screen title={t('common.jobs.kinds.photoListing')} footer={footer}>
-      <JobView query={query} progressTitle={t('photos.listing.progress')} stages={PHOTO_LISTING_STAGES.map((value) => ({ value, label: t(`photos.listing.stages.${value}`) }))}
-        renderFailure={(failure) => (isUnusablePhoto(failure) ? <UnusablePhoto failure={failure} formRoute="/photo-listing" /> : undefined)}>
+      <JobView
+        query={query}
+        progressTitle={t('photos.listing.progress')}
+        stages={PHOTO_LISTING_STAGES.map((value) => ({
+          value,
+          label: t(`photos.listing.stages.${value}`),
+        }))}
+        renderFailure={(failure) =>
+          isUnusablePhoto(failure) ? (
+            <UnusablePhoto failure={failure} formRoute="/photo-listing" />
+          ) : undefined
+        }
+      >
         {(result, job) => <PhotoListingView key={job.id} job={job} result={result} />}
       </JobView>
     </Screen>

@@ -1,4 +1,4 @@
-import { PHOTO_LISTING_JOB, productFactsSchema } from '@shelfgrade/core/photos';
+import { photoListingContract } from '@shelfgrade/core/photos';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -9,20 +9,19 @@ import {
   MarketplacePicker,
   SectionHeader,
 } from '../../../src/components/common';
-import { RecentJobs } from '../../../src/components/jobs/RecentJobs';
+import { RecentResults } from '../../../src/components/tools/RecentResults';
 import { Screen } from '../../../src/components/layout';
 import { FactFields } from '../../../src/components/photos/FactFields';
 import { PhotoField } from '../../../src/components/photos/PhotoField';
-import { useDraft } from '../../../src/hooks/common/useDraft';
 import { useMarketplace } from '../../../src/hooks/common/useMarketplace';
 import { usePhotoJob } from '../../../src/hooks/photos/usePhotoJob';
+import { useProductFacts } from '../../../src/hooks/photos/useProductFacts';
 
 export default function PhotoListingRoute(): ReactNode {
   const { t } = useTranslation();
   const [marketplace, setMarketplace] = useMarketplace();
-  // The facts outlast the job, since a retake or another marketplace needs them again.
-  const [facts = {}, setFacts] = useDraft('productFacts', productFactsSchema);
-  const form = usePhotoJob(PHOTO_LISTING_JOB, (photoId) => ({ photoId, marketplace, facts }));
+  const [facts = {}, setFacts] = useProductFacts();
+  const form = usePhotoJob(photoListingContract, (photoId) => ({ photoId, marketplace, facts }));
   const footer = (
     <>
       <ErrorNotice error={form.error} />
@@ -55,7 +54,7 @@ export default function PhotoListingRoute(): ReactNode {
         <AppText color="neutral">{t('photos.facts.explanation')}</AppText>
         <FactFields value={facts} onChange={setFacts} />
       </Card>
-      <RecentJobs kind="photoListing" icon="image-outline" />
+      <RecentResults kinds={['photoListing']} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { BUYER_REPLY_JOB } from '@shelfgrade/core/replies';
+import { buyerReplyContract } from '@shelfgrade/core/replies';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +10,15 @@ import { useJob } from '../../../src/hooks/jobs/useJob';
 export default function ReplyRoute(): ReactNode {
   const { t } = useTranslation();
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
-  const query = useJob(BUYER_REPLY_JOB, jobId);
+  const query = useJob(buyerReplyContract, jobId);
   if (query.data?.output) {
     return <DraftedReply key={jobId} job={query.data.job} draft={query.data.output} />;
   }
   return (
     <Screen title={t('common.jobs.kinds.buyerReply')}>
-      <JobView query={query} progressTitle={t('replies.drafting')}>{() => null}</JobView>
+      <JobView query={query} progressTitle={t('replies.drafting')}>
+        {() => null}
+      </JobView>
     </Screen>
   );
 }

@@ -2,8 +2,16 @@ import { MAX_TEXT_LENGTH } from '@shelfgrade/core/limits';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, ListRow, Notice, Row, RowGroup, TextField } from '../../../src/components/common';
-import { RecentJobs } from '../../../src/components/jobs/RecentJobs';
+import {
+  Button,
+  ErrorNotice,
+  ListRow,
+  Notice,
+  Row,
+  RowGroup,
+  TextField,
+} from '../../../src/components/common';
+import { RecentResults } from '../../../src/components/tools/RecentResults';
 import { Screen } from '../../../src/components/layout';
 import { MessageField } from '../../../src/components/replies/MessageField';
 import { ReplyOptionChips } from '../../../src/components/replies/ReplyOptionChips';
@@ -25,7 +33,13 @@ export default function NewReplyRoute(): ReactNode {
       <ErrorNotice error={creation.error} />
       <Row>
         <UseTemplateButton request={request} isDisabled={!isValid} />
-        <Button fill label={t('replies.draft')} isDisabled={!isValid} isLoading={creation.isPending} onPress={() => creation.createReply(request)} />
+        <Button
+          fill
+          label={t('replies.draft')}
+          isDisabled={!isValid}
+          isLoading={creation.isPending}
+          onPress={() => creation.createReply(request)}
+        />
       </Row>
     </>
   );
@@ -38,13 +52,24 @@ export default function NewReplyRoute(): ReactNode {
           {request.source === 'review' && <Notice message={t('replies.reviewNote')} />}
           {request.intent === 'safetyIncident' && <SafetySteps />}
           <ReplyOptionChips value={request} onChange={form.updateOptions} />
-          <TextField label={t('replies.note')} hint={t('replies.noteHint')} minLines={1} value={request.note ?? ''} onChangeText={(note) => form.updateOptions({ note })} />
+          <TextField
+            label={t('replies.note')}
+            hint={t('replies.noteHint')}
+            minLines={1}
+            value={request.note ?? ''}
+            onChangeText={(note) => form.updateOptions({ note })}
+          />
         </>
       )}
       <RowGroup>
-        <ListRow icon="document-text-outline" tone="primary" title={t('replies.templates.title')} onPress={() => router.push('/replies/templates')} />
+        <ListRow
+          icon="document-text-outline"
+          tone="primary"
+          title={t('replies.templates.title')}
+          onPress={() => router.push('/replies/templates')}
+        />
       </RowGroup>
-      <RecentJobs kind="buyerReply" icon="chatbubble-ellipses-outline" />
+      {!hasMessage && <RecentResults kinds={['buyerReply']} />}
     </Screen>
   );
 }

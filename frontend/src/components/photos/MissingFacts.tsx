@@ -1,4 +1,4 @@
-import { PHOTO_LISTING_JOB, type PhotoListing } from '@shelfgrade/core/photos';
+import { photoListingContract, type PhotoListing } from '@shelfgrade/core/photos';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,20 +11,40 @@ export function MissingFacts({ result }: { result: PhotoListing }): ReactNode {
   const { t } = useTranslation();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [facts, setFacts] = useState(result.facts);
-  const creation = useCreateJob(PHOTO_LISTING_JOB, (job) => router.setParams({ jobId: job.id }));
+  const creation = useCreateJob(photoListingContract, (job) => router.setParams({ jobId: job.id }));
   const factNames = result.missingFacts.map((name) => t(`photos.facts.names.${name}`)).join(' · ');
 
   const actions = (
     <>
       <ErrorNotice error={creation.error} />
-      <Button label={t('photos.facts.rewrite')} isLoading={creation.isPending} onPress={() => creation.mutate({ photoId: result.sourcePhotoId, marketplace: result.listing.marketplace, facts })} />
+      <Button
+        label={t('photos.facts.rewrite')}
+        isLoading={creation.isPending}
+        onPress={() =>
+          creation.mutate({
+            photoId: result.sourcePhotoId,
+            marketplace: result.listing.marketplace,
+            facts,
+          })
+        }
+      />
     </>
   );
 
   return (
     <>
-      <Notice icon="help-circle" title={t('photos.facts.missing')} message={factNames} action={{ label: t('photos.facts.add'), onPress: () => setIsDialogOpen(true) }} />
-      <Dialog title={t('photos.facts.missing')} isOpen={isDialogOpen} onClose={() => setIsDialogOpen(false)} actions={actions}>
+      <Notice
+        icon="help-circle"
+        title={t('photos.facts.missing')}
+        message={factNames}
+        action={{ label: t('photos.facts.add'), onPress: () => setIsDialogOpen(true) }}
+      />
+      <Dialog
+        title={t('photos.facts.missing')}
+        isOpen={isDialogOpen}
+        onClose={() => setIsDialogOpen(false)}
+        actions={actions}
+      >
         <AppText color="neutral">{factNames}</AppText>
         <FactFields value={facts} onChange={setFacts} />
       </Dialog>

@@ -24,7 +24,7 @@ const SOURCES = [
   { source: 'library', icon: 'images-outline' },
 ] as const;
 const TIPS = [
-  { id: 'background', icon: 'square-outline' },
+  { id: 'background', icon: 'contrast-outline' },
   { id: 'light', icon: 'sunny-outline' },
   { id: 'framing', icon: 'scan-outline' },
 ] as const;

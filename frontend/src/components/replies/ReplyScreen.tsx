@@ -29,23 +29,50 @@ export function ReplyScreen({ reply, children, annotations }: ReplyScreenProps):
   const [marketplace] = useMarketplace();
   const [isCopyDialogOpen, setIsCopyDialogOpen] = useState(false);
   const [newTemplate, setNewTemplate] = useState<ReplyTemplate>();
-  const { text, editedText, violations, blanks, setText, options: { language, intent } } = reply;
+  const {
+    text,
+    editedText,
+    violations,
+    blanks,
+    setText,
+    options: { language, intent },
+  } = reply;
   const isEmpty = text.trim() === '';
   const hasWordingRules = getRuleLanguage(language) === language;
 
   function copyReply(): void {
-    if (violations.length > 0 || blanks.length > 0) { setIsCopyDialogOpen(true); } else { void copyText(text); }
+    if (violations.length > 0 || blanks.length > 0) {
+      setIsCopyDialogOpen(true);
+    } else {
+      void copyText(text);
+    }
   }
 
   function discardEdits(): void {
     setText(undefined);
-    showToast(t('replies.editsDiscarded'), { label: t('common.undo'), onPress: () => setText(editedText) });
+    showToast(t('replies.editsDiscarded'), {
+      label: t('common.undo'),
+      onPress: () => setText(editedText),
+    });
   }
 
   const footer = (
     <Row>
-      <Button fill variant="outlined" label={t('replies.templates.save')} isDisabled={isEmpty}
-        onPress={() => setNewTemplate({ id: randomUUID(), name: t(`replies.intents.${intent}`), language, intent, text: maskPersonalData(reply.unsignedText).maskedText })} />
+      <Button
+        fill
+        variant="outlined"
+        label={t('replies.templates.save')}
+        isDisabled={isEmpty}
+        onPress={() =>
+          setNewTemplate({
+            id: randomUUID(),
+            name: t(`replies.intents.${intent}`),
+            language,
+            intent,
+            text: maskPersonalData(reply.unsignedText).maskedText,
+          })
+        }
+      />
       <Button fill label={t('replies.copy')} isDisabled={isEmpty} onPress={copyReply} />
     </Row>
   );
@@ -54,27 +81,61 @@ export function ReplyScreen({ reply, children, annotations }: ReplyScreenProps):
     <Screen title={t('common.jobs.kinds.buyerReply')} footer={footer}>
       {children}
       <Card>
-        <TextField label={t('replies.yourReply')} minLines={6} value={text} onChangeText={setText} />
+        <TextField
+          label={t('replies.yourReply')}
+          minLines={6}
+          scrollEnabled={false}
+          value={text}
+          onChangeText={setText}
+        />
         <ViolationNotices text={text} violations={violations} onChangeText={setText} />
         {blanks.length > 0 && (
-          <Notice tone="warning" icon="create" title={t('replies.blanks.remaining', { count: blanks.length })} message={blanks.join(', ')}
-            action={{ label: t('replies.blanks.fill'), onPress: () => setIsCopyDialogOpen(true) }} />
+          <Notice
+            tone="warning"
+            icon="create"
+            title={t('replies.blanks.remaining', { count: blanks.length })}
+            message={blanks.join(', ')}
+            action={{ label: t('replies.blanks.fill'), onPress: () => setIsCopyDialogOpen(true) }}
+          />
         )}
         {violations.length === 0 && !isEmpty && (
           <Row>
-            <Icon name={hasWordingRules ? 'shield-checkmark' : 'shield-half'} size={16} color={hasWordingRules ? 'primary' : 'neutral'} />
-            <AppText variant="caption" color="neutral" fill>{t(hasWordingRules ? 'replies.noViolations' : 'replies.wordingUnchecked')}</AppText>
+            <Icon
+              name={hasWordingRules ? 'shield-checkmark' : 'shield-half'}
+              size={16}
+              color={hasWordingRules ? 'primary' : 'neutral'}
+            />
+            <AppText variant="caption" color="neutral" fill>
+              {t(hasWordingRules ? 'replies.noViolations' : 'replies.wordingUnchecked')}
+            </AppText>
           </Row>
         )}
         {annotations}
       </Card>
       <RowGroup>
-        <ListRow icon="open-outline" tone="primary" title={t('replies.openInbox')} description={t('replies.openInboxHint')}
-          onPress={() => void Linking.openURL(`https://${MARKETPLACE_DETAILS[marketplace].sellerCentralHost}/messaging/inbox`)} />
-        {editedText !== undefined && <ListRow icon="arrow-undo-outline" title={t('replies.discardEdits')} onPress={discardEdits} />}
+        <ListRow
+          icon="open-outline"
+          tone="primary"
+          title={t('replies.openInbox')}
+          description={t('replies.openInboxHint')}
+          onPress={() =>
+            void Linking.openURL(
+              `https://${MARKETPLACE_DETAILS[marketplace].sellerCentralHost}/messaging/inbox`,
+            )
+          }
+        />
+        {editedText !== undefined && (
+          <ListRow
+            icon="arrow-undo-outline"
+            title={t('replies.discardEdits')}
+            onPress={discardEdits}
+          />
+        )}
       </RowGroup>
       {isCopyDialogOpen && <CopyDialog reply={reply} onClose={() => setIsCopyDialogOpen(false)} />}
-      {newTemplate && <TemplateDialog template={newTemplate} onClose={() => setNewTemplate(undefined)} />}
+      {newTemplate && (
+        <TemplateDialog template={newTemplate} onClose={() => setNewTemplate(undefined)} />
+      )}
     </Screen>
   );
 }

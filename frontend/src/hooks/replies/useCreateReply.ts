@@ -1,4 +1,4 @@
-import { BUYER_REPLY_JOB, maskReplyRequest, type ReplyRequest } from '@shelfgrade/core/replies';
+import { buyerReplyContract, maskReplyRequest, type ReplyRequest } from '@shelfgrade/core/replies';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { getJobRoute } from '../../utils/getJobRoute';
@@ -15,7 +15,7 @@ interface ReplyCreation {
 export function useCreateReply(onCreated: () => void): ReplyCreation {
   const [, setLocalReply] = useLocalReplies();
   const pendingOrderIds = useRef<string[]>([]);
-  const { mutate, isPending, error } = useCreateJob(BUYER_REPLY_JOB, (job) => {
+  const { mutate, isPending, error } = useCreateJob(buyerReplyContract, (job) => {
     setLocalReply(job.id, { createdAtMs: job.createdAtMs, orderIds: pendingOrderIds.current });
     router.push(getJobRoute(job));
     onCreated();

@@ -1,0 +1,45 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { readJsonLines } from '../../../tests/evaluation/readJsonLines';
+import { BUYER_INTENTS, classifyBuyerMessage } from '.';
+
+const messages = readJsonLines('core/src/replies/fixtures', 'messages.jsonl');
+const isMisclassified = ({ text, language, intent }) =>
+  classifyBuyerMessage(text, language) !== intent;
+
+it('misses none of the model-labelled safety incidents', () => {
+  expect(
+    messages.filter(({ intent }) => intent === 'safetyIncident').filter(isMisclassified),
+  ).toEqual([]);
+});
+
+it('classifies at least 95% of the model-labelled messages correctly', () => {
+  expect(messages.filter(isMisclassified).length / messages.length).toBeLessThanOrEqual(0.05);
+});
+
+it.each([
+  ['the cause over the remedy', 'It arrived broken, I want a refund.', 'damagedOrDefective'],
+  ['safety over the remedy', 'Refund please, it burnt my hand.', 'safetyIncident'],
+  ['a cancellation over the delay', 'It has not shipped yet, so please cancel.', 'cancellation'],
+  [
+    'the request over what is declined',
+    "I don't want to cancel, where is my parcel?",
+    'deliveryStatus',
+  ],
+  ['other for an empty message', '', 'other'],
+])('chooses %s', (_, text, expectedIntent) => {
+  expect(classifyBuyerMessage(text, 'en')).toBe(expectedIntent);
+});
+
+it('returns an intent for any text', () => {
+  fc.assert(
+    fc.property(
+      fc.string({ unit: 'binary' }),
+      fc.constantFrom('en', 'de', 'fr'),
+      (text, language) => {
+        expect(BUYER_INTENTS).toContain(classifyBuyerMessage(text, language));
+      },
+    ),
+    { seed: 1 },
+  );
+});
