@@ -23,18 +23,25 @@ async function requestDeepLinkQuery(user, decision) {
 
 describe('starting', () => {
   it('adds version=beta for a draft application', async () => {
-    const user = await createUser({ configuration: { ...backend.dependencies.configuration, isAmazonApplicationDraft: true } });
+    const user = await createUser({
+      configuration: { ...backend.dependencies.configuration, isAmazonApplicationDraft: true },
+    });
 
     const { consentUrl } = await user.api.startSellerLink(LINK_REQUEST);
 
     expect(new URL(consentUrl).searchParams.get('version')).toBe('beta');
   });
 
-  it.each(['https://shop.example/seller-link', 'shelfgrade://settings'])('refuses the return URL %s', async (returnUrl) => {
-    const user = await createUser();
+  it.each(['https://shop.example/seller-link', 'shelfgrade://settings'])(
+    'refuses the return URL %s',
+    async (returnUrl) => {
+      const user = await createUser();
 
-    await expect(user.api.startSellerLink({ ...LINK_REQUEST, returnUrl })).rejects.toThrow('invalidInput');
-  });
+      await expect(user.api.startSellerLink({ ...LINK_REQUEST, returnUrl })).rejects.toThrow(
+        'invalidInput',
+      );
+    },
+  );
 });
 
 describe('the callback', () => {
@@ -42,7 +49,10 @@ describe('the callback', () => {
     const user = await createUser();
     const query = await requestCallbackQuery(user);
 
-    const results = await Promise.all([followConsentRedirect(user, query), followConsentRedirect(user, query)]);
+    const results = await Promise.all([
+      followConsentRedirect(user, query),
+      followConsentRedirect(user, query),
+    ]);
 
     expect(results.map(({ failure }) => failure).sort()).toEqual(['consentExpired', undefined]);
   });
@@ -65,11 +75,15 @@ describe('the callback', () => {
   });
 
   it('returns to the app when the query is empty', async () => {
-    expect(await handleConsentRequest(backend.dependencies, new URLSearchParams(), 'en')).toEqual({ redirectUrl: 'shelfgrade://seller-link?failure=consentExpired' });
+    expect(await handleConsentRequest(backend.dependencies, new URLSearchParams(), 'en')).toEqual({
+      redirectUrl: 'shelfgrade://seller-link?failure=consentExpired',
+    });
   });
 
   it('reports a refusal', async () => {
-    expect(await requestDeepLinkQuery(await createUser(), 'refuse')).toEqual({ failure: 'consentRefused' });
+    expect(await requestDeepLinkQuery(await createUser(), 'refuse')).toEqual({
+      failure: 'consentRefused',
+    });
   });
 
   it('reports a seller who has only a non-retail marketplace', async () => {
@@ -79,11 +93,16 @@ describe('the callback', () => {
     expect(await requestDeepLinkQuery(user)).toEqual({ failure: 'noSupportedMarketplace' });
   });
 
-  it.each(['error', 'throttle', 'malformed'])('reports the fault %s of the token endpoint', async (mode) => {
-    backend.standIn.faults.push({ service: 'amazon', mode, urlPart: '/token' });
+  it.each(['error', 'throttle', 'malformed'])(
+    'reports the fault %s of the token endpoint',
+    async (mode) => {
+      backend.standIn.faults.push({ service: 'amazon', mode, urlPart: '/token' });
 
-    expect(await requestDeepLinkQuery(await createUser())).toEqual({ failure: 'amazonUnavailable' });
-  });
+      expect(await requestDeepLinkQuery(await createUser())).toEqual({
+        failure: 'amazonUnavailable',
+      });
+    },
+  );
 });
 
 describe('activation', () => {
@@ -111,7 +130,9 @@ describe('activation', () => {
     const query = await requestCallbackQuery(user);
     await followConsentRedirect(user, query);
 
-    await expect(user.api.completeSellerLink({ activationCode: query.get('state') })).rejects.toThrow('consentExpired');
+    await expect(
+      user.api.completeSellerLink({ activationCode: query.get('state') }),
+    ).rejects.toThrow('consentExpired');
   });
 
   it('refuses an activation code after 10 minutes', async () => {
@@ -129,7 +150,9 @@ describe('activation', () => {
     await user.api.completeSellerLink(query);
     await user.api.completeSellerLink(query);
 
-    expect(user.context.taskQueue.enqueueTask.mock.calls).toEqual([['syncSeller', { uid: user.uid }]]);
+    expect(user.context.taskQueue.enqueueTask.mock.calls).toEqual([
+      ['syncSeller', { uid: user.uid }],
+    ]);
   });
 
   it('refuses a used activation code after unlinking', async () => {
@@ -142,7 +165,9 @@ describe('activation', () => {
   });
 
   it('keeps the link and reports a failed sync when the task queue fails', async () => {
-    const user = await createUser({ taskQueue: { enqueueTask: () => Promise.reject(new Error('queue unavailable')) } });
+    const user = await createUser({
+      taskQueue: { enqueueTask: () => Promise.reject(new Error('queue unavailable')) },
+    });
 
     const dashboard = await user.api.completeSellerLink(await requestDeepLinkQuery(user));
 
@@ -160,14 +185,23 @@ describe('activation', () => {
 
 describe('the login URI', () => {
   function openLoginUri(amazonCallbackUri, amazonState = 'amazon-state') {
-    const query = new URLSearchParams({ amazon_callback_uri: amazonCallbackUri, amazon_state: amazonState, selling_partner_id: 'A1' });
+    const query = new URLSearchParams({
+      amazon_callback_uri: amazonCallbackUri,
+      amazon_state: amazonState,
+      selling_partner_id: 'A1',
+    });
     return handleConsentRequest(backend.dependencies, query, 'de');
   }
 
   it("links to the app with Amazon's parameters encoded", async () => {
-    const { html } = await openLoginUri('https://sellercentral.amazon.de/apps/authorize/confirm/app', '"><b>');
+    const { html } = await openLoginUri(
+      'https://sellercentral.amazon.de/apps/authorize/confirm/app',
+      '"><b>',
+    );
 
-    expect(html).toContain('<a href="shelfgrade://seller-link?amazonCallbackUri=https%3A%2F%2Fsellercentral.amazon.de%2Fapps%2Fauthorize%2Fconfirm%2Fapp&amp;amazonState=%22%3E%3Cb%3E">Shelfgrade öffnen</a>');
+    expect(html).toContain(
+      '<a href="shelfgrade://seller-link?amazonCallbackUri=https%3A%2F%2Fsellercentral.amazon.de%2Fapps%2Fauthorize%2Fconfirm%2Fapp&amp;amazonState=%22%3E%3Cb%3E">Shelfgrade öffnen</a>',
+    );
   });
 
   it.each([
@@ -181,16 +215,23 @@ describe('the login URI', () => {
     const renewal = { amazonCallbackUri, amazonState: 'amazon-state' };
 
     expect(await openLoginUri(amazonCallbackUri)).toMatchObject({ status: 400 });
-    await expect(user.api.startSellerLink({ ...LINK_REQUEST, renewal })).rejects.toThrow('invalidInput');
+    await expect(user.api.startSellerLink({ ...LINK_REQUEST, renewal })).rejects.toThrow(
+      'invalidInput',
+    );
   });
 
   it("sends the signed-in user to the callback URI with Amazon's state and ours", async () => {
     const user = await createUser();
-    const renewal = { amazonCallbackUri: 'https://sellercentral.amazon.de/apps/authorize/confirm/app', amazonState: 'a+b=' };
+    const renewal = {
+      amazonCallbackUri: 'https://sellercentral.amazon.de/apps/authorize/confirm/app',
+      amazonState: 'a+b=',
+    };
 
     const url = new URL((await user.api.startSellerLink({ ...LINK_REQUEST, renewal })).consentUrl);
 
-    expect(url.origin + url.pathname).toBe('https://sellercentral.amazon.de/apps/authorize/confirm/app');
+    expect(url.origin + url.pathname).toBe(
+      'https://sellercentral.amazon.de/apps/authorize/confirm/app',
+    );
     expect(Object.fromEntries(url.searchParams)).toEqual({
       amazon_state: 'a+b=',
       state: expect.stringMatching(/^[\w-]{43}$/),

@@ -40,8 +40,10 @@ export function parseOfferList(snapshot: DocumentSnapshot): Offer[] {
 
 /** Drops issues from the end, where the least urgent are, until the rest fit in a document. */
 function compressIssues(issues: OfferIssue[]): Buffer {
-const content = compressJson(issues);
-return content.length <= MAX_CONTENT_BYTES ? content : compressIssues(issues.slice(0, Math.floor(issues.length / 2)));
+  const content = compressJson(issues);
+  return content.length <= MAX_CONTENT_BYTES
+    ? content
+    : compressIssues(issues.slice(0, Math.floor(issues.length / 2)));
 }
 
 export function writeOfferList(

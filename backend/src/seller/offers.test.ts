@@ -22,7 +22,11 @@ async function getOffer(user, sku) {
 }
 
 async function getCheckScore(user, asin, additions) {
-  const { output } = await user.completeJob(listingCheckContract, { source: 'amazon', product: { asin, marketplace: 'DE' }, additions });
+  const { output } = await user.completeJob(listingCheckContract, {
+    source: 'amazon',
+    product: { asin, marketplace: 'DE' },
+    additions,
+  });
   return output.result.score;
 }
 
@@ -32,14 +36,32 @@ describe('listSellerProducts', () => {
   it('groups marketplaces and SKUs under each ASIN and omits the variation parent', async () => {
     const { items } = await seller.api.listSellerProducts({});
 
-    expect(Object.fromEntries(items.map(({ key, offers }) => [key, offers.length]))).toEqual({ B0ABCDE123: 3, B0ABCDE500: 6, B0BOARD001: 3, B0CREAM001: 3, B0LAMP0001: 3, B0YOGA0001: 3 });
+    expect(Object.fromEntries(items.map(({ key, offers }) => [key, offers.length]))).toEqual({
+      B0ABCDE123: 3,
+      B0ABCDE500: 6,
+      B0BOARD001: 3,
+      B0CREAM001: 3,
+      B0LAMP0001: 3,
+      B0YOGA0001: 3,
+    });
   });
 
   it('gives the calculators price, size, stock and sales', async () => {
-    const { items } = await seller.api.listSellerProducts({ marketplace: 'DE', searchText: 'YOGAMATTE' });
+    const { items } = await seller.api.listSellerProducts({
+      marketplace: 'DE',
+      searchText: 'YOGAMATTE',
+    });
 
     expect(items[0].offers).toMatchObject([
-      { sku: 'NV-YOGA-6MM', price: 32.99, fulfilmentChannel: 'fba', stockCount: 96, inboundCount: 200, packageWeightG: expect.any(Number), sales: { isTopSeller: true } },
+      {
+        sku: 'NV-YOGA-6MM',
+        price: 32.99,
+        fulfilmentChannel: 'fba',
+        stockCount: 96,
+        inboundCount: 200,
+        packageWeightG: expect.any(Number),
+        sales: { isTopSeller: true },
+      },
     ]);
   });
 
@@ -56,13 +78,21 @@ describe('listSellerProducts', () => {
     const firstPage = await api.listSellerProducts({});
     const secondPage = await api.listSellerProducts({ cursor: firstPage.nextCursor });
 
-    expect([firstPage.items.length, secondPage.items.length, secondPage.nextCursor]).toEqual([30, 10, null]);
+    expect([firstPage.items.length, secondPage.items.length, secondPage.nextCursor]).toEqual([
+      30,
+      10,
+      null,
+    ]);
     expect(new Set([...firstPage.items, ...secondPage.items].map(({ key }) => key)).size).toBe(40);
   });
 
   it('accepts a search text of 2,000 characters and refuses a longer one', async () => {
-    expect((await seller.api.listSellerProducts({ searchText: 'x'.repeat(2_000) })).totalCount).toBe(0);
-    await expect(seller.api.listSellerProducts({ searchText: 'x'.repeat(2_001) })).rejects.toMatchObject({ code: 'BAD_REQUEST' });
+    expect(
+      (await seller.api.listSellerProducts({ searchText: 'x'.repeat(2_000) })).totalCount,
+    ).toBe(0);
+    await expect(
+      seller.api.listSellerProducts({ searchText: 'x'.repeat(2_001) }),
+    ).rejects.toMatchObject({ code: 'BAD_REQUEST' });
   });
 });
 
@@ -72,25 +102,40 @@ describe('listSellerIssues', () => {
 
     expect(items).toMatchObject([
       { sku: 'NV-LAMP-10W', severity: 'error' },
-      { sku: 'ML-CREAM-75', severity: 'warning', message: 'Your listing lacks an attribute that customers look for: ingredients.' },
+      {
+        sku: 'ML-CREAM-75',
+        severity: 'warning',
+        message: 'Your listing lacks an attribute that customers look for: ingredients.',
+      },
     ]);
   });
 
   it('counts the issue of a listing without a summary by its SKU, and lists it first', async () => {
     const user = await createSeller();
-    await setSellerCondition(user, { type: 'noSummary', sku: 'NV-YOGA-6MM', marketplace: 'DE', isActive: true });
+    await setSellerCondition(user, {
+      type: 'noSummary',
+      sku: 'NV-YOGA-6MM',
+      marketplace: 'DE',
+      isActive: true,
+    });
 
     await runSellerSync(user);
 
     const { items, totalCount } = await user.api.listSellerIssues({});
     expect(totalCount).toBe(3);
-    expect([items[0].title, items[0].asin, items[0].suppression]).toEqual(['NV-YOGA-6MM', undefined, 'listingSuppressed']);
+    expect([items[0].title, items[0].asin, items[0].suppression]).toEqual([
+      'NV-YOGA-6MM',
+      undefined,
+      'listingSuppressed',
+    ]);
   });
 });
 
 describe('findOwnListing', () => {
   it('returns backend search terms and GPSR attributes', async () => {
-    expect(await findOwnListing(seller.context, { asin: 'B0YOGA0001', marketplace: 'DE' })).toMatchObject({
+    expect(
+      await findOwnListing(seller.context, { asin: 'B0YOGA0001', marketplace: 'DE' }),
+    ).toMatchObject({
       sku: 'NV-YOGA-6MM',
       listing: { searchTerms: 'boden meditation studio', description: undefined },
       context: { productSafety: { hasManufacturer: true } },
@@ -98,20 +143,35 @@ describe('findOwnListing', () => {
   });
 
   it("treats what the listing's author left out as missing", async () => {
-    expect(await findOwnListing(seller.context, { asin: 'B0LAMP0001', marketplace: 'DE' })).toMatchObject({
+    expect(
+      await findOwnListing(seller.context, { asin: 'B0LAMP0001', marketplace: 'DE' }),
+    ).toMatchObject({
       listing: { searchTerms: '' },
-      context: { productSafety: { hasManufacturer: false, hasResponsiblePerson: false, hasSafetyInformation: false } },
+      context: {
+        productSafety: {
+          hasManufacturer: false,
+          hasResponsiblePerson: false,
+          hasSafetyInformation: false,
+        },
+      },
     });
   });
 
   it("treats a reseller's text as unknown", () => {
-    const { listing } = toSubmission({ sku: 'a', marketplace: 'DE', title: 'Catalogue title', attributes: {} });
+    const { listing } = toSubmission({
+      sku: 'a',
+      marketplace: 'DE',
+      title: 'Catalogue title',
+      attributes: {},
+    });
 
     expect(listing).toEqual({ marketplace: 'DE', title: 'Catalogue title' });
   });
 
   it("returns undefined for another seller's product", async () => {
-    expect(await findOwnListing(seller.context, { asin: 'B0YOGA0002', marketplace: 'DE' })).toBeUndefined();
+    expect(
+      await findOwnListing(seller.context, { asin: 'B0YOGA0002', marketplace: 'DE' }),
+    ).toBeUndefined();
   });
 });
 
@@ -130,7 +190,10 @@ describe('the score of an offer', () => {
     expect((await getOffer(user, 'NV-BOTTLE-750')).audit.isProvisional).toBe(true);
 
     const score = await getCheckScore(user, 'B0ABCDE123', { rating: 2.1, reviewCount: 3 });
-    expect((await getOffer(user, 'NV-BOTTLE-750')).audit).toMatchObject({ isProvisional: false, score });
+    expect((await getOffer(user, 'NV-BOTTLE-750')).audit).toMatchObject({
+      isProvisional: false,
+      score,
+    });
 
     await runSellerSync(user);
     const { audit } = await getOffer(user, 'NV-BOTTLE-750');
@@ -140,8 +203,19 @@ describe('the score of an offer', () => {
   it('records a rise after the title is improved on Amazon', async () => {
     const user = await createSeller({ offerCount: 1 });
     const { amazon, access } = await getSellerContext(user.context);
-    const value = [{ value: 'Norvik Edelstahl Trinkflasche 750 ml, isoliert, auslaufsicher, Waldgrün', language_tag: 'de_DE', marketplace_id: 'A1PA6795UKMFR9' }];
-    await patchListingsItem(amazon, access, { sku: 'NV-BOTTLE-750', marketplace: 'DE', productType: 'BOTTLE', patches: [{ op: 'replace', path: '/attributes/item_name', value }] });
+    const value = [
+      {
+        value: 'Norvik Edelstahl Trinkflasche 750 ml, isoliert, auslaufsicher, Waldgrün',
+        language_tag: 'de_DE',
+        marketplace_id: 'A1PA6795UKMFR9',
+      },
+    ];
+    await patchListingsItem(amazon, access, {
+      sku: 'NV-BOTTLE-750',
+      marketplace: 'DE',
+      productType: 'BOTTLE',
+      patches: [{ op: 'replace', path: '/attributes/item_name', value }],
+    });
 
     await runSellerSync(user);
 
@@ -156,7 +230,9 @@ describe('the score of an offer', () => {
     for (const dayIndex of [0, 6, 8]) {
       backend.setNowMs(startMs + dayIndex * DAY_MS);
       await runOfferChecks(user);
-      checkDayIndexes.push(((await getOffer(user, 'NV-BOTTLE-750')).audit.checkedAtMs - startMs) / DAY_MS);
+      checkDayIndexes.push(
+        ((await getOffer(user, 'NV-BOTTLE-750')).audit.checkedAtMs - startMs) / DAY_MS,
+      );
     }
 
     expect(checkDayIndexes).toEqual([0, 0, 8]);

@@ -98,7 +98,6 @@ function listOpenIssues(listing: OwnListing, item: CatalogItem | undefined): Off
     .map((issue) => ({
       ...issue,
       ...describeListing(listing, item),
-      
     }));
 }
 

@@ -10,6 +10,9 @@ it.each([
   [[], ['QUALIFICATION_REQUIRED'], 'approval'],
   [['ingredients'], ['MISSING_ATTRIBUTE'], 'missingAttribute'],
   [[], ['A_FUTURE_CATEGORY'], 'other'],
-])('classifies attributes %j and categories %j as %s', (attributeNames, categories, expectedTopic) => {
-  expect(getIssueTopic({ attributeNames, categories })).toBe(expectedTopic);
-});
+])(
+  'classifies attributes %j and categories %j as %s',
+  (attributeNames, categories, expectedTopic) => {
+    expect(getIssueTopic({ attributeNames, categories })).toBe(expectedTopic);
+  },
+);

@@ -13,13 +13,21 @@ function createSales(marketplace, { previous, current, today = current, lastDate
 }
 
 function listTopSkus(rows) {
-  return rankSkuSales('DE', rows.map(([sku, asin, revenue]) => ({ sku, asin, revenue, unitCount: 1 })))
+  return rankSkuSales(
+    'DE',
+    rows.map(([sku, asin, revenue]) => ({ sku, asin, revenue, unitCount: 1 })),
+  )
     .filter(({ isTopSeller }) => isTopSeller)
     .map(({ sku }) => sku);
 }
 
 it('adds amounts without floating-point residue', () => {
-  expect(sumSales([{ revenue: 0.1, unitCount: 1 }, { revenue: 0.2, unitCount: 2 }])).toEqual({ revenue: 0.3, unitCount: 3 });
+  expect(
+    sumSales([
+      { revenue: 0.1, unitCount: 1 },
+      { revenue: 0.2, unitCount: 2 },
+    ]),
+  ).toEqual({ revenue: 0.3, unitCount: 3 });
 });
 
 describe('getSalesTotals', () => {
@@ -63,11 +71,23 @@ it('aligns daily totals by date when Germany has passed midnight and the UK has 
 
 describe('rankSkuSales', () => {
   it('stops at the product that reaches exactly 80% of revenue', () => {
-    expect(listTopSkus([['c', 'C', 20], ['a', 'A', 50], ['b', 'B', 30]])).toEqual(['a', 'b']);
+    expect(
+      listTopSkus([
+        ['c', 'C', 20],
+        ['a', 'A', 50],
+        ['b', 'B', 30],
+      ]),
+    ).toEqual(['a', 'b']);
   });
 
   it('adds the SKUs of one ASIN', () => {
-    expect(listTopSkus([['a1', 'A', 79], ['b', 'B', 19], ['a2', 'A', 2]])).toEqual(['a1', 'a2']);
+    expect(
+      listTopSkus([
+        ['a1', 'A', 79],
+        ['b', 'B', 19],
+        ['a2', 'A', 2],
+      ]),
+    ).toEqual(['a1', 'a2']);
   });
 
   it('finds no top seller without revenue', () => {
@@ -77,7 +97,11 @@ describe('rankSkuSales', () => {
   it('marks the smallest set that covers 80% of revenue', () => {
     fc.assert(
       fc.property(fc.array(fc.integer({ min: 1, max: 100_000 }), { minLength: 1 }), (revenues) => {
-        const rows = revenues.map((revenue, index) => ({ sku: String(index), revenue, unitCount: 1 }));
+        const rows = revenues.map((revenue, index) => ({
+          sku: String(index),
+          revenue,
+          unitCount: 1,
+        }));
         const topRows = rankSkuSales('DE', rows).filter(({ isTopSeller }) => isTopSeller);
 
         expect(5 * sumSales(topRows).revenue).toBeGreaterThanOrEqual(4 * sumSales(rows).revenue);

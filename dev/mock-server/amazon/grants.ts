@@ -9,8 +9,8 @@ export interface GrantState {
   /** Deleting an entry expires its access token. */
   refreshTokensByAccessToken: Map<string, string>;
   sellerIdsByAuthorizationCode: Map<string, string>;
-/** Makes every API request answer 403 although no grant has ended. */
-isClientSecretExpired: boolean;
+  /** Makes every API request answer 403 although no grant has ended. */
+  isClientSecretExpired: boolean;
 }
 
 /** The Hono environment of routes under /amazon/api, where the caller is known. */
@@ -23,7 +23,7 @@ export function createGrantState(): GrantState {
     sellerIdsByRefreshToken: new Map([[OPERATOR_REFRESH_TOKEN, 'A0OPERATOR']]),
     refreshTokensByAccessToken: new Map(),
     sellerIdsByAuthorizationCode: new Map(),
-isClientSecretExpired: false,
+    isClientSecretExpired: false,
   };
 }
 
@@ -87,12 +87,15 @@ export function requireAccessToken(grants: GrantState): MiddlewareHandler<Author
       context.req.header('x-amz-access-token') ?? '',
     );
     const sellerId = grants.sellerIdsByRefreshToken.get(refreshToken ?? '');
-    if (!sellerId || grants.isClientSecretExpired) { return respondWithError(
+    if (!sellerId || grants.isClientSecretExpired) {
+      return respondWithError(
         context,
         403,
         'Unauthorized',
         'Access to requested resource is denied.',
-        sellerId ? 'The LWA secret token you provided has expired.' : 'The access token you provided is revoked, malformed or invalid.',
+        sellerId
+          ? 'The LWA secret token you provided has expired.'
+          : 'The access token you provided is revoked, malformed or invalid.',
       );
     }
     context.set('sellerId', sellerId);

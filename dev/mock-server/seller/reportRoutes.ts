@@ -53,7 +53,9 @@ function createReportContent(
   const trafficByAsin = Object.fromEntries(TRAFFIC_FIELDS.map((name) => [name, 0]));
   return {
     reportSpecification: {
-      reportType: REPORT_TYPE, reportOptions: { dateGranularity: 'DAY', asinGranularity: 'SKU' }, dataStartTime: firstDate,
+      reportType: REPORT_TYPE,
+      reportOptions: { dateGranularity: 'DAY', asinGranularity: 'SKU' },
+      dataStartTime: firstDate,
       dataEndTime: lastDate,
       marketplaceIds: [id],
     },

@@ -12,7 +12,7 @@ export function IssueCard({ issue }: { issue: OfferIssue }): ReactNode {
   const { t } = useTranslation();
   const { asin, marketplace, suppression, severity } = issue;
   const { openCheck, pendingOffer } = useOpenOfferCheck();
-const topic = getIssueTopic(issue);
+  const topic = getIssueTopic(issue);
   const tone = suppression || severity === 'error' ? 'error' : 'warning';
   return (
     <Card stripeTone={tone} style={styles.card}>
@@ -60,7 +60,8 @@ const topic = getIssueTopic(issue);
           <Button
             size="small"
             label={t('seller.issues.actions.check')}
-            isLoading={pendingOffer === issue} onPress={() => openCheck(issue)}
+            isLoading={pendingOffer === issue}
+            onPress={() => openCheck(issue)}
           />
         )}
       </Row>

@@ -8,7 +8,10 @@ import { useCreateJob } from '../jobs/useCreateJob';
 export type OfferIdentity = Pick<Offer, 'asin' | 'marketplace'>;
 
 /** Opens a check above the current screen, so that Back returns to the list. */
-export function useOpenOfferCheck(): { openCheck: (offer: OfferIdentity) => void; pendingOffer?: OfferIdentity } {
+export function useOpenOfferCheck(): {
+  openCheck: (offer: OfferIdentity) => void;
+  pendingOffer?: OfferIdentity;
+} {
   const getErrorMessage = useErrorMessage();
   const createJob = useCreateJob(listingCheckContract);
   const [requestedOffer, setRequestedOffer] = useState<OfferIdentity>();
@@ -18,7 +21,10 @@ export function useOpenOfferCheck(): { openCheck: (offer: OfferIdentity) => void
       const { asin, marketplace } = offer;
       if (asin && !createJob.isPending) {
         setRequestedOffer(offer);
-        createJob.mutate({ source: 'amazon', product: { asin, marketplace } }, { onError: (error) => showToast(getErrorMessage(error)) });
+        createJob.mutate(
+          { source: 'amazon', product: { asin, marketplace } },
+          { onError: (error) => showToast(getErrorMessage(error)) },
+        );
       }
     },
   };

@@ -7,10 +7,17 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 const CONSENT_URL = 'https://sellercentral.example/consent';
 
 it("opens an authentication session and resolves to the deep link's query", async () => {
-  openAuthSessionAsync.mockResolvedValue({ type: 'success', url: 'shelfgrade://seller-link?activationCode=a-b_c' });
+  openAuthSessionAsync.mockResolvedValue({
+    type: 'success',
+    url: 'shelfgrade://seller-link?activationCode=a-b_c',
+  });
 
-  expect(await deviceConsentBrowser.openConsentPage(CONSENT_URL)).toEqual({ activationCode: 'a-b_c' });
-  expect(openAuthSessionAsync).toHaveBeenCalledWith(CONSENT_URL, 'shelfgrade://seller-link', { showInRecents: true });
+  expect(await deviceConsentBrowser.openConsentPage(CONSENT_URL)).toEqual({
+    activationCode: 'a-b_c',
+  });
+  expect(openAuthSessionAsync).toHaveBeenCalledWith(CONSENT_URL, 'shelfgrade://seller-link', {
+    showInRecents: true,
+  });
 });
 
 it.each(['cancel', 'dismiss'])('resolves to undefined for the result type %s', async (type) => {
