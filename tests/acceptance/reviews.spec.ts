@@ -1,6 +1,7 @@
 import { BOTTLE_REVIEWS_PATH, LAMP_REVIEW_PAGE } from '../../dev/seed/seedReviews';
-import { expect, getVisibleText, openRoute, setFaults, signIn, test } from '../support/fixtures';
 import { chooseReviewFile } from '../support/chooseReviewFile';
+import { expect, getVisibleText, openRoute, setFaults, signIn, test } from '../support/fixtures';
+import { defineReplyTests } from './replyFlows';
 
 test('an imported file shows the costliest complaint, its reviews and the promise that it disputes', async ({
   page,
@@ -83,3 +84,5 @@ test("Amazon's topics can be retried after a failure, and their absence offers t
   await page.getByRole('button', { name: /Paste reviews/ }).click();
   await expect(page.getByRole('textbox', { name: /ASIN/ })).toHaveValue('B0CREAM001');
 });
+
+defineReplyTests();

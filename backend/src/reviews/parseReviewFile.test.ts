@@ -82,6 +82,16 @@ it.each([
     'a.csv',
     'rating;title;text;date\n4.0 out of 5 stars;4.0 out of 5 stars Gut;<span>Schön, aber <b>klein</b></span><br>;2026-03-14',
   ],
+  [
+    'a Customer column and "Review Score"',
+    'a.csv',
+    'Customer;Review Score;ReviewSummary;Review;Date\nUwe;4;Gut;Schön, aber klein;2026-03-14',
+  ],
+  [
+    'a nested review object',
+    'a.json',
+    JSON.stringify([{ review: { title: 'Gut', text: RECORD.body }, stars: 4, date: RECORD.date }]),
+  ],
   ['a JSON array', 'a.json', JSON.stringify([RECORD])],
   ['JSON Lines', 'a.jsonl', `${JSON.stringify(RECORD)}\n`],
   [
@@ -125,6 +135,30 @@ it('reads the review sheet of a workbook that starts with notes', async () => {
   ]);
 
   expect((await parseReviewFile(workbook, 'a.xlsx')).reviews).toEqual(EXPECTED_REVIEWS);
+});
+
+it.each([
+  ['keyed by review ID', { R1: { text: 'A' }, R2: { text: 'B' } }],
+  ['keyed by ASIN', { B01: [{ text: 'A' }], B02: [{ text: 'B' }] }],
+  [
+    'inside a product',
+    { title: 'P', description: 'D', rating: 4, reviews: [{ text: 'A' }, { text: 'B' }] },
+  ],
+  ['in columns', { text: { 0: 'A', 1: 'B' } }],
+  ['in rows', [['text'], ['A'], ['B']]],
+  ['as texts', ['A', 'B']],
+  ['beside a highlighted review', { top: { text: 'A' }, reviews: [{ text: 'A' }, { text: 'B' }] }],
+])('reads every review of JSON %s', async (_, document) => {
+  expect((await parseText(JSON.stringify(document), 'a.json')).reviews).toEqual([
+    { text: 'A' },
+    { text: 'B' },
+  ]);
+});
+
+it('reads the quotes of an unquoted TSV as text', async () => {
+  expect((await parseText('title\ttext\n"Big\tOnly 5" wide', 'a.tsv')).reviews).toEqual([
+    { title: '"Big', text: 'Only 5" wide' },
+  ]);
 });
 
 it('keeps the commas of a file with one column', async () => {

@@ -2,12 +2,12 @@ import { AppError } from '@shelfgrade/core/errors';
 import { findReviewTable, type ReviewTable } from '@shelfgrade/core/review-import';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 
-const DELIMITERS = [',', ';', '\t', '|'];
+export const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_RECORD_COUNT = 60;
 /** No text contains it, so it reads each line as one cell. */
 const NO_DELIMITER = '\0';
 
-const CSV_OPTIONS: Options = {
+export const CSV_OPTIONS: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
@@ -34,11 +34,23 @@ function findDelimiter(text: string, minFieldCount: number): string | undefined 
   return best?.headerRow.length === 1 ? NO_DELIMITER : best?.delimiter;
 }
 
-/** Stray quotes are tolerated within a line. Across lines they would silently join several rows. */
+/** Stray quotes are tolerated within a cell. Beyond it they would silently join cells or rows. */
 function parseRows(text: string, delimiter: string): string[][] {
-  const rows = parse(text, { ...CSV_OPTIONS, delimiter });
-  const mayJoinRows = rows.flat().some((cell) => cell.startsWith('"') && /[\r\n]/.test(cell));
-  return mayJoinRows ? parse(text, { ...CSV_OPTIONS, delimiter, relax_quotes: false }) : rows;
+  const options = { ...CSV_OPTIONS, delimiter };
+  try {
+    return parse(text, { ...options, relax_quotes: false });
+  } catch (error) {
+    // Many TSV exports never quote, so that every quote in them is text.
+    const unquotedRows = parse(text, { ...options, quote: false });
+    if (delimiter === '\t' && new Set(unquotedRows.map(({ length }) => length)).size === 1) {
+      return unquotedRows;
+    }
+    const rows = parse(text, options);
+    if (rows.flat().some((cell) => cell.startsWith('"') && /[\r\n]/.test(cell))) {
+      throw error;
+    }
+    return rows;
+  }
 }
 
 /** Returns undefined unless a row of `text` names the text column and `minFieldCount` fields in all. */

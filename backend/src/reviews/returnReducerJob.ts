@@ -27,6 +27,7 @@ import { getJobOutput } from '../jobs/jobStore';
 import { groupSynonyms } from './ai/groupSynonyms';
 import { createOptionalAi } from './ai/optionalAi';
 import { writeAdvice } from './ai/writeAdvice';
+import { extractReturnReasons } from './extractReturnReasons';
 import { getProductFailure, loadProduct } from './reviewedProduct';
 
 type AmazonReturns = Pick<ReviewResult, 'product' | 'productFailure'> & {
@@ -71,7 +72,7 @@ function listCategoryCauses(category: CategoryReturnTopics | undefined): CauseCa
 export const returnReducerHandler = defineJobHandler(returnReducerContract, {
   sanitizeInput: (input) => ({
     ...input,
-    reasonsText: maskPersonalData(input.reasonsText).maskedText,
+    reasonsText: maskPersonalData(extractReturnReasons(input.reasonsText)).maskedText,
   }),
   getSubject: ({ product }) => (product ? formatProductReference(product) : ''),
   run: async (context, input) => {

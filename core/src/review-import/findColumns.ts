@@ -4,8 +4,9 @@ import type { Review } from './review';
 const MAX_HEADER_LENGTH = 60;
 
 /** Words that qualify a header without changing its field, as in "Customer review title". */
-const QUALIFIER_PATTERN =
-  /reviews?|rezension(?:en|s)?|bewertung(?:en|s)?|avis|commentaires?|recensione|resena|customer|kunden|client|amazon/g;
+const REVIEW_WORD_PATTERN =
+  /^reviews$|review|rezension(?:en|s)?|bewertung(?:en|s)?|^avis$|commentaires?|recensione|resena/g;
+const SOURCE_WORD_PATTERN = /customer|kunden|client|amazon/g;
 const CONNECTING_WORDS = new Set(['of', 'the', 'der', 'des', 'de', 'du', 'd', 'l', 'la', 'della']);
 
 /** Header names without qualifiers, spaces and accents, in order of preference. */
@@ -16,6 +17,8 @@ const HEADER_ALIASES: Record<keyof Review, string[]> = {
     'content',
     'fulltext',
     'bodytext',
+    'textcontent',
+    'tresc',
     'originaltext',
     'comment',
     'comments',
@@ -51,6 +54,8 @@ const HEADER_ALIASES: Record<keyof Review, string[]> = {
     'titre',
     'titolo',
     'titulo',
+    'tytul',
+    'rubrik',
     'summary',
     'subject',
     'betreff',
@@ -77,6 +82,9 @@ const HEADER_ALIASES: Record<keyof Review, string[]> = {
     'stelle',
     'estrellas',
     'sterren',
+    'ocena',
+    'betyg',
+    'aiconalt',
     'score',
     'overall',
     'overallrating',
@@ -122,6 +130,7 @@ const HEADER_ALIASES: Record<keyof Review, string[]> = {
   variant: [
     'variant',
     'variante',
+    'style',
     'variation',
     'variations',
     'variantname',
@@ -131,7 +140,6 @@ const HEADER_ALIASES: Record<keyof Review, string[]> = {
     'modele',
     'ausfuhrung',
     'declinaison',
-    'style',
     'format',
     'option',
     'colour',
@@ -154,10 +162,20 @@ interface Header {
 }
 
 function parseHeader(cell: string, columnIndex: number): Header {
-  const words =
-    foldText(cell.slice(0, MAX_HEADER_LENGTH).replace(/\(.*\)|\[.*\]/, '')).match(/[a-z]+/g) ?? [];
-  const fullName = words.filter((word) => !CONNECTING_WORDS.has(word)).join('');
-  return { columnIndex, fullName, name: fullName.replace(QUALIFIER_PATTERN, '') };
+  const text = cell
+    .slice(0, MAX_HEADER_LENGTH)
+    .replace(/\(.*\)|\[.*\]/, '')
+    .replace(/([a-z])([A-Z])/g, '$1 $2');
+  const words = (
+    foldText(text)
+      .replace(SOURCE_WORD_PATTERN, '')
+      .match(/[a-z]+/g) ?? []
+  ).filter((word) => !CONNECTING_WORDS.has(word));
+  return {
+    columnIndex,
+    fullName: words.join(''),
+    name: words.map((word) => word.replace(REVIEW_WORD_PATTERN, '')).join(''),
+  };
 }
 
 function findAliasColumn(headers: Header[], field: keyof Review): number | undefined {

@@ -24,7 +24,7 @@ export const PRODUCT_SUMMARY_PATTERN =
 
 export const HELPFUL_BUTTON_PATTERN = createLinePattern(HELPFUL_BUTTON_LABELS);
 
-/** The lines that follow a review's text. */
+/** The buttons and page sections that follow a review's text. */
 export const FOOTER_PATTERN = createLinePattern([
   ...HELPFUL_BUTTON_LABELS,
   '(?:One person|[\\d,.]{1,7} people) found this helpful',
@@ -37,6 +37,19 @@ export const FOOTER_PATTERN = createLinePattern([
   'Translated from \\p{L}{1,12} by Amazon.{0,60}',
   'See original',
   'Sending feedback',
+  'Top critical review',
+  'Search customer reviews',
+  'Sort by',
+  '(?:Top reviews )?from other countries',
+  'See (?:more|all) reviews',
+  '(?:Top |Beste )?kritische Rezension',
+  'Sortieren nach',
+  '(?:Spitzenrezensionen )?aus anderen Ländern',
+  'Weitere Rezensionen ansehen',
+  '(?:Meilleur )?(?:commentaire|avis) critique',
+  'Trier par',
+  "(?:Meilleurs (?:commentaires|avis) )?(?:provenant )?d[’']autres pays",
+  "Voir plus d(?:e commentaires|[’']avis)",
   '(?:Eine Person|[\\d.]{1,7} Personen) fand(?:en)? (?:dies|das|diese Informationen) hilfreich',
   '(?:Missbrauch )?melden',
   'Kommentar',

@@ -133,6 +133,12 @@ describe('plain text', () => {
   });
 });
 
+it('reads cells that were copied from a spreadsheet', () => {
+  expect(
+    parseReviewText('Name\tStars\tReview\nUwe\t2\t"Too ""big"".\nSent back."').reviews,
+  ).toEqual([{ rating: 2, text: 'Too "big". Sent back.' }]);
+});
+
 describe('combineImports', () => {
   it('counts a page that was pasted twice once', () => {
     const page = parseReviewText(ENGLISH_PAGE);

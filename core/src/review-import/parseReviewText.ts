@@ -7,6 +7,7 @@ import {
   PRODUCT_SUMMARY_PATTERN,
   STAR_LINE_PATTERN,
 } from './pagePatterns';
+import { findReviewTable, mapReviewRows, type ReviewTable } from './mapReviewRows';
 import { parseDate } from './parseDate';
 import { cleanText, parseRating, parseVariant, startsWithVariantKey } from './parseFields';
 import {
@@ -21,6 +22,8 @@ import {
 const MAX_DATE_LINE_OFFSET = 3;
 const MAX_BARE_DATE_LENGTH = 20;
 const MAX_NAME_LENGTH = 50;
+/** Spreadsheets quote a copied cell that has a line break. */
+const QUOTED_CELL_PATTERN = /(?<=^|\t)"((?:[^"\t]|""){1,20000})"(?=\t|$)/gm;
 const TYPED_RATING_PATTERN =
   /^((?:[★☆⭐]\uFE0F?){1,5}|[1-5](?:[.,]\d)? ?\/ ?5(?![\d/])|[1-5] ?(?:★|(?:stars?|Sterne?|étoiles?)(?= ?[-–:.\n])))[-–:.,\s]*/iu;
 
@@ -120,7 +123,7 @@ function isReviewerName(line: string): boolean {
 }
 
 /** Returns the text among `lines`, without the footer and the name that starts the next review. */
-function extractText(lines: string[], hasNextReview: boolean): string {
+function extractText(lines: string[], mayEndWithName: boolean): string {
   // A review may consist of the very word that labels the button below it.
   const hasButtonLabelAsText = lines.filter((line) => HELPFUL_BUTTON_PATTERN.test(line)).length > 1;
   const footerIndex = lines.findIndex(
@@ -129,22 +132,23 @@ function extractText(lines: string[], hasNextReview: boolean): string {
   if (footerIndex >= 0) {
     return lines.slice(0, footerIndex).join('\n');
   }
-  const endsWithName =
-    hasNextReview && lines.length > 1 && isReviewerName(lines[lines.length - 1] ?? '');
+  const endsWithName = mayEndWithName && isReviewerName(lines[lines.length - 1] ?? '');
   return (endsWithName ? lines.slice(0, -1) : lines).join('\n');
 }
 
 function parsePage(lines: string[], headers: ReviewHeader[]): (Review | SkipReason)[] {
+  const hasNames = headers[0]?.startIndex !== 0;
   const reviews = headers.map(({ endIndex, rating, title, date }, headerIndex) => {
     const nextHeader = headers[headerIndex + 1];
     const bodyLines = lines.slice(endIndex, nextHeader?.startIndex);
     const variantLineCount = countVariantLines(bodyLines);
+    const textLines = bodyLines.slice(variantLineCount);
     return {
       rating,
       title,
       date,
       variant: parseVariant(bodyLines.slice(0, variantLineCount).map(removeBadge).join(' ')),
-      text: extractText(bodyLines.slice(variantLineCount), nextHeader !== undefined),
+      text: extractText(textLines, nextHeader !== undefined && (hasNames || textLines.length > 1)),
     };
   });
   const startsInsideReview = lines
@@ -182,12 +186,35 @@ function parseParagraphs(lines: string[]): Review[] {
     .map(parseParagraph);
 }
 
-export function isReviewPage(text: string): boolean {
-  return findHeaders(cleanText(text).split('\n').filter(Boolean)).length > 0;
+/** Returns the table of cells that were copied from a spreadsheet with their header. */
+function findCopiedTable(text: string): ReviewTable | undefined {
+  const table = text.includes('\t')
+    ? findReviewTable(
+        text
+          .replace(QUOTED_CELL_PATTERN, (_, cell: string) =>
+            cell.replace(/\s+/g, ' ').replaceAll('""', '"'),
+          )
+          .split(/[\r\n]/)
+          .map((line) => line.split('\t')),
+      )
+    : undefined;
+  return table && table.fieldCount > 1 ? table : undefined;
 }
 
-/** Reads reviews that were copied from an Amazon page or typed as plain paragraphs. */
+/** True for a page or table, which may hold reviewers' names, and false for plain paragraphs. */
+export function isReviewPage(text: string): boolean {
+  return (
+    findCopiedTable(text) !== undefined ||
+    findHeaders(cleanText(text).split('\n').filter(Boolean)).length > 0
+  );
+}
+
+/** Reads reviews that were copied from an Amazon page or a spreadsheet, or typed as plain paragraphs. */
 export function parseReviewText(text: string): ReviewImport {
+  const table = findCopiedTable(text);
+  if (table) {
+    return mapReviewRows([table]);
+  }
   const allLines = cleanText(text)
     .split('\n')
     .filter((line) => !MEDIA_PATTERN.test(line));

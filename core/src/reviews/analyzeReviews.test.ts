@@ -43,6 +43,8 @@ describe('topics', () => {
       ],
       ['sangle'],
     ],
+    ['de', ['Akku hält nicht lange.', 'Akku nach zwei Stunden leer.'], ['Akku']],
+    ['fr', ['Très bon son.', 'Le son est excellent, mon fils adore son cadeau.'], ['son']],
     ['en', ['La cerniera è pessima.', 'Ottimo prodotto ma la cerniera si blocca.'], ['cerniera']],
   ])(
     'are things, not filler, with their inflections merged (%s)',
@@ -228,6 +230,13 @@ describe('figures', () => {
     ['Lovely, but it leaks.', 1],
   ])('find in the five-star review "%s" %i complaints', (text, complaintCount) => {
     expect(getFigures([{ rating: 5, text }]).complaints).toHaveLength(complaintCount);
+  });
+
+  it.each([
+    [5, 'Wonderful for a burn or a small injury.', 0],
+    [1, 'Rash and irritation.', 1],
+  ])('find with %i stars in "%s" %i hazards', (rating, text, hazardCount) => {
+    expect(getFigures([{ rating, text }]).safetyReports).toHaveLength(hazardCount);
   });
 
   it('report a single safety incident, even in a five-star review', () => {

@@ -13,7 +13,7 @@ const PROMISES: Partial<Record<AspectId, string>> = {
   quality:
     'premium/high/top/professional quality, hochwertig*, premiumqualität, premium/höchste qualität, haute qualité, qualité supérieure/premium/professionnelle',
   leaks:
-    'leakproof, leak/spill proof/free, watertight, no leaks/drips, auslaufsicher*, 100/absolut dicht, tropffrei*, étanche*, anti/sans/aucune fuite*',
+    'leakproof, leak/spill proof/free, watertight, waterproof, wasserdicht*, imperméable*, no leaks/drips, auslaufsicher*, 100/absolut dicht, tropffrei*, étanche*, anti/sans/aucune fuite*',
   smell: `odourless/odorless/unscented, odour/odor/fragrance free, no smell/odour, geruchlos*/geruchsneutral*/geruchsfrei*, parfümfrei*, ohne duftstoffe/parfüm,
     inodore*, sans odeur*/parfum`,
   taste:

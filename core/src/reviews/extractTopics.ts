@@ -13,6 +13,8 @@ export interface ReviewRange extends TextRange {
 
 /** One phrase about a topic. */
 export interface Mention extends ReviewRange, Pick<Clause, 'isContrast' | 'isQualified'> {
+  /** Set for a phrase from the lexicon, also after its topic is merged with others. */
+  aspectId?: AspectId;
   /** The sentiment of the words around the phrase; 0 when they show none. */
   sentiment: number;
 }

@@ -4,6 +4,11 @@ import type { WordClass } from './lexicons/createLexicon';
 import { getTokenRange, type Clause, type ParsedText, type Token } from './parseClauses';
 
 const TOPIC_WORD_PATTERN = /^\p{L}[\p{L}\d]{1,39}$/u;
+/** Reviews drop the article: a word without a verb's ending, then a verb ("Akku hält", "Zip broke"). */
+const BARE_SUBJECT_PATTERNS: Partial<Record<Language, RegExp>> = {
+  en: /(?<!s|ed|ing|ly) (?:lasts|lasted|keeps|kept|feels|seems|looks|stays|gets|came|does|doesn|didn|won)$/i,
+  de: /^\p{Lu}.*(?<!t|en|ch|ig|st|ls|ens) (?!nicht|gut|mit|ist|jetzt|leicht|schlecht|seit)\p{Ll}{2,}t$/u,
+};
 const MODEL_NUMBER_PATTERN = /^(?:\d{4}|[a-z]{1,4}\d{2,4}[a-z]?)$/;
 const CAPITALIZED_PATTERN = /^\p{Ll}?\p{Lu}\p{Ll}/u;
 /** "de" and "à" introduce infinitives as well as nouns. */
@@ -132,8 +137,17 @@ function createCandidate(
   const isGermanNoun =
     language === 'de' && lastIndex > 0 && CAPITALIZED_PATTERN.test(tokens.at(-1)?.text ?? '');
   const isGermanPair = language === 'de' && tokens.length > 1;
+  const isBareSubject =
+    firstIndex === 0 &&
+    !isGermanPair &&
+    language !== undefined &&
+    BARE_SUBJECT_PATTERNS[language]?.test(
+      `${tokens.at(-1)?.text} ${clause.tokens[lastIndex + 1]?.text ?? ''}`,
+    ) === true;
   const isNounUse =
-    isGermanNoun || (!isGermanPair && isInNounPosition(clause, firstIndex, lastIndex, language));
+    isGermanNoun ||
+    isBareSubject ||
+    (!isGermanPair && isInNounPosition(clause, firstIndex, lastIndex, language));
   return {
     textIndex,
     clause,
@@ -144,7 +158,7 @@ function createCandidate(
     headStem: stems.at(hasLeadingModifiers(language) ? -1 : 0) ?? '',
     label: language === 'de' ? phrase : phrase.toLowerCase(),
     isNounUse,
-    isJudged: isJudged(clause, firstIndex, lastIndex),
+    isJudged: isBareSubject || isJudged(clause, firstIndex, lastIndex),
     isProperName: isProperName(clause, firstIndex, lastIndex, language),
     followsDemonstrative: isNounUse && clause.tokens[firstIndex - 1]?.wordClass === 'demonstrative',
   };

@@ -91,11 +91,24 @@ function describesOtherNoun(
   );
 }
 
+function resolvePossessives(tokens: Token[]): void {
+  tokens.forEach((token, index) => {
+    if (token.wordClass === 'possessiveOrNoun') {
+      const isNoun =
+        tokens[index - 1]?.wordClass === 'nounIntroducer' ||
+        index === tokens.length - 1 ||
+        tokens[index + 1]?.wordClass === 'copula';
+      token.wordClass = isNoun ? undefined : 'nounIntroducer';
+    }
+  });
+}
+
 function parseClause(
   { tokens, isContrast, isQualified }: Omit<Clause, 'sentiment' | 'aspectPhrases'>,
   lexicon: Lexicon,
 ): Clause {
   const clause: Clause = { tokens, sentiment: 0, isContrast, isQualified, aspectPhrases: [] };
+  resolvePossessives(tokens);
   for (const match of lexicon.matchOpinions(tokens.map(({ folded }) => folded))) {
     const { aspectId } = match.value;
     const sentiment = match.value.sentiment * (isNegated(tokens, match) ? -1 : 1);

@@ -19,7 +19,7 @@ const HEADER_PATTERN =
   /^(?:(?:return )?reasons?|(?:rückgabe|rücksende|retouren)?gr[uü]nde?|motifs?(?: d[eu] retour)?)(?::?$|[\t;])|^return.date\b/i;
 /** "3x too small" or "too small x3", but not the dimensions in "30 x 40 is too small". */
 const COUNT_PATTERN =
-  /^(\d{1,4}) ?[x×] ?(?=\p{L})|(?<=\p{L}) [x×] ?(\d{1,4})$|(?<=^[^\t;]{1,200})[\t;] ?(\d{1,4})$/u;
+  /^(\d{1,4})(?:[x×] | ?[x×] ?(?=\p{L}))|(?<=\p{L}) [x×] ?(\d{1,4})$|(?<=^[^\t;]{1,200})[\t;] ?(\d{1,4})$/u;
 
 /** A pasted reason that fits no aspect is unclassified until the model groups it with others. */
 export interface CauseCandidate extends Omit<ReturnCause, 'id'> {

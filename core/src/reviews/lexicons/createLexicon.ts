@@ -10,6 +10,7 @@ const WORD_CLASSES = [
   'subjectPronoun',
   'preposition',
   'nounIntroducer',
+  'possessiveOrNoun',
   'compoundLink',
   'demonstrative',
   'copula',
@@ -24,6 +25,7 @@ const WORD_CLASSES = [
  * - `genericNoun`: a topic only as part of a compound, as "life" is in "battery life".
  * - `preposition`: introduces a circumstance, as in "in the kitchen".
  * - `nounIntroducer`: an article, a possessive or another word that a noun follows.
+ * - `possessiveOrNoun`: "son" in "son prix" and "le son". The parser resolves it.
  * - `compoundLink`: a preposition that also joins two nouns, as in "durée de vie".
  * - `trailingNegator`: a negator that may follow its verb, as in "wirkt nicht".
  */

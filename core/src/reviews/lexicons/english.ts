@@ -56,7 +56,7 @@ export const ENGLISH = createLexicon({
     quality:
       '-quality unacceptable, quality, build quality, +well made/built, -cheaply/poorly/badly made, -feel*/felt/look* cheap, -cheap plastic/material*, workmanship',
     leaks:
-      '+leakproof, +leak/spill proof, +watertight, -leak*, -drip/drips/dripped/dripping, -spill/spills/spilled/spilt, -seep*',
+      '+leakproof, +leak/spill proof, +watertight, +waterproof, -leak*, -drip/drips/dripped/dripping, -spill/spills/spilled/spilt, -seep*',
     smell:
       '-smelly, smell*, smelt, scent*, odour*/odor*, fragrance*, aroma, -stink*/stank/stench, -reek*',
     taste: '+tasty, +delicious, -tasteless, taste*, flavour*/flavor*, -aftertaste',

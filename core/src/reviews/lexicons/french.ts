@@ -6,7 +6,8 @@ export const FRENCH = createLexicon({
   words: {
     functionWord: `${stopwords.join(' ')} a ça très plus moins tout toute tous toutes aussi encore déjà toujours vraiment assez peu beaucoup
       comme chez contre dont entre sous vers après avant depuis pendant dès si alors quand puis enfin juste plutôt autre autres
-      quelque quelques plusieurs chaque celui celle ceux dedans dessus autour être avoir faut peut peux malgré surtout ainsi lors voilà`,
+      quelque quelques plusieurs chaque celui celle ceux dedans dessus autour être avoir faut peut peux malgré surtout ainsi lors voilà
+      parfois souvent presque sinon lorsque puisque parce tant autant quasiment finalement ensuite bref certes seulement`,
     filler: `nouveau nouvelle premier première deuxième second seconde dernier dernière petit petite petits petites grand grande gros grosse
       seul seule deux trois quatre cinq vrai vraie long longue rapide rapidement vite longtemps fort forte totalement absolument complètement
       acheté acheter achète commandé reçu utilisé utilise utiliser essayé testé fait faire fais font mis mettre met laisse donne
@@ -22,6 +23,7 @@ export const FRENCH = createLexicon({
     preposition: 'dans sur sous pour par chez contre en vers',
     nounIntroducer:
       'le la les l un une des du au aux mon ma mes son sa ses notre nos votre vos leur leurs',
+    possessiveOrNoun: 'son sons',
     compoundLink: 'de d à',
     demonstrative: 'ce cet cette ces',
     copula: 'est sont était étaient',
@@ -40,7 +42,8 @@ export const FRENCH = createLexicon({
     effectiveness: `+efficac*, -inefficac*, -inutile*, +fonctionn*, +marche/marchent, -aucun/sans effet*/résultat*, -sert/servent à rien, résultat*, +fait le/son job/travail/boulot`,
     durability: `-cassé*, -fragile*, -panne, -défectueu*, -fonctionne*/marche/charge plus, +solide*, solidité, +robuste*, +résistant*, -rouill*, -déchiré*, -fissur*, durée de vie`,
     quality: 'qualité, finition*, -bas de gamme, -camelote',
-    leaks: '-fuit/fuite/fuites/fuient/fui/fuyait, +étanche*, -coulé/coulait, -renversé*',
+    leaks:
+      '-fuit/fuite/fuites/fuient/fui/fuyait, +étanche*, +imperméable*, -coulé/coulait, -renversé*',
     smell:
       '+sent/sentent bon, odeur*, parfum*, senteur*, sent/sentent/sentait, -pue/puent/puanteur, -nauséabond*',
     taste: 'goût/goûts, saveur*, +délicieu*',

@@ -9,7 +9,9 @@ export const GERMAN = createLexicon({
       bisher bereits erst fast zwar trotz trotzdem selbst sonst also halt eigentlich davon dabei danach daran drauf drin rein
       raus weg gibt gab andere anderen anderes beide jeden jeder jede jedem einige einigen mehrere mehreren paar fuer ihn
       vielleicht außerdem zudem ansonsten deshalb deswegen somit insgesamt besonders natürlich endlich mittlerweile inzwischen
-      definitiv wahrscheinlich eventuell zumindest gerade extrem ziemlich recht relativ völlig komplett deutlich wohl mega`,
+      definitiv wahrscheinlich eventuell zumindest gerade extrem ziemlich recht relativ völlig komplett deutlich wohl mega
+      manchmal oft meistens teilweise dadurch dafür daher dennoch zuerst zunächst vorher später früher seitdem normalerweise
+      offenbar scheinbar anscheinend lediglich ebenfalls ebenso jedenfalls immerhin innen außen oben unten hinten vorne`,
     filler: `neue neuen neu alte alten erste ersten erster zweite zweiten letzten letzte nächsten kleine kleinen kleiner klein große großen groß
       ganze ganzen gleiche gleich kurze kurzer kurzem kurz lange lang einzige einziger einziges zwei drei vier fünf ok okay schnell
       schnelle leicht richtig gekauft kaufen kaufe bestellt bestellen benutzt benutze verwendet verwende erhalten bekommen gemacht macht
@@ -48,7 +50,7 @@ export const GERMAN = createLexicon({
     quality:
       '*qualität, verarbeitung, verarbeitet, +hochwertig*, -minderwertig*, -billig* plastik/material/verarbeitet/gemacht',
     leaks:
-      '-undicht*, +dicht, +auslaufsicher*, -ausgelaufen*/auslaufen/ausläuft, -läuft/lief aus, -tropft/tropfte, -leckt',
+      '-undicht*, +dicht, +wasserdicht*, +auslaufsicher*, -ausgelaufen*/auslaufen/ausläuft, -läuft/lief aus, -tropft/tropfte, -leckt',
     smell: '*geruch, geruchs*, riech*, roch/gerochen, duft*, parfüm*, -stink*/stank/gestank',
     taste: '*geschmack, schmeck*, +lecker*',
     texture:

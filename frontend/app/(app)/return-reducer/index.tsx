@@ -13,10 +13,10 @@ import {
   Notice,
   TextField,
 } from '../../../src/components/common';
-import { RecentJobs } from '../../../src/components/jobs/RecentJobs';
 import { Screen } from '../../../src/components/layout';
 import { ProductCard } from '../../../src/components/reviews/ProductCard';
 import { SavedAnalysisField } from '../../../src/components/returns/SavedAnalysisField';
+import { RecentResults } from '../../../src/components/tools/RecentResults';
 import { useDraft } from '../../../src/hooks/common/useDraft';
 import { useCreateJob } from '../../../src/hooks/jobs/useCreateJob';
 import { useProductField } from '../../../src/hooks/product/useProductField';
@@ -79,7 +79,7 @@ export default function ReturnReducerRoute(): ReactNode {
           minLines={4}
         />
       </Card>
-      <RecentJobs kind="returnReducer" icon="return-down-back" />
+      <RecentResults kinds={['returnReducer']} />
     </Screen>
   );
 }

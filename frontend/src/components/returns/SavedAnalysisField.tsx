@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/common/useFormatters';
-import { useSavedResults } from '../../hooks/reviews/useSavedResults';
+import { useToolResults } from '../../hooks/tools/useToolResults';
 import { Card, SelectField } from '../common';
 
 /** Selects one of the latest review analyses by its job ID; '' selects none. Hidden without any. */
@@ -15,7 +15,7 @@ export function SavedAnalysisField({
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const jobs =
-    useSavedResults(['reviewAnalysis']).data?.filter(({ status }) => status === 'done') ?? [];
+    useToolResults(['reviewAnalysis']).data?.filter(({ status }) => status === 'done') ?? [];
   if (jobs.length === 0) {
     return null;
   }

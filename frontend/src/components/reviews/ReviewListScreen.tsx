@@ -13,8 +13,9 @@ import { useAnalysisReviews } from '../../hooks/reviews/useAnalysisReviews';
 import { useFormatMonth } from '../../hooks/reviews/useFormatMonth';
 import { useTopicText } from '../../hooks/reviews/useTopicText';
 import { spacing } from '../../theme';
-import { Button, ChipGroup, EmptyState, ErrorState, QueryView, Row, Skeleton } from '../common';
+import { Button, ChipGroup, EmptyState, QueryView, Row } from '../common';
 import { ListScreen } from '../layout';
+import { getPagingProps } from '../seller/getPagingProps';
 import { ReviewCard } from './ReviewCard';
 
 const ALL_STARS = '0';
@@ -43,7 +44,6 @@ export function ReviewListScreen({
     (filter.month && formatMonth(filter.month)) ??
     filter.variant ??
     defaultTitle;
-  const fetchNextPage = (): void => void reviews.fetchNextPage({ cancelRefetch: false });
 
   const renderReview = (review: HighlightedReview): ReactElement => (
     <ReviewCard
@@ -84,15 +84,7 @@ export function ReviewListScreen({
       listProps={{
         data: reviews.data,
         renderItem: ({ item }) => renderReview(item),
-        onEndReached: () => reviews.hasNextPage && !reviews.isError && fetchNextPage(),
-        ListFooterComponent: (
-          <>
-            {reviews.isFetchingNextPage && <Skeleton cardCount={1} />}
-            {reviews.isFetchNextPageError && (
-              <ErrorState error={reviews.error} onRetry={fetchNextPage} />
-            )}
-          </>
-        ),
+        ...getPagingProps(reviews),
         ListEmptyComponent: (
           <QueryView query={reviews}>
             {() => (

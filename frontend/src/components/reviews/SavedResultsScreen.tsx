@@ -2,9 +2,10 @@ import type { JobKind } from '@shelfgrade/core/jobs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNowMs } from '../../hooks/common/useNowMs';
-import { useSavedResults } from '../../hooks/reviews/useSavedResults';
-import { EmptyState, QueryView, RowGroup, SectionHeader, Skeleton } from '../common';
+import { useToolResults } from '../../hooks/tools/useToolResults';
+import { EmptyState, QueryView, RowGroup, SectionHeader } from '../common';
 import { ListScreen } from '../layout';
+import { getPagingProps } from '../seller/getPagingProps';
 import { ToolResultRow } from '../tools/ToolResultRow';
 
 const SAVED_KINDS: JobKind[] = ['reviewAnalysis', 'reviewTopics'];
@@ -13,7 +14,7 @@ const SAVED_KINDS: JobKind[] = ['reviewAnalysis', 'reviewTopics'];
 export function SavedResultsScreen({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs();
-  const results = useSavedResults(SAVED_KINDS);
+  const results = useToolResults(SAVED_KINDS);
   return (
     <ListScreen
       title={t('common.jobs.kinds.reviewAnalysis')}
@@ -32,9 +33,8 @@ export function SavedResultsScreen({ children }: { children: ReactNode }): React
             <ToolResultRow job={item} nowMs={nowMs} />
           </RowGroup>
         ),
-        onEndReached: () =>
-          results.hasNextPage && void results.fetchNextPage({ cancelRefetch: false }),
-        ListFooterComponent: results.isFetchingNextPage ? <Skeleton cardCount={1} /> : null,
+        ...getPagingProps(results),
+        extraData: nowMs,
         ListEmptyComponent: (
           <QueryView query={results} skeletonCardCount={2}>
             {() => (

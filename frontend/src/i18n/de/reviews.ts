@@ -179,7 +179,7 @@ export const reviews: typeof english = {
     noAnalysis: 'Keine',
     reasonsLabel: 'Ihre Retourengründe',
     reasonsPlaceholder: '3x zu klein\nDeckel undicht\nNOT_AS_DESCRIBED',
-    reasonsHint: 'Einer pro Zeile: Käuferkommentare oder die Codes aus Ihrem Retourenbericht.',
+    reasonsHint: 'Ein Grund pro Zeile oder die Zeilen des Retourenberichts aus Seller Central.',
     sourceRequired: 'Geben Sie ein Produkt, eine Analyse oder Retourengründe an.',
     submit: 'Ursachen finden',
     pasteReasons: 'Retourengründe einfügen',

@@ -171,7 +171,7 @@ export const reviews = {
     noAnalysis: 'None',
     reasonsLabel: 'Your return reasons',
     reasonsPlaceholder: '3x too small\nLid leaks\nNOT_AS_DESCRIBED',
-    reasonsHint: "One a line: buyers' comments or the codes from your returns report.",
+    reasonsHint: "One reason a line, or the rows of Seller Central's returns report.",
     sourceRequired: 'Enter a product, choose an analysis or paste return reasons.',
     submit: 'Find the causes',
     pasteReasons: 'Paste your return reasons',

@@ -176,7 +176,7 @@ export const reviews: typeof english = {
     noAnalysis: 'Aucune',
     reasonsLabel: 'Vos motifs de retour',
     reasonsPlaceholder: '3x trop petit\nLe bouchon fuit\nNOT_AS_DESCRIBED',
-    reasonsHint: 'Un par ligne : commentaires d’acheteurs ou codes de votre rapport de retours.',
+    reasonsHint: 'Un motif par ligne, ou les lignes du rapport de retours de Seller Central.',
     sourceRequired: 'Indiquez un produit, une analyse ou des motifs de retour.',
     submit: 'Trouver les causes',
     pasteReasons: 'Coller vos motifs de retour',
