@@ -9,6 +9,7 @@ import {
 } from '../support/fixtures';
 import { fillFields, LONG_KEYWORD_TEXT, scanBarcode } from '../support/toolActions';
 import { runReturnReducerFlow } from './returnReducerFlow';
+import { registerTextToolTests } from './textToolFlows';
 
 /** Fees depend on the date, so the browser's clock starts on a day of the 2026 peak rates. */
 const RATE_CARD_TIME = '2027-01-07T12:00:00Z';
@@ -160,3 +161,5 @@ test('the return reducer turns causes into changes', async ({ page, user }) => {
   await openToolsTab(page, user);
   await runReturnReducerFlow(page);
 });
+
+registerTextToolTests();

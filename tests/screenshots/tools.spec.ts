@@ -51,7 +51,9 @@ test('calculator and keyword screens', async ({ page, user }) => {
   await captureScreen(page, 'reorder', { height: 1100 });
 
   await openRoute(page, '/keywords');
+  await page.getByRole('radio', { name: 'Germany' }).click();
   await captureScreen(page, 'keywords-empty');
+  await page.getByRole('button', { name: 'Brand and prohibited words' }).click();
   await fillFields(page, {
     Keywords: `best norvik trinkflasche ${LONG_KEYWORD_TEXT}`,
     'Product title (optional)': 'Edelstahl Trinkflasche 750 ml',

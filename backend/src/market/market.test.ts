@@ -40,7 +40,7 @@ describe('lookUpBarcode', () => {
   });
 
   it.each(['throttle', 'error', 'malformed'])(
-    'reports a %s fault, not an unlisted product',
+    'reports the fault %s, not an unlisted product',
     async (mode) => {
       backend.standIn.faults.push({ service: 'amazon', mode });
 
@@ -98,12 +98,17 @@ describe('market check', () => {
   it.each([
     [3, 1],
     [10, 2],
-  ])('prices %d marketplaces with %d batches', async (marketplaceCount, expectedBatchCount) => {
-    const { output } = await checkMarket({ marketplaces: MARKETPLACES.slice(0, marketplaceCount) });
+  ])(
+    'prices %d marketplaces with a batch count of %d',
+    async (marketplaceCount, expectedBatchCount) => {
+      const { output } = await checkMarket({
+        marketplaces: MARKETPLACES.slice(0, marketplaceCount),
+      });
 
-    expect(listRequestUrls('competitiveSummary')).toHaveLength(expectedBatchCount);
-    expect(output.results.filter(({ priceBand }) => priceBand)).toHaveLength(marketplaceCount);
-  });
+      expect(listRequestUrls('competitiveSummary')).toHaveLength(expectedBatchCount);
+      expect(output.results.filter(({ priceBand }) => priceBand)).toHaveLength(marketplaceCount);
+    },
+  );
 
   it('gives no fees where the rate card lacks a figure', async () => {
     const { output } = await checkMarket({ marketplaces: ['BE'] });
@@ -119,7 +124,7 @@ describe('market check', () => {
   });
 
   it.each(['throttle', 'error', 'malformed'])(
-    'keeps the other marketplaces after a %s fault in one',
+    'keeps the other marketplaces when one has the fault %s',
     async (mode) => {
       backend.standIn.faults.push({ service: 'amazon', mode, urlPart: MARKETPLACE_DETAILS.UK.id });
 

@@ -68,7 +68,6 @@ const comparableProductSchema = z.object({
   salesRank: z.number().optional(),
   price: z.number().optional(),
 });
-export type ComparableProduct = z.infer<typeof comparableProductSchema>;
 
 const marketAssessmentSchema = z.object({
   status: z.literal('assessed'),

@@ -12,7 +12,7 @@ import { findProfitInput, type OfferForm } from './useOfferForm';
 
 const ppcValuesSchema = z.object({ targetAcosPercent: z.string(), conversionPercent: z.string() });
 
-export interface PpcForm {
+interface PpcForm {
   inputs: Record<Exclude<keyof PpcInput, 'price'>, NumberInput>;
   /** The fee calculator's profit, which fills `profitBeforeAds` until the user edits it. */
   calculatedProfit?: number;
