@@ -1,5 +1,5 @@
 import type { Dependencies } from '@shelfgrade/backend/src/dependencies';
-import { createDevUser } from './devUser';
+import { createDevUser, type DevUser } from './devUser';
 import { seedAlerts } from './seedAlerts';
 import { seedAssistant } from './seedAssistant';
 import { seedChecks } from './seedChecks';
@@ -14,8 +14,10 @@ export async function seedTestLogins(
   standInUrl: string,
 ): Promise<void> {
   await createDevUser(dependencies, standInUrl, TEST_LOGINS.newUser);
+  await seedLinkedSeller(await createDevUser(dependencies, standInUrl, TEST_LOGINS.linkedSeller));
+}
 
-  const seller = await createDevUser(dependencies, standInUrl, TEST_LOGINS.linkedSeller);
+export async function seedLinkedSeller(seller: DevUser): Promise<void> {
   await seedSeller(seller);
   await runOfferChecks(seller);
   await seedChecks(seller);

@@ -10,11 +10,14 @@ const textEntrySchema = z.object({
   marketplace_id: z.string().optional(),
 });
 
-/** Amazon's model leaves attributes untyped, so entries that are not text are skipped. */
-export const textAttributeSchema = z
-  .array(z.unknown())
-  .catch([])
-  .transform((entries) => entries.flatMap((entry) => textEntrySchema.safeParse(entry).data ?? []));
+export const textAttributeSchema = z.array(textEntrySchema);
+
+/** Amazon's model leaves attributes untyped, so reading skips the entries that are not text. */
+function listTextEntries(attribute: unknown): z.infer<typeof textAttributeSchema> {
+  return Array.isArray(attribute)
+    ? attribute.flatMap((entry) => textEntrySchema.safeParse(entry).data ?? [])
+    : [];
+}
 
 /** Returns the values of a text attribute for `marketplace`, in that marketplace's language. */
 export function getAttributeTexts(
@@ -23,9 +26,9 @@ export function getAttributeTexts(
   marketplace: Marketplace,
 ): string[] {
   const { id, languageTag } = MARKETPLACE_DETAILS[marketplace];
-  const entries = textAttributeSchema
-    .parse(attributes[name] ?? [])
-    .filter((entry) => (entry.marketplace_id ?? id) === id);
+  const entries = listTextEntries(attributes[name]).filter(
+    (entry) => (entry.marketplace_id ?? id) === id,
+  );
   // A listing may exist only in another language of the marketplace, such as nl_BE.
   const selectedTag = entries.some((entry) => entry.language_tag === languageTag)
     ? languageTag

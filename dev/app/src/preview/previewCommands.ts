@@ -19,6 +19,7 @@ export function subscribeToPreviewEvent(
 /** Lets tests open a route, and show the open screen in another language, without a reload. */
 export function registerPreviewCommands(): void {
   subscribeToPreviewEvent('navigate', (route) => router.navigate(route));
+  subscribeToPreviewEvent('replace', (route) => router.dismissTo(route));
   subscribeToPreviewEvent('locale', (locale) =>
     usePreferenceStore.setState({ locale: languageSchema.parse(locale) }),
   );

@@ -82,6 +82,7 @@ export function TextField({
             styles.input,
             minLines !== undefined && [
               styles.multiline,
+              inputProps.scrollEnabled !== false && styles.scrolling,
               { minHeight: minLines * typography.bodyLarge.lineHeight + 2 * spacing.md },
             ],
           ]}
@@ -139,8 +140,8 @@ export const useFieldStyles = createStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  scrolling: { maxHeight: 260 },
   multiline: {
-    maxHeight: 260,
     lineHeight: typography.bodyLarge.lineHeight,
     textAlignVertical: 'top',
   },
