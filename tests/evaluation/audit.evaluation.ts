@@ -26,6 +26,12 @@ function containsText(text, part) {
   return getKey(text).includes(getKey(part));
 }
 
+/** The product that the shopper named: the last word before any preposition. */
+function getQueryNoun(query) {
+  const [name] = query.split(/ (?:for|with|without|not|in) /);
+  return name.split(' ').at(-1).replace(/s$/, '');
+}
+
 function findTitleFaults({ listing, fixedListing: { title } }) {
   const isLost = (part) =>
     Boolean(part) && containsText(listing.title, part) && !containsText(title, part);
@@ -60,6 +66,23 @@ function evaluateTitles(fileName, rows) {
   };
 }
 
+/** Independent of the engine's idea of the product type, but a synonym counts as a loss. */
+function evaluateQueryNouns(rows) {
+  const cases = rows.filter(
+    ({ relevance, query, title }) =>
+      relevance === 'E' &&
+      countCharacters(title) > MAX_TITLE_LENGTH &&
+      containsText(title, getQueryNoun(query)),
+  );
+  const keptCount = cases.filter(({ query, fixedListing }) =>
+    containsText(fixedListing.title, getQueryNoun(query)),
+  ).length;
+  return {
+    measure: "Last word of the shopper's query kept in the title",
+    result: `${((100 * keptCount) / cases.length).toFixed(1)}% of ${cases.length}`,
+  };
+}
+
 function measureAuditMs({ listing }) {
   const startMs = performance.now();
   auditListing(listing);
@@ -73,10 +96,10 @@ function countFailures(measure, rows, isFailure) {
 
 export default function evaluateAudit(dataDirectory) {
   const rowsByFile = FILE_NAMES.map((fileName) =>
-    readListings(dataDirectory, fileName).map(({ listing }) => ({
-      listing,
-      result: auditListing(listing),
-      fixedListing: applyAutomaticFixes(listing),
+    readListings(dataDirectory, fileName).map((row) => ({
+      ...row,
+      result: auditListing(row.listing),
+      fixedListing: applyAutomaticFixes(row.listing),
     })),
   );
   const rows = rowsByFile.flat();
@@ -88,6 +111,7 @@ export default function evaluateAudit(dataDirectory) {
       ({ result }) => !auditResultSchema.safeParse(result).success,
     ),
     ...FILE_NAMES.map((fileName, index) => evaluateTitles(fileName, rowsByFile[index])),
+    evaluateQueryNouns(rows),
     countFailures(
       'Scores lowered by the fixes',
       rows,

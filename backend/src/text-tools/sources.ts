@@ -43,7 +43,7 @@ export async function readSourceText(
   const { brand, ...listing } = item.listing;
   return {
     marketplace: listing.marketplace,
-    text: getListingText(listing),
+    text: getListingText(listing).replace(/(?:<br ?\/?>|\n)+/gi, '\n\n'),
     product: toProductSummary(item),
     brand,
   };

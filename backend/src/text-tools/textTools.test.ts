@@ -42,7 +42,10 @@ describe('index check', () => {
   });
 
   it('finds a product on the second page', async () => {
-    const { output } = await checkTerms(user, ['lamp'], { asin: 'B0LAMP0001', marketplace: 'UK' });
+    const { output } = await checkTerms(user, ['bottle'], {
+      asin: 'B0CBOT0022',
+      marketplace: 'UK',
+    });
 
     expect(output.results[0].status).toBe('laterPage');
     expect(output.results[0].position).toBeGreaterThan(20);

@@ -125,10 +125,14 @@ function checkField(scope: FieldScope): RuleViolation[] {
   });
 }
 
-/** Runs every rule on every known field. An unknown field breaks no rule. */
-export function assessListing(listing: Listing, context: AuditContext): Assessment {
+/** Runs every rule on those of `fields` that are known. An unknown field breaks no rule. */
+export function assessListing(
+  listing: Listing,
+  context: AuditContext,
+  fields: readonly AuditField[] = AUDIT_FIELDS,
+): Assessment {
   const missingTerms = selectMissingTerms(listing, context.competitorTerms ?? []);
-  const knownFields = AUDIT_FIELDS.filter((field) => isKnown(field, listing, context));
+  const knownFields = fields.filter((field) => isKnown(field, listing, context));
   return {
     violations: knownFields.flatMap((field) =>
       checkField({ listing, context, missingTerms, field, ...readField(field, listing) }),

@@ -2,7 +2,13 @@ import type { Listing } from '../listing';
 import { MARKETPLACE_DETAILS } from '../marketplaces';
 import { compareSeverities } from '../rules';
 import { MAX_MISSING_TERM_COUNT } from '../search-terms';
-import { assessListing, getCategoryRatios, type RuleViolation } from './assessListing';
+import {
+  assessListing,
+  getCategoryRatios,
+  type Assessment,
+  type RuleViolation,
+} from './assessListing';
+import { isResolvedBy } from './fixListing';
 import type { AuditContext, AuditResult, Finding, Quote } from './schemas';
 import { CATEGORY_WEIGHTS, getExactScore } from './score';
 
@@ -46,6 +52,13 @@ function toFinding(
   };
 }
 
+function getScoreIfFixed(assessment: Assessment, { check, scope }: RuleViolation): number {
+  const violations = assessment.violations.filter(
+    (violation) => !isResolvedBy(violation, { ruleId: check.ruleId, field: scope.field }),
+  );
+  return getExactScore(getCategoryRatios({ ...assessment, violations }));
+}
+
 export function auditListing(listing: Listing, context: AuditContext = {}): AuditResult {
   const assessment = assessListing(listing, context);
   const { violations, assessedCategories, missingTerms } = assessment;
@@ -53,15 +66,7 @@ export function auditListing(listing: Listing, context: AuditContext = {}): Audi
   const score = Math.round(getExactScore(categoryRatios));
 
   const findings = violations
-    .map((violation) => ({
-      violation,
-      scoreIfFixed: getExactScore(
-        getCategoryRatios({
-          ...assessment,
-          violations: violations.filter((other) => other !== violation),
-        }),
-      ),
-    }))
+    .map((violation) => ({ violation, scoreIfFixed: getScoreIfFixed(assessment, violation) }))
     .sort(
       (first, second) =>
         second.scoreIfFixed - first.scoreIfFixed ||

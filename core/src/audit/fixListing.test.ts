@@ -20,8 +20,8 @@ describe('title split', () => {
     [
       'UK',
       "Norvik Women's Lightweight Breathable Casual Floral Print Long Sleeve Summer Maxi Dress, XL",
-      "Norvik Women's Lightweight Breathable Casual Floral Summer Maxi Dress, XL",
-      'Print Long Sleeve',
+      "Norvik Women's Lightweight Breathable Casual Summer Maxi Dress, XL",
+      'Floral Print Long Sleeve',
     ],
     [
       'DE',
@@ -32,14 +32,33 @@ describe('title split', () => {
     [
       'FR',
       'Norvik - Planche à Découper en Bambou avec Rigole à Jus et Poignée Intégrée pour la Cuisine - Réversible - 40 x 30 cm',
-      'Norvik Planche à Découper en Bambou, 40 x 30 cm',
-      'Avec Rigole à Jus et Poignée Intégrée pour la Cuisine, Réversible',
+      'Norvik Planche à Découper en Bambou avec Rigole à Jus, 40 x 30 cm',
+      'Avec Poignée Intégrée pour la Cuisine, Réversible',
     ],
   ])('on %s, splits "%s"', (marketplace, title, expectedTitle, expectedHighlights) => {
     expect(applyAutomaticFixes({ marketplace, brand: 'Norvik', title })).toMatchObject({
       title: expectedTitle,
       highlights: expectedHighlights,
     });
+  });
+
+  it.each([
+    [
+      "Norvik Mighty Monster Machines Little Boys' Toddler Crew Neck Short Sleeve T-Shirt, Red",
+      'T-Shirt',
+    ],
+    [
+      'Norvik Precision Sensor (APS) Digital Caliper, Large Display, Hardened Steel, Battery Included',
+      'Caliper',
+    ],
+    [
+      'Norvik Shower Gel - Gentle Wash for the Whole Family Every Single Day - Pump Bottle 1 l',
+      '1 l',
+    ],
+  ])('keeps what "%s" sells', (title, expectedPart) => {
+    expect(applyAutomaticFixes({ marketplace: 'UK', brand: 'Norvik', title }).title).toContain(
+      expectedPart,
+    );
   });
 
   it('keeps existing Item Highlights and lists what did not fit', () => {
@@ -70,6 +89,7 @@ describe('bullet fixes', () => {
     ['UK', '✅ 𝗘𝗔𝗦𝗬 𝗖𝗔𝗥𝗘: rinse the BPA-free lid.', 'Easy care: rinse the BPA-free lid'],
     ['UK', '【Size】Holds ~750 ml with TwistLock™', 'Size: Holds approx. 750 ml with TwistLock'],
     ['UK', 'An eco-friendly steel body', 'A steel body'],
+    ['UK', 'Sturdy: eco-friendly 18/8 steel', 'Sturdy: 18/8 steel'],
     ['UK', 'The body is light and 100% eco-friendly', 'The body is light'],
     [
       'UK',
@@ -137,6 +157,18 @@ describe('getFindingFix', () => {
       ...listing,
       bullets: ['Cures acne.'],
     });
+  });
+
+  it('gains the points of an over-long title, whose fix also cleans it', () => {
+    const longListing = {
+      marketplace: 'UK',
+      title:
+        'Norvik Steel Water Bottle 750 ml, Insulated, Cold for 24 Hours, Wide Neck, Best Seller',
+    };
+    const { score, findings } = auditListing(longListing);
+
+    expect([score, findings[0].ruleId, findings[0].points]).toEqual([39, 'titleTooLong', 61]);
+    expect(auditListing(getFindingFix(longListing, findings[0]).listing).score).toBe(100);
   });
 
   it('has no fix for a medical claim', () => {

@@ -5,7 +5,16 @@ import {
   type Assessment,
   type RuleViolation,
 } from './assessListing';
-import { TEXT_FIELDS, type AuditContext, type Finding, type TextField } from './schemas';
+import { RULE_CHECKS } from './checks';
+import type { RuleId } from './rules';
+import {
+  AUDIT_FIELDS,
+  TEXT_FIELDS,
+  type AuditContext,
+  type AuditField,
+  type Finding,
+  type TextField,
+} from './schemas';
 import { getExactScore } from './score';
 
 export interface ListingFix {
@@ -21,6 +30,15 @@ interface FixState {
   omittedPhrases: string[];
 }
 
+interface FixScope {
+  context: AuditContext;
+  /** The fields whose score a fix must raise. */
+  fields: readonly AuditField[];
+  shouldFix: (violation: RuleViolation) => boolean;
+}
+
+type FindingKey = Pick<Finding, 'ruleId' | 'field'>;
+
 const SCORE_TOLERANCE = 1e-9;
 
 function countQuotes({ violations }: Assessment): number {
@@ -35,18 +53,22 @@ function isImprovement(previous: Assessment, next: Assessment): boolean {
   );
 }
 
+export function getChangedFields(previous: Listing, next: Listing): TextField[] {
+  return TEXT_FIELDS.filter(
+    (field) => JSON.stringify(previous[field]) !== JSON.stringify(next[field]),
+  );
+}
+
 function applyNextFix(
   state: FixState,
-  context: AuditContext,
-  shouldFix: (violation: RuleViolation) => boolean,
+  { context, fields, shouldFix }: FixScope,
 ): FixState | undefined {
   for (const { check, scope } of state.assessment.violations.filter(shouldFix)) {
     const edit = check.fix?.(scope);
-    if (edit) {
-      const listing = { ...state.listing, ...edit.changes };
-      const assessment =
-        getChangedFields(state.listing, listing).length > 0 && assessListing(listing, context);
-      if (assessment && isImprovement(state.assessment, assessment)) {
+    const listing = { ...state.listing, ...edit?.changes };
+    if (edit && getChangedFields(state.listing, listing).length > 0) {
+      const assessment = assessListing(listing, context, fields);
+      if (isImprovement(state.assessment, assessment)) {
         return {
           listing,
           assessment,
@@ -58,27 +80,13 @@ function applyNextFix(
   return undefined;
 }
 
-function getChangedFields(previous: Listing, next: Listing): TextField[] {
-  return TEXT_FIELDS.filter(
-    (field) => JSON.stringify(previous[field]) !== JSON.stringify(next[field]),
-  );
-}
-
-function applyFixes(
-  listing: Listing,
-  context: AuditContext,
-  shouldFix: (violation: RuleViolation) => boolean,
-): ListingFix {
+function applyFixes(listing: Listing, scope: FixScope): ListingFix {
   let state: FixState = {
     listing,
-    assessment: assessListing(listing, context),
+    assessment: assessListing(listing, scope.context, scope.fields),
     omittedPhrases: [],
   };
-  for (
-    let next = applyNextFix(state, context, shouldFix);
-    next;
-    next = applyNextFix(state, context, shouldFix)
-  ) {
+  for (let next = applyNextFix(state, scope); next; next = applyNextFix(state, scope)) {
     state = next;
   }
   return {
@@ -88,23 +96,51 @@ function applyFixes(
   };
 }
 
+/**
+ * Tells whether the fix of a finding resolves `violation`. A shortened title is offered for copying,
+ * so that fix includes every other mechanical fix of the title and Item Highlights.
+ */
+export function isResolvedBy(
+  { check, scope, category }: RuleViolation,
+  { ruleId, field }: FindingKey,
+): boolean {
+  if (ruleId === 'titleTooLong') {
+    return (
+      category === 'title' &&
+      (check.fix !== undefined || check.ruleId === 'highlightsNeedShortTitle')
+    );
+  }
+  return check.ruleId === ruleId && scope.field === field;
+}
+
+export function hasMechanicalFix(ruleId: RuleId): boolean {
+  return RULE_CHECKS.some((check) => check.ruleId === ruleId && check.fix !== undefined);
+}
+
 /** Returns the mechanical fix of `finding`, or undefined when only the seller can fix it. */
 export function getFindingFix(
   listing: Listing,
-  { ruleId, field }: Pick<Finding, 'ruleId' | 'field'>,
+  finding: FindingKey,
   context: AuditContext = {},
 ): ListingFix | undefined {
-  // A shortened title is offered for copying, so it must break no other rule either.
-  const shortensTitle = ruleId === 'titleTooLong' || ruleId === 'highlightsNeedShortTitle';
-  const fix = applyFixes(listing, context, ({ check, scope, category }) =>
-    shortensTitle ? category === 'title' : check.ruleId === ruleId && scope.field === field,
+  if (!hasMechanicalFix(finding.ruleId)) {
+    return undefined;
+  }
+  // The editor asks for every finding's fix as the seller types, so unaffected fields are skipped.
+  const fields = AUDIT_FIELDS.filter((field) =>
+    [finding.field, 'highlights', 'searchTerms'].includes(field),
   );
+  const fix = applyFixes(listing, {
+    context,
+    fields,
+    shouldFix: (violation) => isResolvedBy(violation, finding),
+  });
   return fix.changedFields.length > 0 ? fix : undefined;
 }
 
 /** Applies every mechanical fix. */
 export function fixListing(listing: Listing, context: AuditContext = {}): ListingFix {
-  return applyFixes(listing, context, () => true);
+  return applyFixes(listing, { context, fields: AUDIT_FIELDS, shouldFix: () => true });
 }
 
 export function applyAutomaticFixes(listing: Listing): Listing {

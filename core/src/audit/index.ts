@@ -1,6 +1,13 @@
 export * from './auditListing';
 export * from './fixClaims';
-export * from './fixListing';
+export {
+  applyAutomaticFixes,
+  fixListing,
+  getChangedFields,
+  getFindingFix,
+  hasMechanicalFix,
+  type ListingFix,
+} from './fixListing';
 export * from './limits';
 export * from './rules';
 export * from './schemas';

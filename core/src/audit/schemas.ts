@@ -85,7 +85,7 @@ export const findingSchema = z.object({
   category: auditCategorySchema,
   field: auditFieldSchema,
   severity: severitySchema,
-  /** How far the score rises when only this finding is fixed. 0 is less than one point. */
+  /** How far the score rises with this finding's fix. 0 is less than one point. */
   points: z.int(),
   parameters: z.record(z.string(), z.union([z.string(), z.number()])),
   /** The first places where the rule is broken; empty for a rule about the whole field. */

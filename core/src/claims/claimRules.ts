@@ -46,7 +46,7 @@ export const CLAIM_RULES: Record<ClaimRuleId, ClaimRule> = {
     claimType: 'medical',
     severity: 'medium',
     basis: 'advice',
-    sourceId: 'sellerPractice',
+    sourceId: 'productLaw',
   },
   healthClaim: {
     claimType: 'medical',
@@ -59,7 +59,7 @@ export const CLAIM_RULES: Record<ClaimRuleId, ClaimRule> = {
     claimType: 'biocide',
     severity: 'medium',
     basis: 'advice',
-    sourceId: 'sellerPractice',
+    sourceId: 'productLaw',
   },
   biocideSafetyWording: {
     claimType: 'biocide',

@@ -68,6 +68,7 @@ describe('findClaims', () => {
     ['en', 'A secure manicure set, sold wholesale in New York'],
     ['en', 'Dog treats with cured ham and green tea, BPA-free'],
     ['en', 'Natural oak with a water-repellent finish'],
+    ['en', 'A trap for Tinea pellionella'],
     ['en', 'For dry, eczema-prone skin'],
     ['en', 'Not intended to diagnose, treat or cure any disease'],
     ['en', 'Grown without the use of pesticides'],

@@ -18,6 +18,7 @@ export type RuleSourceId =
   | 'amazonReviewTopics'
   | 'similarListings'
   | 'sellerPractice'
+  | 'productLaw'
   | 'productSafety'
   | 'healthClaims'
   | 'diseaseClaims'

@@ -2,7 +2,7 @@ import { findSpans, type TextSpan } from './tokenize';
 
 const SENTENCE_END = /[.!?…](?=\s|$)|\n/g;
 const ABBREVIATION =
-  /(?:^|[\s(.])(?:\p{L}|approx|bzw|ca|dr|env|etc|evtl|ex|fl|ggf|gr|incl|inkl|max|min|mr|mrs|nr|oz|réf|st|stk|usw|vs)\.$/iu;
+  /(?:^|[\s(.])(?:(?<!\d )\p{L}|approx|bzw|ca|dr|env|etc|evtl|ex|fl|ggf|gr|incl|inkl|max|min|mr|mrs|n[or]|oz|réf|st|stk|usw|vs)\.$/iu;
 const MAX_ABBREVIATION_LENGTH = 8;
 
 /** Returns the trimmed sentences and lines of `text`, each with its final punctuation. */

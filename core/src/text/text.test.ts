@@ -49,10 +49,11 @@ it('keeps a decimal number in one word', () => {
 });
 
 it('does not end a sentence at an abbreviation or a decimal point', () => {
-  const sentences = splitSentences('Fasst ca. 0.75 l, z. B. Tee. Hält warm!\nSpülbar');
+  const sentences = splitSentences('Fasst ca. 0.75 l, z. B. Tee. Wiegt 340 g. Hält warm!\nSpülbar');
 
   expect(sentences.map(({ text }) => text)).toEqual([
     'Fasst ca. 0.75 l, z. B. Tee.',
+    'Wiegt 340 g.',
     'Hält warm!',
     'Spülbar',
   ]);

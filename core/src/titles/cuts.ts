@@ -23,7 +23,7 @@ const AUDIENCES = createWordSet(
 /** Prepositions that often sit inside a name: "lampe de bureau", "2 in 1". */
 const BINDING_PREPOSITIONS = createWordSet('of to on in de du des d à bis');
 const ADJECTIVES: Partial<Record<Language, RegExp>> = {
-  en: /^(?:soft|strong|thick|thin|wide|smooth|sturdy|bright|warm|cute|dry|oily|\w{3,}(?:able|ive|ful|ous))$/i,
+  en: /^(?:soft|strong|thick|thin|wide|smooth|sturdy|bright|warm|cute|dry|oily|itchy|\w{3,}(?:able|ive|ful|ous))$/i,
   de: /(?:ig|lich|isch|end|bar|frei|los|sam|ocken|ibl|mal|anft|iert|eizt|rau|rein|tark|weich)e[mnrs]?$/,
 };
 const MAX_CUT_WORD_COUNT = 40;
@@ -68,8 +68,12 @@ function getCutQuality(
   if (nextClass === 'preposition') {
     return BINDING_PREPOSITIONS.has(foldText(next.replace(/['’].*/, ''))) ? 'rough' : 'clean';
   }
-  if (nextClass === 'conjunction' || previous.endsWith(',')) {
+  if (previous.endsWith(',')) {
     return 'fair';
+  }
+  if (nextClass === 'conjunction') {
+    // "for Kitchen, Bar" waits for its "and".
+    return words.slice(0, index).some((word) => word.endsWith(',')) ? 'rough' : 'fair';
   }
   const previousClass = getNounClass(previous, language);
   const isNextNoun = getNounClass(next, language) !== undefined || /^(?:set|kit)s?$/i.test(next);
@@ -77,6 +81,9 @@ function getCutQuality(
     return getNounClass(next, language) === 'product' && !previousClass ? 'clean' : 'rough';
   }
   if (previousClass === 'product' && (language === 'de' || !isNextNoun)) {
+    return 'clean';
+  }
+  if (isAudience(previous) && !isAudience(next) && getNounClass(words[index - 2] ?? '', language)) {
     return 'clean';
   }
   const endsAudienceList =
@@ -97,7 +104,7 @@ function getTail(words: string[], index: number, language: Language | undefined)
   const tailWords = words.slice(startsWithConjunction ? index + 1 : index);
   const isEnumeration =
     (startsWithConjunction || words[index - 1]?.endsWith(',')) &&
-    !getFunctionWordClass(tailWords[0] ?? '', language);
+    getFunctionWordClass(tailWords[0] ?? '', language) !== 'preposition';
   const preposition = words
     .slice(0, index)
     .filter(
@@ -127,11 +134,13 @@ export function listCuts(phrase: string, language: Language | undefined, minWord
     const endsQuantity = quantities.some(
       ({ kind, endIndex }) => endIndex === head.length && kind === 'content',
     );
+    const endsListItem = words[index - 1]?.endsWith(',') || words[index] === '/';
     const isDangling =
       isDanglingWord(lastWord, language) ||
-      /^[\d.,]+%?$|^%$/.test(lastWord) ||
+      (/^[\d.,]+%?$|^%$/.test(lastWord) && !endsListItem) ||
       needsNoun(lastWord, language);
-    if (!isInsideQuantity && (endsQuantity || !isDangling)) {
+    const isInsideBrackets = head.lastIndexOf('(') > head.lastIndexOf(')');
+    if (!isInsideQuantity && !isInsideBrackets && (endsQuantity || !isDangling)) {
       const isAtQuantity =
         endsQuantity || quantities.some(({ startIndex }) => startIndex === head.length + 1);
       cuts.push({

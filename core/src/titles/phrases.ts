@@ -1,6 +1,14 @@
 import type { Language } from '../marketplaces';
-import { collapseWhitespace, getFunctionWordClass, type FunctionWordClass } from '../text';
-import { isColourPhrase } from './colours';
+import {
+  collapseWhitespace,
+  findSpans,
+  getFunctionWordClass,
+  getWords,
+  splitSentences,
+  type FunctionWordClass,
+  type TextSpan,
+} from '../text';
+import { isColourPhrase, isColourWord } from './colours';
 import { needsNoun } from './cuts';
 import { findQuantities, isNamedSize } from './quantities';
 
@@ -8,12 +16,12 @@ const SEPARATORS = [
   /,(?!\d)|(?<!\d),/,
   /[，、;|｜¦•·●()（）[\]{}【】—]|[:：](?!\d)|[!?](?= )/,
   // A dash between years is a range, and "Farb- und Duftstoffe" is one phrase.
-  /(?<!\d)–|–(?!\d)|-{2,}|(?!(?<=\d{4}) - \d{4}) -+ ?|(?<! )- (?!und |oder |& |u\. )/,
-  // Many German sellers type a pipe as a capital I. A slash before a short part lists alternatives.
-  / I | \/ (?=[^\s\d/]+ [^\s\d/]+ [^\s/])/,
-  /(?<=[^\s.]{5}|")\. /,
+  /(?:(?<!\d)–|–(?!\d))(?! und )|-{2,}|(?!(?<=\d{4}) - \d{4}) -+ ?|(?<! )- (?!und |oder |& |u\. )/,
+  // A slash before a short part lists alternatives.
+  / \/ (?=[^\s\d/]+ [^\s\d/]+ [^\s/])/,
 ];
-const SEPARATOR = new RegExp(`(${SEPARATORS.map(({ source }) => source).join('|')})`);
+const SEPARATOR = new RegExp(SEPARATORS.map(({ source }) => source).join('|'), 'g');
+const SHORT_BRACKETS = /(?<=[\p{L}\d] )\([^\s(),]{1,20}(?: [^\s(),]{1,20})?\)/gu;
 const COMPATIBILITY_WORD = /\b(?:fits|compatible|kompatibel|passend)\b/i;
 const MAX_LIST_ITEM_WORD_COUNT = 2;
 const MAX_LIST_ITEM_COUNT = 10;
@@ -69,8 +77,10 @@ function countContinuations(
   if (findWordClassIndex(phrase, 'preposition', language) < 0) {
     return phrase.endsWith('-') ? countListItems(nextItems, language) : 0;
   }
-  const adjectiveCount =
-    nextItems.length > 0 && needsNoun(phrase.slice(phrase.lastIndexOf(' ') + 1), language) ? 1 : 0;
+  const nounItemIndex = [phrase, ...nextItems].findIndex(
+    (item) => !needsNoun(item.slice(item.lastIndexOf(' ') + 1), language),
+  );
+  const adjectiveCount = Math.max(nounItemIndex, 0);
   return adjectiveCount + countListItems(nextItems.slice(adjectiveCount), language);
 }
 
@@ -103,21 +113,47 @@ function joinEnumerations(
   return phrases;
 }
 
-/** Splits a title at its punctuation and brackets. An enumeration stays one phrase. */
-export function splitPhrases(title: string, language: Language | undefined): string[] {
-  const commaGroups: string[][] = [[]];
-  for (const [index, part] of collapseWhitespace(title).split(SEPARATOR).entries()) {
-    const isSeparator = index % 2 === 1;
-    if (isSeparator && part !== ',') {
-      commaGroups.push([]);
-    } else if (!isSeparator && /[\p{L}\p{N}]/u.test(part)) {
-      commaGroups.at(-1)?.push(
-        part
-          .trim()
-          .replace(/^-(?!\d)|(?<=\p{L}{4})\.$/gu, '')
-          .trim(),
-      );
+/** Returns the brackets that stay with the words they explain. Those of a variation's details do not. */
+function findRemarks(sentence: string): TextSpan[] {
+  return findSpans(sentence, SHORT_BRACKETS).filter(({ text, endIndex }) => {
+    const words = getWords(text);
+    const isMidPhrase = /^ \p{L}{2}/u.test(sentence.slice(endIndex, endIndex + 3));
+    return (
+      isMidPhrase || !(/\d/.test(text) || words.some(isColourWord) || isNamedSize(words.join(' ')))
+    );
+  });
+}
+
+/** Returns the comma-separated items between each two stronger separators. */
+function splitCommaGroups(sentence: string): string[][] {
+  const remarks = findRemarks(sentence);
+  const separators = findSpans(sentence, SEPARATOR).filter(
+    ({ startIndex }) =>
+      !remarks.some((remark) => startIndex >= remark.startIndex && startIndex < remark.endIndex),
+  );
+  const groups: string[][] = [];
+  for (let index = 0; index <= separators.length; index += 1) {
+    const item = sentence.slice(separators[index - 1]?.endIndex, separators[index]?.startIndex);
+    if (separators[index - 1]?.text !== ',') {
+      groups.push([]);
+    }
+    if (/[\p{L}\p{N}]/u.test(item)) {
+      groups.at(-1)?.push(item.replace(/^ ?-(?!\d)|(?<=[^\s.]{3})\. ?$/g, '').trim());
     }
   }
+  return groups;
+}
+
+export function joinPhrases(phrases: string[]): string {
+  return phrases.filter(Boolean).join(', ');
+}
+
+/** Splits a title at its punctuation and brackets. An enumeration stays one phrase. */
+export function splitPhrases(title: string, language: Language | undefined): string[] {
+  // Many German sellers type a pipe as a capital I.
+  const pipedTitle = language === 'de' ? title.replaceAll(' I ', ' | ') : title;
+  const commaGroups = splitSentences(collapseWhitespace(pipedTitle)).flatMap(({ text }) =>
+    splitCommaGroups(text),
+  );
   return commaGroups.flatMap((items, index) => joinEnumerations(items, index === 0, language));
 }

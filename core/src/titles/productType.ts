@@ -18,6 +18,7 @@ export interface ProductTypePosition {
 
 /** The product type is named within this many words, the brand and quantities aside. */
 const MAX_LEADING_WORD_COUNT = 5;
+const MIN_SYNONYM_LIST_LENGTH = 3;
 const MAX_SEARCHED_PHRASE_COUNT = 4;
 const MAX_SEARCHED_WORD_COUNT = 30;
 
@@ -42,36 +43,46 @@ export function getHeadWords(words: string[], language: Language | undefined): s
     (word, index) =>
       getFunctionWordClass(word, language) === 'preposition' &&
       // These also join the words of a name: "2 in 1", "Slip On", "Rose de Damas".
-      (!/^(?:in|on|to|of|en|de|du)$/i.test(word) ||
+      (!/^(?:in|on|to|of|by|en|de|du)$/i.test(word) ||
         getNounClass(words[index - 1] ?? '', language) !== undefined),
   );
   return prepositionIndex < 0 ? words : words.slice(0, prepositionIndex);
 }
 
+/** An English noun follows its modifiers, which can be nouns too: "Bottle Brush". */
+function findEnglishNounIndex(
+  words: string[],
+  isRepeated: (word: string) => boolean,
+): number | undefined {
+  const nounClasses = words.map((word) => getNounClass(word, 'en'));
+  const nameEndIndexes = words.flatMap((_, index) =>
+    nounClasses[index] && !nounClasses[index + 1] ? index : [],
+  );
+  const certainIndexes = nameEndIndexes.filter(
+    (index) => nounClasses[index] === 'product' || nounClasses[index - 1],
+  );
+  // Three names or more are a list of synonyms, which starts with the true name.
+  const likeliestIndex =
+    certainIndexes.length >= MIN_SYNONYM_LIST_LENGTH ? certainIndexes[0] : certainIndexes.at(-1);
+  return (
+    nameEndIndexes.find((index) => isRepeated(words[index] ?? '')) ??
+    likeliestIndex ??
+    nameEndIndexes.at(-1)
+  );
+}
+
 function findNounIndex(
   words: string[],
-  isConfirmed: (word: string) => boolean,
+  isRepeated: (word: string) => boolean,
   language: Language | undefined,
 ): number | undefined {
-  const nounClasses = words.map((word) => getNounClass(word, language));
-  const certainIndex = words.findIndex(
-    (word, index) =>
-      nounClasses[index] === 'product' ||
-      (language === 'en' && nounClasses[index] && isConfirmed(word)),
-  );
-  // An English noun follows its modifiers.
-  const ambiguousIndex =
-    language === 'en' ? nounClasses.lastIndexOf('ambiguous') : nounClasses.indexOf('ambiguous');
-  const index = certainIndex >= 0 ? certainIndex : ambiguousIndex;
-  if (index < 0) {
-    return undefined;
+  if (language === 'en') {
+    return findEnglishNounIndex(words, isRepeated);
   }
-  // "Bottle Brush" is a brush, but three nouns in a row are two names: "Container Oil Pot".
-  const modifiesNext =
-    language === 'en' &&
-    nounClasses[index + 1] &&
-    (nounClasses[index] === 'ambiguous' || !nounClasses[index + 2]);
-  return modifiesNext ? index + 1 : index;
+  const nounClasses = words.map((word) => getNounClass(word, language));
+  return [nounClasses.indexOf('product'), nounClasses.indexOf('ambiguous')].find(
+    (index) => index >= 0,
+  );
 }
 
 /** Returns where the `phrases` of a title name the kind of product. */
@@ -87,15 +98,16 @@ export function findProductType(phrases: string[], context: TitleContext): Produ
   for (const [phraseIndex, phrase] of phrases.slice(0, MAX_SEARCHED_PHRASE_COUNT).entries()) {
     const words = getDescriptiveWords(phrase, brand);
     const wordIndex = findNounIndex(getHeadWords(words, language), isRepeated, language);
-    if (wordIndex !== undefined) {
+    // A later noun may name a part or the packaging ("2 Bottles"), unless the title repeats it.
+    const isEarly =
+      leadingWordCount === 0 ||
+      (leadingWordCount <= MAX_LEADING_WORD_COUNT && !/^\d+ /.test(phrase));
+    if (wordIndex !== undefined && (isEarly || isRepeated(words[wordIndex] ?? ''))) {
       return { phraseIndex, wordIndex };
     }
     leadingWordCount += words.filter((word) => /\p{L}{2}/u.test(word)).length;
     if (leadingWordCount > 0) {
       firstDescriptiveIndex ??= phraseIndex;
-    }
-    if (leadingWordCount > MAX_LEADING_WORD_COUNT) {
-      break;
     }
   }
   return { phraseIndex: firstDescriptiveIndex ?? 0 };

@@ -20,7 +20,7 @@ const CONTAINER = anyOf`pack, set, box, case, lot, paquet, boîte, ensemble, cof
 const PHRASES: Record<QuantityKind, string> = {
   content: `(?:\\d{1,3}${TIMES})?${NUMBER} ?${CONTENT_UNIT}(?:${TIMES}\\d{1,3})?(?!/(?:m|kg|h|l)|\\s(?:lte|wi-?fi))`,
   dimension: anyOf`(?:${NUMBER} ?${LENGTH_UNIT}?(?:${TIMES}|-)){0,2}${NUMBER} ?${LENGTH_UNIT}, ${NUMBER}(?:${TIMES}${NUMBER}){1,2}(?! ?${COUNT_UNIT}\b)`,
-  count: anyOf`(?:\d{1,3}${TIMES})?\d{1,4} ?${COUNT_UNIT}, \d{1,4} ?er(?: ?(?:pack|set|packung|box))?, ${CONTAINER} (?:of|de|da) \d{1,4}(?![.,]\d| ?${CONTENT_UNIT}\b), \d{1,3}\s?[x×](?!-| ${COMPARISON}\b), [x×]\s?\d{1,3}, (?:twin|doppel) ?pack`,
+  count: anyOf`(?:\d{1,3}${TIMES})?\d{1,4} ?(?:veg\w+ )?${COUNT_UNIT}, \d{1,4} ?er(?: ?(?:pack|set|packung|box))?, ${CONTAINER} (?:of|de|da) \d{1,4}(?![.,]\d| ?${CONTENT_UNIT}\b), \d{1,3}\s?[x×](?!-| ${COMPARISON}\b), [x×]\s?\d{1,3}, (?:twin|doppel) ?pack`,
   rating: `${NUMBER} ?${anyOf`gb, tb, go, mah, w, watts?, v, volts?, mg, mcg, iu, lm, lumens?`}`,
 };
 const KINDS: QuantityKind[] = ['content', 'dimension', 'count', 'rating'];
@@ -33,7 +33,7 @@ const KIND_PATTERNS = KINDS.map((kind) => ({ kind, pattern: compilePhrase(`^${PH
 const CLOTHING_SIZE = compilePhrase(
   `^${anyOf`
   (?:(?:size|größe|gr\.?|taille|uk|us|eu) ?)?(?:x{0,4}[sl]|m|\dx[sl]?|(?:x{1,4} ?|\dx ?)?(?:small|large)|medium),
-  (?:size|größe|gr\.?|taille|uk|us|eu) ?\d{1,3}(?:[.,/-]\d{1,3})?, one size, einheitsgröße, taille unique, (?:super )?king(?: size)?, queen, double, single, twin`}$`,
+  (?:size|größe|gr\.?|taille|uk|us|eu) ?\d{1,3}(?:[.,/-]\d{1,3})?, \d{1,2}-\d{1,2} ?(?:years|months|jahre|monate|ans|mois), \dt, one size, einheitsgröße, taille unique, (?:super )?king(?: size)?, queen, double, single, twin`}$`,
 );
 
 /** Returns the sizes, counts and technical ratings in `text`, in order. */

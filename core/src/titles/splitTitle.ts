@@ -1,20 +1,15 @@
 import type { Language } from '../marketplaces';
 import { countCharacters, getContentStems, getFunctionWordClass } from '../text';
-import { listCuts } from './cuts';
-import { splitPhrases } from './phrases';
+import { fillHighlights, type HighlightOptions } from './fillHighlights';
+import { joinPhrases, splitPhrases } from './phrases';
 import type { TitleContext } from './productType';
 import { findQuantities } from './quantities';
 import { findRepeatedWords } from './repeatedWords';
 import { listTitleHeads, type TitleHead } from './titleHeads';
 import { findVariantDetails, removeDetail } from './variants';
 
-export interface TitleSplitOptions extends TitleContext {
+export interface TitleSplitOptions extends TitleContext, HighlightOptions {
   maxTitleLength: number;
-  maxHighlightsLength: number;
-  /** Existing Item Highlights, which are kept as they are. */
-  highlights: string;
-  /** Marks the phrases that are the first to get a place in Item Highlights. */
-  isEssential: (phrase: string) => boolean;
 }
 
 export interface TitleSplit {
@@ -23,15 +18,16 @@ export interface TitleSplit {
   omittedPhrases: string[];
 }
 
-const PHRASE_SEPARATOR = ', ';
+interface HeadChoice {
+  head: TitleHead;
+  /** The colour, size and count that follow the head. */
+  details: string[];
+}
+
 /** These end a complete phrase: "zieht schnell ein", "slip on", "1 l". */
 const PARTICLE_OR_UNIT = /^(?:ein|vor|an|ab|auf|on|in|l|d)$/;
 /** The colour is dropped from the title before the head has to shrink below this length. */
 const MIN_HEAD_LENGTH_WITH_COLOUR = 45;
-
-function joinPhrases(phrases: string[]): string {
-  return phrases.filter(Boolean).join(PHRASE_SEPARATOR);
-}
 
 function getMissingDetails(text: string, details: string[]): string[] {
   return details.filter(
@@ -46,14 +42,9 @@ function composeTitle(text: string, details: string[]): string {
 }
 
 /** Returns the best head that fits with as many of the size, count and colour as possible. */
-function chooseHead(
-  phrases: string[],
-  options: TitleSplitOptions,
-): { head: TitleHead; details: string[] } | undefined {
+function chooseHead(phrases: string[], options: TitleSplitOptions): HeadChoice | undefined {
   const { maxTitleLength, language } = options;
-  const heads = listTitleHeads(phrases, options).filter(
-    ({ text }) => countCharacters(text) <= maxTitleLength,
-  );
+  const heads = listTitleHeads(phrases, maxTitleLength, options);
   const { sizes, colour } = findVariantDetails(phrases);
   const hasRoomForColour =
     colour &&
@@ -94,23 +85,37 @@ function appendPhrase(text: string, phrase: string, language: Language | undefin
     : joinPhrases([text, phrase]);
 }
 
-/** Adds the phrases that fit after the head without repeating a word, and returns the others. */
+function countRepeatedStems(text: string, phrase: string, language: Language | undefined): number {
+  const stems = new Set(getContentStems(text, language));
+  return getContentStems(phrase, language).filter((stem) => stems.has(stem)).length;
+}
+
+/**
+ * Adds the phrases that fit after the head, each repeating at most `maxRepeatCount` of its words,
+ * and returns the others.
+ */
 function fillTitle(
-  head: TitleHead,
-  details: string[],
+  { head, details }: HeadChoice,
+  maxRepeatCount: number,
   { language, maxTitleLength }: TitleSplitOptions,
 ): { title: string; otherPhrases: string[] } {
   let text = head.text;
   let otherPhrases: string[] = [];
-  for (const phrase of head.remainingPhrases.filter((candidate) => !details.includes(candidate))) {
-    const titleStems = getContentStems(text, language);
+  for (const phrase of head.remainingPhrases.filter(
+    (candidate) => candidate !== '' && !details.includes(candidate),
+  )) {
     const extendedText = appendPhrase(text, phrase, language);
-    // A single word leans on the phrase before it, so it cannot be picked out on its own.
-    const isOutOfContext = otherPhrases.length > 0 && !phrase.includes(' ');
+    // A single word or the next item of a list leans on the phrase before it.
+    const skippedPhrase = otherPhrases.at(-1);
+    const isOutOfContext =
+      skippedPhrase !== undefined &&
+      (!phrase.includes(' ') ||
+        countRepeatedStems(skippedPhrase, phrase, language) > maxRepeatCount);
     const belongsInTitle =
       !isOutOfContext &&
       countCharacters(composeTitle(extendedText, details)) <= maxTitleLength &&
-      !getContentStems(phrase, language).some((stem) => titleStems.includes(stem));
+      countRepeatedStems(text, phrase, language) <= maxRepeatCount &&
+      findRepeatedWords(extendedText, language).length === 0;
     if (belongsInTitle) {
       text = extendedText;
     } else {
@@ -141,47 +146,6 @@ function trimPhrase(phrase: string, language: Language | undefined): string {
     .join(' ');
 }
 
-function fillHighlights(
-  title: string,
-  phrases: string[],
-  options: TitleSplitOptions,
-): Omit<TitleSplit, 'title'> {
-  const { language, highlights, maxHighlightsLength, isEssential } = options;
-  const usedStems = new Set(getContentStems(`${title} ${highlights}`, language));
-  const addsWords = (phrase: string): boolean =>
-    getContentStems(phrase, language).some((stem) => !usedStems.has(stem));
-  const entries = phrases.map((phrase) => ({
-    kept: '',
-    omitted: phrase,
-    isEssential: isEssential(phrase),
-  }));
-  let freeLength =
-    maxHighlightsLength - (highlights ? countCharacters(highlights) + PHRASE_SEPARATOR.length : 0);
-
-  for (const entry of [...entries].sort(
-    (first, second) => Number(second.isEssential) - Number(first.isEssential),
-  )) {
-    const cuts = [
-      { head: entry.omitted, tail: '' },
-      ...listCuts(entry.omitted, language, 2).filter(({ quality }) => quality !== 'rough'),
-    ];
-    const cut = cuts.find(({ head }) => countCharacters(head) <= freeLength);
-    if (cut && addsWords(cut.head)) {
-      entry.kept = cut.head;
-      entry.omitted = cut.tail;
-      freeLength -= countCharacters(cut.head) + PHRASE_SEPARATOR.length;
-      getContentStems(cut.head, language).forEach((stem) => usedStems.add(stem));
-    }
-  }
-  return {
-    highlights: joinPhrases([highlights, ...entries.map(({ kept }) => kept)]).replace(
-      /^\p{Ll}(?!\p{Lu})/u,
-      (letter) => (highlights ? letter : letter.toUpperCase().charAt(0)),
-    ),
-    omittedPhrases: entries.map(({ omitted }) => omitted).filter(addsWords),
-  };
-}
-
 /**
  * Splits `title` at phrase boundaries into a shorter title, which keeps the brand, product type,
  * size and count, and Item Highlights. Returns undefined when no part of it makes a title.
@@ -194,6 +158,12 @@ export function splitTitle(title: string, options: TitleSplitOptions): TitleSpli
   if (!choice) {
     return undefined;
   }
-  const filled = fillTitle(choice.head, choice.details, options);
-  return { title: filled.title, ...fillHighlights(filled.title, filled.otherPhrases, options) };
+  const distributePhrases = (maxRepeatCount: number): TitleSplit => {
+    const filled = fillTitle(choice, maxRepeatCount, options);
+    return { title: filled.title, ...fillHighlights(filled.title, filled.otherPhrases, options) };
+  };
+  // A word is repeated in the title only where that saves a phrase.
+  const split = distributePhrases(0);
+  const fullerSplit = distributePhrases(1);
+  return fullerSplit.omittedPhrases.length < split.omittedPhrases.length ? fullerSplit : split;
 }

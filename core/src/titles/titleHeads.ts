@@ -1,6 +1,13 @@
+import { countCharacters, getFunctionWordClass } from '../text';
 import { findBrandMentions } from './brand';
 import { isAudience, isDanglingWord, listCuts, type Cut } from './cuts';
-import { findProductType, getDescriptiveWords, type TitleContext } from './productType';
+import { joinPhrases } from './phrases';
+import {
+  findProductType,
+  getDescriptiveWords,
+  getHeadWords,
+  type TitleContext,
+} from './productType';
 import { removeDetail } from './variants';
 
 /** The start of a shortened title, with its brand and product type. */
@@ -10,8 +17,17 @@ export interface TitleHead {
   remainingPhrases: string[];
 }
 
-/** Without a known noun, the product type is taken to be within this many words after the brand. */
-const MIN_UNKNOWN_TYPE_WORD_COUNT = 2;
+interface PhraseVersion {
+  kept: string;
+  leftovers: string[];
+}
+
+const MAX_UNKNOWN_TYPE_WORD_COUNT = 8;
+/** Words that need the word before them: "Button Down", "Crew Neck". */
+const TRAILING_WORD =
+  /^(?:down|up|neck|sleeves?|waist(?:ed)?|shaped|print|free|proof|resistant|duty|weight)$/i;
+/** A worse cut is preferred only when it keeps this many more characters. */
+const CUT_COSTS: Record<Cut['quality'], number> = { clean: 0, fair: 14, rough: 75 };
 
 function joinHeadPhrases(phrases: string[], { brand }: TitleContext): string {
   const [first = '', ...others] = phrases;
@@ -35,7 +51,13 @@ function listContractions(
       const splitsPair = [words[startIndex - 1], words[endIndex - 1]].some(
         (word = '') => isDanglingWord(word, language) || /^(?:[\d.,]+|\p{L})$/u.test(word),
       );
-      if (!splitsPair || (startIndex === brandWordCount && suffixWordCount === 1)) {
+      const continuesPrevious =
+        getFunctionWordClass(middle[0] ?? '', language) === 'conjunction' ||
+        TRAILING_WORD.test(middle[0] ?? '');
+      if (
+        !(splitsPair || continuesPrevious) ||
+        (startIndex === brandWordCount && suffixWordCount === 1)
+      ) {
         contractions.push({
           kept: [
             ...words.slice(0, startIndex),
@@ -50,61 +72,92 @@ function listContractions(
   return contractions;
 }
 
-/** Returns the possible heads for a title made of `phrases`, from the best to the last resort. */
-export function listTitleHeads(phrases: string[], context: TitleContext): TitleHead[] {
-  const { phraseIndex, wordIndex } = findProductType(phrases, context);
-  const typePhrase = phrases[phraseIndex] ?? '';
-  const words = typePhrase.split(' ');
-  const leadingPhrases = phrases.slice(0, phraseIndex);
-  const [brandMention] = findBrandMentions(phrases.join(', '), context.brand);
-
-  function createHead(leadingCount: number, typeText: string, leftovers: string[]): TitleHead {
-    const text = joinHeadPhrases([...leadingPhrases.slice(0, leadingCount), typeText], context);
-    const lacksBrand = brandMention && findBrandMentions(text, context.brand).length === 0;
-    const remainingPhrases = [
-      ...leadingPhrases.slice(leadingCount),
-      ...leftovers,
-      ...phrases.slice(phraseIndex + 1),
-    ].filter(Boolean);
-    return lacksBrand
-      ? {
-          text: `${brandMention.text} ${text}`,
-          remainingPhrases: remainingPhrases.flatMap((phrase) =>
-            removeDetail(phrase, brandMention.text, context.language),
-          ),
-        }
-      : { text, remainingPhrases };
-  }
-
-  const minWordCount =
-    wordIndex === undefined
-      ? getDescriptiveWords(typePhrase, context.brand).findIndex(Boolean) +
-        MIN_UNKNOWN_TYPE_WORD_COUNT
-      : wordIndex + 1;
-  const cuts = listCuts(typePhrase, context.language, minWordCount);
-  const listCutHeads = (leadingCount: number, quality: Cut['quality']): TitleHead[] =>
-    cuts
-      .filter((cut) => cut.quality === quality)
-      .map(({ head, tail }) => createHead(leadingCount, head, [tail]));
-  const contractions =
-    wordIndex === undefined ? [] : listContractions(words.slice(0, minWordCount), context);
-  // The first phrase is the brand or product line, so it is the last to go.
-  const leadingCounts = [...new Set([phraseIndex, Math.min(phraseIndex, 1)])];
-
+/** Returns `phrase` and its shorter versions of at least `minWordCount` words, the best first. */
+function listVersions(
+  phrase: string,
+  minWordCount: number,
+  { language }: TitleContext,
+): PhraseVersion[] {
+  const getMerit = ({ head, quality }: Cut): number => head.length - CUT_COSTS[quality];
+  const cuts = listCuts(phrase, language, Math.max(minWordCount, 1)).sort(
+    (first, second) => getMerit(second) - getMerit(first),
+  );
   return [
-    ...leadingCounts.flatMap((count) => [
-      createHead(count, typePhrase, []),
-      ...listCutHeads(count, 'clean'),
-    ]),
-    ...leadingCounts.flatMap((count) => [
-      ...listCutHeads(count, 'fair'),
-      ...listCutHeads(count, 'rough'),
-    ]),
-    ...contractions.map(({ kept, dropped }) =>
-      createHead(Math.min(phraseIndex, 1), kept, [dropped, words.slice(minWordCount).join(' ')]),
-    ),
-    createHead(0, typePhrase, []),
-    ...listCutHeads(0, 'clean'),
-    ...listCuts(typePhrase, context.language).map(({ head, tail }) => createHead(0, head, [tail])),
+    { kept: phrase, leftovers: [] },
+    ...cuts.map(({ head, tail }) => ({ kept: head, leftovers: [tail] })),
   ];
+}
+
+/** Returns the versions of `phrase` that keep the noun at `wordIndex`. */
+function listTypeVersions(
+  phrase: string,
+  wordIndex: number | undefined,
+  context: TitleContext,
+): PhraseVersion[] {
+  const words = phrase.split(' ');
+  if (wordIndex === undefined) {
+    // Any word before the first preposition may be the product type.
+    return listVersions(
+      phrase,
+      Math.min(getHeadWords(words, context.language).length, MAX_UNKNOWN_TYPE_WORD_COUNT),
+      context,
+    );
+  }
+  const tail = words.slice(wordIndex + 1).join(' ');
+  const nameIndex = context.language === 'fr' ? wordIndex : Math.max(wordIndex - 1, 0);
+  return [
+    ...listVersions(phrase, wordIndex + 1, context),
+    ...listContractions(words.slice(0, wordIndex + 1), context).map(({ kept, dropped }) => ({
+      kept,
+      leftovers: [dropped, tail],
+    })),
+    {
+      kept: words.slice(nameIndex, wordIndex + 1).join(' '),
+      leftovers: [words.slice(0, nameIndex).join(' '), tail],
+    },
+  ];
+}
+
+/** Returns the possible heads for a title made of `phrases`, from the best to the last resort. */
+export function listTitleHeads(
+  phrases: string[],
+  maxLength: number,
+  context: TitleContext,
+): TitleHead[] {
+  const { phraseIndex, wordIndex } = findProductType(phrases, context);
+  const [firstPhrase = ''] = phrases;
+  const typeVersions = listTypeVersions(phrases[phraseIndex] ?? '', wordIndex, context);
+  const middlePhrases = phrases.slice(1, phraseIndex);
+  // The first phrase is the brand or product line, so it is shortened but never dropped.
+  const leads = [
+    { kept: phrases.slice(0, phraseIndex), leftovers: [] },
+    ...(phraseIndex > 0 ? listTypeVersions(firstPhrase, undefined, context) : []).map(
+      ({ kept, leftovers }) => ({ kept: [kept], leftovers: [...leftovers, ...middlePhrases] }),
+    ),
+  ];
+  const heads = [
+    ...leads.flatMap((lead) =>
+      typeVersions.map(({ kept, leftovers }) => ({
+        text: joinHeadPhrases([...lead.kept, kept], context),
+        remainingPhrases: [...lead.leftovers, ...leftovers, ...phrases.slice(phraseIndex + 1)],
+      })),
+    ),
+    ...listVersions(firstPhrase, 1, context).map(({ kept, leftovers }) => ({
+      text: kept,
+      remainingPhrases: [...leftovers, ...phrases.slice(1)],
+    })),
+  ];
+  const brand = findBrandMentions(joinPhrases(phrases), context.brand)[0]?.text;
+  return heads
+    .filter(({ text }) => countCharacters(text) <= maxLength)
+    .map(({ text, remainingPhrases }) =>
+      brand && findBrandMentions(text, brand).length === 0
+        ? {
+            text: `${brand} ${text}`,
+            remainingPhrases: remainingPhrases.flatMap((phrase) =>
+              removeDetail(phrase, brand, context.language),
+            ),
+          }
+        : { text, remainingPhrases },
+    );
 }

@@ -1,6 +1,6 @@
 import type { Language } from '../marketplaces';
 import { anyOf, compilePhrase, foldText } from '../text';
-import { isColourPhrase } from './colours';
+import { isColourPhrase, isColourWord } from './colours';
 import { isDanglingWord } from './cuts';
 import { findQuantities, isNamedSize, type Quantity, type QuantityKind } from './quantities';
 
@@ -10,7 +10,7 @@ const LIMIT_WORD = compilePhrase(
 );
 const IMPERIAL_UNIT = /oz|ounce|lb|inch|zoll|pouce|"/i;
 const UNAMBIGUOUS_SIZE =
-  /(?<= )(?:X{1,4}[SL]|\dXL|(?:X{1,4}|\dX)-(?:Small|Large))(?= |$)|(?<= )(?:Small|Medium|Large)$/g;
+  /(?<= )(?:X{1,4}[SL]|\dXL|(?:Size|Größe|Taille) [SML]|(?:X{1,4}|\dX)-(?:Small|Large))(?= |$)|(?<= )(?:Small|Medium|Large)$/g;
 const KINDS: QuantityKind[] = ['content', 'count', 'dimension', 'rating'];
 
 /** Tells whether `quantity` still means the same when it stands without the rest of `phrase`. */
@@ -28,6 +28,23 @@ function canStandAlone(quantity: Quantity, phrase: string): boolean {
   );
 }
 
+/** Late in a title, "2x Display Port" counts a part of the product. */
+function countsPart({ text, endIndex }: Quantity, phrase: string): boolean {
+  return /[x×]$/i.test(text) && endIndex < phrase.length;
+}
+
+function findColour(phrases: string[]): string | undefined {
+  const lastWords = phrases.at(-1)?.split(' ') ?? [];
+  const trailingColour = [2, 1]
+    .map((count) => lastWords.slice(-count).join(' '))
+    .find(isColourPhrase);
+  // After "Yellow or", a colour is one of several choices.
+  const isOnlyColour =
+    lastWords.filter(isColourWord).length <=
+    (trailingColour?.split(' ').filter(isColourWord).length ?? 0);
+  return phrases.slice(1).find(isColourPhrase) ?? (isOnlyColour ? trailingColour : undefined);
+}
+
 function findNamedSize(phrases: string[]): string | undefined {
   const sizeWords = phrases.join(' ').match(UNAMBIGUOUS_SIZE) ?? [];
   return (
@@ -38,8 +55,10 @@ function findNamedSize(phrases: string[]): string | undefined {
 
 /** Returns the size, count and colour that tell this product from its variations, the most important first. */
 export function findVariantDetails(phrases: string[]): { sizes: string[]; colour?: string } {
-  const quantities = phrases.flatMap((phrase) =>
-    findQuantities(phrase).filter((quantity) => canStandAlone(quantity, phrase)),
+  const quantities = phrases.flatMap((phrase, index) =>
+    findQuantities(phrase).filter(
+      (quantity) => canStandAlone(quantity, phrase) && !(index > 1 && countsPart(quantity, phrase)),
+    ),
   );
   // Shoppers in Europe compare metric sizes, so those come first.
   const rankedQuantities = [
@@ -50,14 +69,7 @@ export function findVariantDetails(phrases: string[]): { sizes: string[]; colour
     ...KINDS.map((kind) => rankedQuantities.find((quantity) => quantity.kind === kind)?.text),
     findNamedSize(phrases),
   ];
-  const lastWords = phrases.at(-1)?.split(' ') ?? [];
-  const trailingColour = [2, 1]
-    .map((count) => lastWords.slice(-count).join(' '))
-    .find(isColourPhrase);
-  return {
-    sizes: sizes.flatMap((size) => size ?? []),
-    colour: phrases.slice(1).find(isColourPhrase) ?? trailingColour,
-  };
+  return { sizes: sizes.flatMap((size) => size ?? []), colour: findColour(phrases) };
 }
 
 function trimDanglingWords(text: string, language: Language | undefined): string {

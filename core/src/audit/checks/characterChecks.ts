@@ -53,9 +53,11 @@ function findCapitals(text: string, { listing, field, language }: FieldScope): T
       /^ ?[:：】\]–-]/.test(text.slice(endIndex, endIndex + 2));
     // A title's product line is often two such words, which the other fields then repeat.
     const isName =
-      words.length <= 2 &&
+      longWords.length <= 2 &&
       !words.some((word) => getNounClass(word.text, language)) &&
-      listing.title.includes(text.slice(startIndex, endIndex)) &&
+      (field === 'highlights'
+        ? text !== text.toUpperCase()
+        : listing.title.includes(text.slice(startIndex, endIndex))) &&
       listing.title !== listing.title.toUpperCase();
     return longWords.length > 0 && (words.length > 1 || isHeader) && !isName
       ? { text: text.slice(startIndex, endIndex), startIndex, endIndex }

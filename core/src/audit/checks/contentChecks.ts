@@ -17,7 +17,7 @@ const PRICE =
   /[€£$] ?\d{1,5}(?:[.,]\d{1,3})?|(?<![\w.,])\d{1,5}(?:[.,]\d{1,2})? ?(?:[€£]|(?:EUR|GBP|SEK|PLN|[Ee]uros?)\b|zł)/g;
 /** Products that hold, count or imitate money name amounts that are not their price. */
 const MONEY_PRODUCT = compilePhrase(
-  anyOf`coins?, \w*münz\w*, monnaie, money, tirelire, spardose, gift card, gutschein\w*, carte cadeau, trolley token, einkaufswagen\w*, jetons?`,
+  anyOf`coins?, \w*münz\w*, monnaie, money, tirelire, spardose, gift card, sim card, prepaid, gutschein\w*, carte cadeau, trolley token, einkaufswagen\w*, jetons?`,
 );
 const AVAILABILITY = compilePhrase(
   anyOf`

@@ -23,7 +23,8 @@ const EMPTY_PENALTY = 0.35;
 const TOO_LONG_PENALTY = 0.5;
 /** Terms that fewer of the similar listings use are suggested but not scored. */
 const MIN_SCORED_TERM_RATIO = 0.25;
-const MAX_COVERAGE_PENALTY = 0.9;
+/** Less than the whole category, as some of the terms will not be true of the product. */
+const MAX_COVERAGE_PENALTY = 0.6;
 const MAX_NAMED_WORD_COUNT = 5;
 const NEEDLESS_FORMATTING = /(?<!\d),|,(?!\d)|[;|"]|(?<![\p{L}\d])\p{Lu}[\p{L}\d]*/gu;
 

@@ -2,7 +2,7 @@ import type { Language } from '../../marketplaces';
 import { createWordSet, foldText, getFunctionWordClass, isStopWord } from '../../text';
 
 const ACRONYMS = createWordSet(`
-  aa aaa abs ac aha ai amd amoled anc api atx aux awg bha bpa cbd ce cpu deet dha din diy dpi dslr eco ean edc epa eps esd eu eva fda gb gots gpu haccp
+  aa aaa abs ac aha ai amd amoled anc api atx aux awg bha bpa cbd ce cpu deet dha din diy dpi dslr dvi eco ean edc epa eps esd eu eva fda gb gots gpu haccp
   hdmi hdpe hepa ic id iec inci ios ip ipa ips ipx iso iu lan ldpe led leds lte mimo midi nato nasa nba nvme obd oem oeko oled otg pa pe pfas pfoa pla poe ptfe
   pu pva qled qwerty qwertz azerty ram rca reach rfid rohs sata sim sos stem suv tex tpe tpu tsa tüv uhd uhf uk ukca upf ups usa usb usda uv uva uvb uvc vde vesa vga voc wifi wlan`);
 /** The endings of German adjectives and verbs, which stay lower case inside a sentence. */

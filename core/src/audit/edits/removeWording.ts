@@ -39,7 +39,7 @@ function isAttribute(
   language: Language | undefined,
 ): boolean {
   const previousWord = getWords(before).at(-1) ?? '';
-  const nextWord = /^ (\p{L}+)/u.exec(after)?.[1] ?? '';
+  const nextWord = /^ ([\p{L}\d]+)/u.exec(after)?.[1] ?? '';
   if (language === 'fr') {
     return (
       /^(?:[eé]co|bio|respectueu)\S*(?<!ment|ité|tion)(?: |$)/i.test(wording) &&

@@ -11,7 +11,7 @@ export const isServiceWord = createStemTest({
     kunde kundenservice service support team kontakt kontaktieren mail nachricht anrufen besuchen webseite frage problem grund bitte gerne zögern helfen
     zufrieden zufriedenheit unzufrieden begeistert überzeugt vertrauen versprechen garantie garantieren bieten geben erhalten bekommen senden schicken
     zurück rückgabe erstatten ersetzen umtauschen geld kaufpreis voll risiko kauf kaufen bestellen klicken jetzt heute sofort tage monate einfach
-    innerhalb testen unverbindlich produkt artikel preis angebot danke bewertung freuen sollten solltest falls irgendeinem`,
+    innerhalb testen unverbindlich produkt artikel preis angebot danke bewertung freuen sollten solltest falls irgendeinem erhalt stunden jederzeit lösung`,
   fr: `
     client service équipe contacter contactez mail message appeler visitez site question problème raison veuillez hésitez aider satisfait satisfaction
     insatisfait convaincu confiance promesse garantie garantissons offrons proposons donner recevoir envoyer retour rembourser remboursement remplacer

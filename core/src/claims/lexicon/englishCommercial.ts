@@ -54,15 +54,16 @@ export const ENGLISH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
       ${ALL}?(?:${DURATION} )?(?:full )?money ?back(?: ${WARRANTY}| promise)?, (?:full|100 ?%|unconditional|instant) refund(?:ed)?(?: ${WARRANTY})?,
       refund (?:${WARRANTY}|you|your money|or (?:an? )?(?:free )?(?:replace|exchange|resend)\w*), (?:replace|exchange|return)\w* (?:it )?or (?:an? )?(?:full )?refund,
       ${ALL}?(?:customer )?(?:satisfaction|quality|happiness|results?) (?:is )?${ALL}?guarantee[ds]?, 100 ?% (?:customer )?(?:satisfaction|guarantee[ds]?),
-      guaranteed? (?:your )?(?:satisfaction|quality|results?), no questions? asked, no quibble(?: ${WARRANTY})?, ${ALL}?risk free,
+      guaranteed? (?:your |the )?(?:satisfaction|quality|results?), no questions? asked, no quibble(?: ${WARRANTY})?, ${ALL}?risk free,
       (?:hassle free|free|${DURATION}) (?:returns?|refunds?)(?: policy| ${WARRANTY})?, (?:buy|purchase|order|shop) with confidence`,
   },
   {
     ruleId: 'warrantyTerms',
     phrase: anyOf`
       ${DURATION} (?:of )?(?:${WARRANTY_KIND} ){0,3}${WARRANTY}, (?:${WARRANTY_KIND} ){1,3}(?:warranty|guarantee),
-      ${WARRANTY}:? (?:for |of |period:? )?(?:${DURATION}|life), life ?time (?:free )?replacements?, our guarantee, warranty`,
-    notAfter: anyOf`\b(?:no|without|void\w*|affect\w*) (?:\w+ ){0,2}`,
+      ${WARRANTY}:? (?:for |of |period:? )?(?:${DURATION}|life), life ?time (?:free )?replacements?, our guarantee, warranty,
+      guarantee(?=\s?[:】–-]|[.!]?$)`,
+    notAfter: anyOf`\b(?:no|not|cannot|without|void\w*|affect\w*) (?:a |any |the |your )?`,
     notBefore: anyOf`\s(?:card|booklet|leaflet)`,
   },
   {
@@ -79,7 +80,7 @@ export const ENGLISH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
       (?:climate|ocean|reef) (?:friendly|safe), (?:eco|environmentally) (?:conscious|responsible|safe|sound|sustainable), ecological(?:ly)?,
       (?:good|better|kind(?:er)?|safer?|gentler?|friendly|harmless) (?:for|to|on) (?:you and )?(?:the |our )?(?:environment|planet|earth),
       (?:sav|protect|help|respect)(?:e|es|s|ing)? (?:the|our) (?:environment|planet|earth), environmental protection(?! agency| against),
-      sustainably(?: sourced| made| produced| grown| harvested)?, sustainab(?:le|ility), zero waste, go green,
+      sustainably(?: sourced| made| produced| grown| harvested)?, sustainab(?:le|ility), zero waste, go green, environmental materials?, bio ?based,
       (?:green(?:er)?|eco) (?:choice|products?|alternative|living|lifestyle|packaging|future),
       (?:low(?:er)?|minimal|reduc\w+|minimi[sz]\w+|smaller) (?:your |the |our )?(?:environmental|carbon|ecological) (?:impact|footprint)`,
     notBefore: anyOf`\s(?:weight|results|pace|habits?|routine)`,

@@ -7,7 +7,7 @@ const DISEASE = anyOf`
   fibromyalgia, gout, ha?emorrhoids?, hay ?fever, heart disease, heartburn, herpes, high blood pressure, hypertension, ibs,
   impetigo, indigestion, insomnia, jock itch, keratosis, migraines?, (?:toe)?nail fung(?:us|al), neuropathy, osteoporosis,
   parkinson'?s?, pcos, psoriasis, (?:acid )?reflux, rheumatism, ringworm, rosacea, scabies, sciatica, scoliosis, sleep apno?ea,
-  tennis elbow, tinea, tinnitus, varicose veins, verrucas?, warts?, (?:fungal|yeast|bacterial|skin|ear|urinary tract) infections?,
+  tennis elbow, tinea (?:pedis|corporis|cruris|versicolor), tinnitus, varicose veins, verrucas?, warts?, (?:fungal|yeast|bacterial|skin|ear|urinary tract) infections?,
   (?:osteo)?arthritis, (?:dermat|fasci|tendin|tendon|burs|sinus|gingiv|bronch|cyst|rhin|follicul|conjunctiv)itis`;
 const SYMPTOM = anyOf`
   ${DISEASE}, (?:head|back|tooth|stomach|ear)?aches?, pains?, allerg(?:y|ies), anxiety, autism, bleeding, bloating, bruis(?:es|ing), cancer,
@@ -26,9 +26,9 @@ const PEST = anyOf`
   insects?, (?:bed ?)?bugs?, pests?, moths?, mosquito(?:e?s)?, fly, flies, fleas?, ticks?, ants?, wasps?, (?:cock)?roach(?:es)?, spiders?, midges?,
   gnats?, (?:dust )?mites?, lice, larvae?, beetles?, silverfish, rodents?, rats?, mice, slugs?, termites?, weeds?, moss, woodworm, vermin`;
 const BIOCIDE = anyOf`
-  anti ?(?:bacterial|bac|microbial|viral|mou?ld|mildew|germ|moth|mosquito|(?:dust )?mite), disinfect\w*, saniti[sz](?:ers?|es|ing),
+  anti ?(?:bacterial|bac|microbial|viral|mou?ld|mildew|germ|moth|mosquito|(?:dust )?mite), disinfect\w*, saniti[sz](?:ers?|es|ing), sterili[sz]es,
   (?:insecti|pesti|bio|fungi|bacteri|germi|viru|rodenti|herbi|algae|algi|larvi|acari)cid(?:es?|al), bacteriostatic,
-  (?:${PEST}|${MICROBE}|mouse) (?:killers?|killing|repell?[ae]nts?|repellers?|repelling|deterrents?|poison|foggers?),
+  (?:${PEST}|${MICROBE}|mouse) (?:killers?|killing|repell?[ae]n(?:ts?|cy)|repellers?|repelling|deterrents?|poison|foggers?),
   (?:moth|flea|fly|bug|mosquito|ant|wasp|insect|tick) (?:sprays?|treatments?|bombs?|powder|protection)`;
 const NEGATION = anyOf`
   \b(?:no|not|non|nor|never|without|zero|free (?:from|of)) (?:(?:an?|any|added|harsh|harmful|toxic|chemical|synthetic|us(?:e|ing)|contain\w*|need for|(?:the )?use of|\w+,|\w+ (?:or|and|&)) ){0,4}`;
@@ -50,7 +50,7 @@ export const ENGLISH_REGULATED_PATTERNS: ClaimPattern[] = [
     ruleId: 'medicalClaim',
     phrase: anyOf`
       anti ?(?:inflammator(?:y|ies)|itch(?:ing)?|septic|histamine|depressant|anxiety|snor(?:e|ing)|nausea|cancer|acne), pain ?kill(?:ers?|ing), analgesic,
-      medicated, medicinal, (?:healing|therapeutic|curative) (?:properties|effects?|benefits?|powers?|ointment|cream|balm|salve),
+      medicated, medicinal, (?:healing|therapeutic|curative) (?:properties|grade|effects?|benefits?|powers?|ointment|cream|balm|salve),
       (?:promot|speed|accelerat|aid|support)\w* (?:up )?(?:the |skin |faster |natural )?healing, heals, miracle cure,
       lower(?:s|ing)? (?:your )?(?:blood (?:pressure|sugar)|cholesterol)`,
     notAfter: NEGATION,
@@ -72,7 +72,7 @@ export const ENGLISH_REGULATED_PATTERNS: ClaimPattern[] = [
   {
     ruleId: 'healthClaim',
     phrase: anyOf`
-      detox\w*, (?:boost|strengthen|enhanc|improv)\w* (?:your |the |their )?(?:immun\w+(?: system)?|metabolism|testosterone|libido|fertility|(?:blood )?circulation|digestion),
+      detox\w*, (?:boost|strengthen|enhanc|improv|promot|stimulat)\w* (?:your |the |their )?(?:immun\w+(?: system)?|metabolism|testosterone|libido|fertility|(?:blood )?circulation|digestion),
       (?:immune|immunity|metabolism|testosterone) (?:system )?(?:boost\w*|support|defen[cs]e), fat burn(?:ers?|ing), burns? (?:belly |body )?fat,
       appetite suppress\w+, suppress\w* (?:your )?appetite, (?:flush|remov|eliminat)\w* (?:out )?toxins, (?:colon|liver) cleanse,
       lose (?:up to )?\d+ ?(?:kg|kilos?|lbs?|pounds|stone)`,

@@ -47,7 +47,8 @@ export const FRENCH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
   },
   {
     ruleId: 'warrantyTerms',
-    phrase: anyOf`garantie?s? (?:(?:fabricant|constructeur|limitée|de|pendant|:) ){0,3}(?:d')?${DURATION}, ${DURATION} de garantie, garantie (?:du )?(?:fabricant|constructeur|commerciale)`,
+    phrase: anyOf`garantie?s? (?:(?:fabricant|constructeur|limitée|de|pendant|:) ){0,3}(?:d')?${DURATION}, ${DURATION} de garantie, garantie (?:du )?(?:fabricant|constructeur|commerciale),
+      notre garantie, (?<=^[^\w]{0,4})garantie(?=\s?[:】–-])`,
   },
   {
     ruleId: 'carbonNeutralClaim',

@@ -70,7 +70,7 @@ export const FRENCH_REGULATED_PATTERNS: ClaimPattern[] = [
   },
   {
     ruleId: 'biocideClaim',
-    phrase: anyOf`tu(?:e|ent|er|ant), élimin\w+, détrui\w+, éradi\w+, extermin\w+, repouss\w+, éloign\w+, chass(?:e|ent|er), combat\w*, contre, débarrass\w+, empêch\w+, inhib\w+, fait fuir, prot[eé]g\w+ (?:\w+ ){0,3}des`,
+    phrase: anyOf`tu(?:e|ent|er|ant), élimin\w+, détrui\w+, éradi\w+, extermin\w+, repouss\w+, éloign\w+, chass(?:e|ent|er|ant), combat\w*, contre, débarrass\w+, empêch\w+, inhib\w+, fait fuir, prot[eé]g\w+ (?:\w+ ){0,3}des`,
     partner: anyOf`${MICROBE}, ${PEST}, (?:ré)?infestations?`,
     notAfter: NEGATION,
     notNear: anyOf`moustiquaire, filet, grillage, tapis de souris, clavier`,

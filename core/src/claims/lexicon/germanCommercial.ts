@@ -51,12 +51,12 @@ export const GERMAN_COMMERCIAL_PATTERNS: ClaimPattern[] = [
     phrase: anyOf`
       ${ALL}?(?:${DURATION} )?geld ?zurück(?: ?(?:garantie|versprechen))?, ${ALL}?(?:${DURATION} )?(?:kunden)?(?:zufriedenheits|rückgabe|umtausch|rückerstattungs|erfolgs) ?(?:garantie|versprechen),
       qualitäts ?garantie, ${ALL}?(?:zufriedenheit|qualität) (?:ist )?garantiert, garantierte (?:zufriedenheit|qualität), 100 ?%(?:ige)? (?:kunden)?zufriedenheit,
-      (?:voll|vollständig|komplett)${ENDING} (?:rück)?erstattung, rückerstattung, erstatten (?:wir )?(?:ihnen |dir )?(?:den |das |ihr |dein )?(?:vollen )?(?:kaufpreis|betrag|geld),
+      (?:voll|vollständig|komplett)${ENDING} (?:rück)?erstattung, ${ALL}?rückerstattung, erstatten (?:wir )?(?:ihnen |dir )?(?:den |das |ihr |dein )?(?:vollen )?(?:kaufpreis|betrag|geld),
       kaufpreis (?:zurück|erstattet), (?:risikofrei|risikolos|ohne risiko)${ENDING} (?:testen|kauf\w*|bestellen|ausprobieren), ${DURATION} (?:rückgabe(?:recht)?|probeschlafen), kostenlose rückgabe`,
   },
   {
     ruleId: 'warrantyTerms',
-    phrase: anyOf`${DURATION} ?(?:volle |eingeschränkte )?(?:hersteller|produkt|werks|austausch)? ?garantie, (?:hersteller|produkt|werks)?garantie(?:zeit)?(?::? (?:von )?${DURATION})?`,
+    phrase: anyOf`${DURATION} ?(?:volle |eingeschränkte )?(?:hersteller|produkt|werks|austausch)? ?garantie, (?:hersteller|produkt|werks|nachverkaufs|kundendienst|service|kauf|funktions|haltbarkeits|ersatz)?garantie(?:zeit)?(?::? (?:von )?${DURATION})?`,
     notAfter: anyOf`\b(?:keine|ohne)\s`,
     notBefore: anyOf`\s(?:für|dafür)\b`,
   },
@@ -74,7 +74,7 @@ export const GERMAN_COMMERCIAL_PATTERNS: ClaimPattern[] = [
     phrase: anyOf`
       umwelt(?:bewusst|gerecht|sicher)\w*, (?:klima|ressourcen|riff|korallen|meeres) ?(?:freundlich|schonend)\w*, ökologisch\w*, der umwelt zuliebe, zero waste,
       (?:gut|besser|schonend|sanft|sicher|unbedenklich|unschädlich) (?:für|zur?) (?:\w+ (?:und|&) )?(?:die |den |unsere )?(?:umwelt|planeten|natur),
-      (?:schon|schütz)(?:t|en) (?:sie )?(?:\w+ )?(?:die|unsere) umwelt, umwelt (?:zu )?(?:schonen|schützen), umweltschutz\w*, grüne (?:wahl|alternative)`,
+      (?:schon|schütz)(?:t|en) (?:sie )?(?:\w+ )?(?:die|unsere) umwelt, umwelt (?:zu )?(?:schonen|schützen), umweltschutz\w*, respekt (?:für|vor) (?:\w+ ){0,2}umwelt, biobasiert\w*, grüne (?:wahl|alternative)`,
     notBefore: anyOf`\s(?:anbau|land(?:bau|wirtschaft)|gleichgewicht)`,
     notNear: anyOf`eu ecolabel, eu umweltzeichen, blaue[mnr]? engel`,
   },

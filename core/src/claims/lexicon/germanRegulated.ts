@@ -15,13 +15,13 @@ const TREATMENT = anyOf`
   beugt, vor(?:zu)?beug\w+, hemm(?:t|en), beruhig\w+, befrei\w+, therapie, gegen, anti, (?:hilft|helfen|hilfe|wirkt|wirksam|anwendung|ideal|creme|salbe) bei`;
 const WARNING = anyOf`nicht (?:an|ver)wenden, nicht geeignet, konsultier, ärztlichen rat, rücksprache`;
 
-const MICROBE = anyOf`\w{0,12}bakterien\w*, keimen?, viren, mikroben, mikroorganismen, (?:krankheits)?erregern?, schimmel\w*, algen\w*, grünbelag`;
+const MICROBE = anyOf`\w{0,12}bakterien\w*, keimen?, viren, pilzen?, mikroben, mikroorganismen, (?:krankheits)?erregern?, schimmel\w*, algen\w*, grünbelag`;
 const PEST_NAME = anyOf`
   motten, mücken, insekten, ungeziefer, schädling(?:en?|s), zecken, floh, flöhe, milben, ameisen, wespen, fliegen, spinnen, wanzen, schaben,
   kakerlaken, silberfisch(?:chen|e)?, larven, käfer, mäuse, ratten, marder, schnecken, maulwurf, moskitos?, unkraut, holzwurm`;
 const BIOCIDE = anyOf`
   anti ?(?:bakteriell|mikrobiell|viral|schimmel|${PEST_NAME}), desinfi?[ez], keim(?:tötend|hemmend|reduzierend|abtötend), bakterien(?:hemmend|tötend|abweisend),
-  (?:bakteri|viru|fungi|insekti|bio|akari|rodenti|algi|larvi|levuro)zid, bakteriostatisch, repellent, fraßköder,
+  (?:bakteri|viru|fungi|insekti|bio|akari|rodenti|algi|larvi|levuro)zid, bakteriostatisch, sterilisierend, repellent, fraßköder,
   (?:${PEST_NAME}|schimmel|algen|grünbelag) ?(?:schutz|abwehr|spray|gift|mittel|vernicht|bekämpf|killer|stopp?\b|schreck|vertreib|abweisend|entferner|hemmend|resistent|papier|kugeln|köder)`;
 const NEGATION = anyOf`
   \b(?:ohne|kein\w*|nicht|weder|frei von|verzicht\w* auf|alternative zur?|statt) (?:(?:den|dass|jegliche\w?|chemische\w?|schädliche\w?|giftige\w?|synthetische\w?|aggressive\w?|(?:einsatz|zusatz|verwendung) von|\w+,|\w+ (?:oder|und|noch|&)) ){0,4}`;
@@ -41,7 +41,7 @@ export const GERMAN_REGULATED_PATTERNS: ClaimPattern[] = [
     ruleId: 'medicalClaim',
     isFragment: true,
     phrase: anyOf`
-      entzündungs ?(?:hemm|linder), anti ?(?:entzündlich|inflammator|septisch|mykoti|depressiv|schnarch), (?:schmerz|juckreiz) ?(?:linder|still|mittel|mildernd|therapie|gel\b|salbe),
+      entzündungs ?(?:hemm|linder), anti ?(?:entzündlich|inflammator|septisch|mykoti|pilz|depressiv|schnarch), (?:schmerz|juckreiz) ?(?:linder|still|mittel|mildernd|therapie|gel\b|salbe),
       \bheil(?:end|sam|wirkung|kraft|kräft|mittel|salbe|ung), (?:wund|ab|selbst)heil(?:ung|end), (?:krampf|schleim)lösend, (?:fieber|blutdruck|cholesterin|blutzucker)senkend,
       senkt (?:den |das )?(?:blutdruck|cholesterin|blutzucker), abschwellend, pilz(?:ab)?tötend, durchblutungsfördernd, \bheilt\b, läusemittel, therapeutische wirkung`,
     notAfter: NEGATION,

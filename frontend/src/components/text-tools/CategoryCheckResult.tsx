@@ -27,6 +27,17 @@ function describeBrowsePath(
   );
 }
 
+/** Amazon sends a local name only with a recommendation. Seller Central also shows the code. */
+function describeProductType(code: string, output: CategoryCheckOutput): CategoryValue {
+  const displayName = output.recommendedProductTypes?.find(
+    ({ name }) => name === code,
+  )?.displayName;
+  return {
+    name: displayName ?? code.charAt(0) + code.slice(1).toLowerCase().replaceAll('_', ' '),
+    detail: code,
+  };
+}
+
 export function CategoryCheckResult({ output }: { output: CategoryCheckOutput }): ReactNode {
   const { t } = useTranslation();
   const {
@@ -71,19 +82,10 @@ export function CategoryCheckResult({ output }: { output: CategoryCheckOutput })
         title={t('textTools.categoryCheck.typeTitle')}
         explanation={t('textTools.categoryCheck.typeExplanation')}
         verdict={getProductTypeVerdict(output)}
-        current={
-          productType === undefined
-            ? undefined
-            : {
-                name: productType,
-                detail: recommendedProductTypes?.find(({ name }) => name === productType)
-                  ?.displayName,
-              }
-        }
+        current={productType === undefined ? undefined : describeProductType(productType, output)}
         suggestion={
           recommendedType && {
-            name: recommendedType.name,
-            detail: recommendedType.displayName,
+            ...describeProductType(recommendedType.name, output),
             copyText: recommendedType.name,
             label: t('textTools.categoryCheck.recommendedType'),
           }

@@ -13,7 +13,7 @@ export const VERDICT_STYLES: Record<CategoryVerdict, StatusStyle> = {
 
 export interface CategoryValue {
   name: string;
-  /** The path above a category, or the local name of a product type. */
+  /** The path above a category, or the code of a product type. */
   detail?: string;
 }
 

@@ -7,7 +7,8 @@ import {
 } from '@shelfgrade/core/text-tools';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, CopyButton, Notice, Row, RowGroup } from '../common';
+import { useSellerLink } from '../../hooks/seller/useSellerLink';
+import { AppText, Card, Column, CopyButton, Notice, Row, RowGroup } from '../common';
 import { LinkSellerCard } from '../seller/LinkSellerCard';
 import { StatusBreakdown } from './StatusBreakdown';
 import { SummaryCard } from './SummaryCard';
@@ -29,16 +30,18 @@ function WordsToAdd({ output }: { output: IndexCheckOutput }): ReactNode {
   }
   const title = t('textTools.indexCheck.wordsToAdd');
   return (
-    <Card tone="primary" gap="xs">
-      <Row>
-        <AppText role="heading" variant="subheading" color="primary" fill>
-          {title}
-        </AppText>
-        <CopyButton text={searchTerms} subject={title} hasLabel />
+    <Card tone="primary">
+      <Row align="flex-start">
+        <Column gap="xs" fill>
+          <AppText role="heading" variant="subheading" color="primary">
+            {title}
+          </AppText>
+          <AppText variant="bodyLarge" selectable>
+            {searchTerms}
+          </AppText>
+        </Column>
+        <CopyButton text={searchTerms} subject={title} />
       </Row>
-      <AppText variant="bodyLarge" selectable>
-        {searchTerms}
-      </AppText>
       <AppText variant="caption" color="neutral">
         {t('textTools.indexCheck.wordsToAddHint')}
       </AppText>
@@ -48,6 +51,7 @@ function WordsToAdd({ output }: { output: IndexCheckOutput }): ReactNode {
 
 export function IndexCheckResult({ output }: { output: IndexCheckOutput }): ReactNode {
   const { t } = useTranslation();
+  const sellerLink = useSellerLink();
   const { product, results, hasCatalogAccess, hasBackendTerms } = output;
   const groups = TERM_STATUSES.map((status) => ({
     ...TERM_STATUS_STYLES[status],
@@ -80,7 +84,7 @@ export function IndexCheckResult({ output }: { output: IndexCheckOutput }): Reac
               <AppText variant="caption" color="neutral" fill>
                 {t('alerts.terms.positionNote', { pageSize: SEARCH_PAGE_SIZE })}
               </AppText>
-              <CopyButton text={report} subject={t('textTools.indexCheck.positions')} />
+              <CopyButton hasLabel text={report} subject={t('textTools.indexCheck.positions')} />
             </Row>
           </>
         ) : (
@@ -104,7 +108,9 @@ export function IndexCheckResult({ output }: { output: IndexCheckOutput }): Reac
         </AppText>
       )}
       <WordsToAdd output={output} />
-      <LinkSellerCard message={t('textTools.indexCheck.linkBenefit')} />
+      {sellerLink.isSuccess && sellerLink.data?.status !== 'linked' && (
+        <LinkSellerCard message={t('textTools.indexCheck.linkBenefit')} />
+      )}
     </>
   );
 }

@@ -30,7 +30,7 @@ export function StatusBreakdown({ headline, parts }: StatusBreakdownProps): Reac
       </Row>
       <Row wrap>
         {shownParts.map(({ label, tone, icon, count }) => (
-          <Tag key={label} tone={tone} icon={icon} label={`${label} · ${count}`} />
+          <Tag key={label} tone={tone} icon={icon} label={`${label} (${count})`} />
         ))}
       </Row>
     </Column>

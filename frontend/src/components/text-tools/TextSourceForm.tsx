@@ -34,6 +34,10 @@ export function TextSourceForm({ kind, contract, defaultSource }: TextSourceForm
         <ProductField field={form.productField} onSubmit={form.submit} />
       ) : (
         <>
+          <MarketplacePicker
+            value={form.productField.marketplace}
+            onSelect={form.productField.setMarketplace}
+          />
           <TextField
             label={t('textTools.source.textLabel')}
             placeholder={t(`textTools.${kind}.placeholder`)}
@@ -60,10 +64,6 @@ export function TextSourceForm({ kind, contract, defaultSource }: TextSourceForm
                 />
               )
             }
-          />
-          <MarketplacePicker
-            value={form.productField.marketplace}
-            onSelect={form.productField.setMarketplace}
           />
         </>
       )}

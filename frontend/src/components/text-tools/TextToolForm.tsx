@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, Column, ErrorNotice, IconTile, Row } from '../common';
-import { RecentJobs } from '../jobs/RecentJobs';
 import { Screen } from '../layout';
+import { RecentResults } from '../tools/RecentResults';
 import { TOOLS } from '../tools/toolCatalog';
 
 export type TextToolKind = 'indexCheck' | 'shoppingAiCheck' | 'textCheck' | 'categoryCheck';
@@ -43,7 +43,7 @@ export function TextToolForm({ kind, creation, onSubmit, children }: TextToolFor
         </Row>
       </Card>
       {children}
-      <RecentJobs kind={kind} icon={icon} />
+      <RecentResults kinds={[kind]} />
     </Screen>
   );
 }

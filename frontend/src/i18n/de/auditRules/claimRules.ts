@@ -10,7 +10,7 @@ export const claimRules: typeof english = {
   },
   refundGuarantee: {
     label: 'Geld-zurück-Versprechen',
-    headline: '„{{quote}}“ ist ein verbotenes Versprechen',
+    headline: '„{{quote}}“ ist nicht erlaubt',
     reason:
       'Amazon verbietet Erstattungs- und Zufriedenheitsversprechen. Es gelten seine Rückgabebedingungen.',
     fix: 'Sagen Sie stattdessen, was das Produkt langlebig macht.',
@@ -39,7 +39,7 @@ export const claimRules: typeof english = {
     label: 'Heilaussage',
     headline: 'Heilaussagen brauchen eine Zulassung',
     reason: 'Nur Arzneimittel und Medizinprodukte dürfen mit Behandlung oder Linderung werben.',
-    fix: 'Behalten Sie sie, wenn Ihre Zulassung sie abdeckt. Beschreiben Sie sonst die Anwendung, etwa „pflegt trockene Haut“.',
+    fix: 'Behalten Sie sie, wenn Ihre Zulassung sie abdeckt. Beschreiben Sie sonst Anwendung oder Gefühl, ohne Beschwerden zu nennen.',
   },
   healthClaim: {
     label: 'Gesundheitsbezogene Angabe',

@@ -7,7 +7,7 @@ export const claimRules = {
   },
   refundGuarantee: {
     label: 'Refund guarantee',
-    headline: '“{{quote}}” is a banned guarantee',
+    headline: '“{{quote}}” is not allowed',
     reason: 'Amazon bans refund and satisfaction promises. Its own returns policy applies.',
     fix: 'Remove it, and say what makes the product last.',
   },
@@ -35,7 +35,7 @@ export const claimRules = {
     label: 'Medical claim',
     headline: 'Medical wording needs an authorisation',
     reason: 'Only a medicine or medical device may claim to treat or relieve a condition.',
-    fix: 'Keep it if your authorisation covers it. Otherwise describe the feel or use, such as “cares for dry skin”.',
+    fix: 'Keep it if your authorisation covers it. Otherwise say how it feels or is used, and name no condition.',
   },
   healthClaim: {
     label: 'Health claim',

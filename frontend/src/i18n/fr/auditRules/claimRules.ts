@@ -10,7 +10,7 @@ export const claimRules: typeof english = {
   },
   refundGuarantee: {
     label: 'Garantie de remboursement',
-    headline: '« {{quote}} » est une garantie interdite',
+    headline: '« {{quote}} » n’est pas autorisé',
     reason:
       'Amazon interdit les promesses de remboursement ou de satisfaction. Sa politique de retour s’applique.',
     fix: 'Dites plutôt ce qui rend le produit solide.',
@@ -39,7 +39,7 @@ export const claimRules: typeof english = {
     label: 'Allégation médicale',
     headline: 'Une allégation médicale exige une autorisation',
     reason: 'Seul un médicament ou un dispositif médical peut prétendre traiter ou soulager.',
-    fix: 'Gardez-la si votre autorisation la couvre. Sinon, décrivez l’usage : « prend soin des peaux sèches ».',
+    fix: 'Gardez-la si votre autorisation la couvre. Sinon, décrivez l’usage ou la sensation, sans citer d’affection.',
   },
   healthClaim: {
     label: 'Allégation de santé',
