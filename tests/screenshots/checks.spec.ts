@@ -1,5 +1,6 @@
 import { listingCheckContract } from '@shelfgrade/core/checks';
 import { seedChecks } from '../../dev/seed/seedChecks';
+import { seedSeller } from '../../dev/seed/seedSeller';
 import { captureScreen } from '../support/captureScreen';
 import { expect, getVisibleText, openRoute, setFaults, signIn, test } from '../support/fixtures';
 
@@ -66,7 +67,7 @@ test('check results', async ({ page, user }) => {
   await clickButton(page, /B0ABCDE123/);
   await expect(getVisibleText(page, 'Start here')).toBeVisible();
   await captureScreen(page, 'check-result');
-  await captureScreen(page, 'check-result-full', { height: 4500 });
+  await captureScreen(page, 'check-result-full', { height: 3700 });
 
   await clickButton(page, 'Back');
   await clickButton(page, /Kids Water Bottle/);
@@ -105,4 +106,28 @@ test('listing editor', async ({ page, user }) => {
   await captureScreen(page, 'editor-rewrite');
   await clickButton(page, 'Use this text');
   await captureScreen(page, 'editor-rewritten');
+});
+
+test("a linked seller's own offer", async ({ page, user }) => {
+  await seedSeller(user);
+  await user.api.updateSettings({ assistantWriteAllowed: true });
+  await signIn(page, user);
+  await openRoute(page, '/offers');
+  await openRoute(page, '/check?asin=B0CREAM001&marketplace=DE');
+  await clickButton(page, /^Bullet points/);
+  await captureScreen(page, 'check-result-category');
+  await clickButton(page, 'Fix this listing');
+  await clickButton(page, /^Fix: /);
+  await captureScreen(page, 'editor-own-offer');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'My offers' })).toBeVisible();
+  await clickButton(page, 'Back');
+  await setFaults([{ service: 'amazon', mode: 'stall' }]);
+  await openRoute(page, '/check?asin=B0BOARD001&marketplace=UK');
+  await expect(page.getByRole('heading', { name: 'Listing check' })).toBeVisible();
+  await captureScreen(page, 'check-progress');
+  await clickButton(page, 'Back');
+  await captureScreen(page, 'check-linked');
 });

@@ -45,6 +45,16 @@ export function storeBasis(context: UserContext, basis: StoredBasis): Promise<vo
   });
 }
 
+/** Deletes the bases that hold nothing typed in. Those of a linked account list its products. */
+export async function deleteBasesWithoutAdditions(context: UserContext): Promise<void> {
+  const { docs } = await getUserCollection(context, COLLECTION_ID).select('additions').get();
+  const snapshots = docs.filter(
+    (snapshot) => Object.keys(listingAdditionsSchema.parse(snapshot.get('additions'))).length === 0,
+  );
+  const writer = context.firestore.bulkWriter();
+  await Promise.all([...snapshots.map(({ ref }) => writer.delete(ref)), writer.close()]);
+}
+
 /** Returns the basis of each checked product of `marketplace`, by ASIN. */
 export async function readAuditBases(
   context: UserContext,

@@ -5,6 +5,7 @@ import { runSellerSync, seedSeller } from '../../../dev/seed/seedSeller';
 import { setSellerCondition } from '../../../dev/seed/sellerControls';
 import { setUpTestBackend } from '../../../dev/testing/setUpTestBackend';
 import { listStoredOffers } from '../seller/offerStore';
+import { deleteBasesWithoutAdditions, readAuditBases } from './auditBases';
 
 const backend = await setUpTestBackend();
 const sharedUser = await backend.createUser();
@@ -99,6 +100,16 @@ describe('a product on Amazon', () => {
     });
     expect((await checkProduct(sharedUser, bottle)).output.listing.rating).toBeUndefined();
   });
+});
+
+it('keeps only the bases with typed-in fields when a seller link ends', async () => {
+  const user = await backend.createUser();
+  await checkProduct(user, bottle, { rating: 4.4 });
+  await checkProduct(user, { ...bottle, asin: 'B0BOARD001' });
+
+  await deleteBasesWithoutAdditions(user.context);
+
+  expect([...(await readAuditBases(user.context, 'UK')).keys()]).toEqual(['B0ABCDE123']);
 });
 
 describe('a short link', () => {

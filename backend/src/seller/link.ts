@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { AppError } from '@shelfgrade/core/errors';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getUserReference, runUserTransaction } from '../account/userStore';
+import { deleteBasesWithoutAdditions } from '../checks/auditBases';
 import type { UserContext } from '../dependencies';
 import { getProposalCollection } from '../proposals/proposalStore';
 import { deleteWatchdogData } from '../watchdog/sellerHooks';
@@ -18,6 +19,7 @@ import { enqueueSync } from './syncStatus';
 /** Deletes what other features derived from a seller account that is no longer linked. */
 async function deleteDerivedData(context: UserContext): Promise<void> {
   await deleteWatchdogData(context);
+  await deleteBasesWithoutAdditions(context);
   await context.firestore.recursiveDelete(getProposalCollection(context));
 }
 

@@ -12,18 +12,13 @@ export function isTextField(field: AuditField): field is TextField {
   return TEXT_FIELDS.some((textField) => textField === field);
 }
 
-/** Returns the entries of `fields` that have text, in Seller Central's order. */
-export function getListingEntries(
-  listing: Listing,
-  fields: readonly TextField[] = TEXT_FIELDS,
-): ListingEntry[] {
-  return fields
-    .flatMap((field): ListingEntry[] =>
-      field === 'bullets'
-        ? (listing.bullets ?? []).map((text, bulletIndex) => ({ field, bulletIndex, text }))
-        : [{ field, text: listing[field] ?? '' }],
-    )
-    .filter(({ text }) => text.trim() !== '');
+/** Returns the entries that have text, in Seller Central's order. */
+export function getListingEntries(listing: Listing): ListingEntry[] {
+  return TEXT_FIELDS.flatMap((field): ListingEntry[] =>
+    field === 'bullets'
+      ? (listing.bullets ?? []).map((text, bulletIndex) => ({ field, bulletIndex, text }))
+      : [{ field, text: listing[field] ?? '' }],
+  ).filter(({ text }) => text.trim() !== '');
 }
 
 /** Returns the entries of `after` whose text is not in the same field of `before`. */

@@ -29,39 +29,45 @@ function getExcerptRange(text: string, quote: TextRange): TextRange {
   };
 }
 
+/** Merges the excerpt ranges of `quotes` that overlap or touch. */
+function getPassages(text: string, quotes: TextRange[]): TextRange[] {
+  const passages: TextRange[] = [];
+  for (const quote of [...quotes].sort((first, second) => first.startIndex - second.startIndex)) {
+    const range = getExcerptRange(text, quote);
+    const previous = passages.at(-1);
+    if (previous && range.startIndex <= previous.endIndex + 1) {
+      previous.endIndex = Math.max(previous.endIndex, range.endIndex);
+    } else {
+      passages.push(range);
+    }
+  }
+  return passages;
+}
+
 /** Returns the first quotes of `finding` with the words around them. Close quotes share an excerpt. */
 export function getQuoteExcerpts(
   listing: Listing,
   finding: Pick<Finding, 'field' | 'quotes'>,
 ): QuoteExcerpt[] {
-  const excerpts: QuoteExcerpt[] = [];
-  for (const entry of getListingEntries(listing).filter(({ field }) => field === finding.field)) {
-    const quotes = finding.quotes
-      .filter(({ bulletIndex }) => bulletIndex === entry.bulletIndex)
-      .sort((first, second) => first.startIndex - second.startIndex);
-    let shownEndIndex = 0;
-    for (const quote of quotes) {
-      if (quote.endIndex <= shownEndIndex) {
-        continue;
-      }
-      const { startIndex, endIndex } = getExcerptRange(entry.text, quote);
-      const prefix = startIndex > 0 ? '… ' : '';
-      const offset = prefix.length - startIndex;
-      excerpts.push({
-        ...entry,
-        text:
-          prefix +
-          entry.text.slice(startIndex, endIndex) +
-          (endIndex < entry.text.length ? ' …' : ''),
-        ranges: quotes
-          .filter((other) => other.startIndex >= startIndex && other.startIndex < endIndex)
-          .map((other) => ({
-            startIndex: other.startIndex + offset,
-            endIndex: Math.min(other.endIndex, endIndex) + offset,
-          })),
+  return getListingEntries(listing)
+    .filter(({ field }) => field === finding.field)
+    .flatMap((entry) => {
+      const quotes = finding.quotes.filter(({ bulletIndex }) => bulletIndex === entry.bulletIndex);
+      return getPassages(entry.text, quotes).map(({ startIndex, endIndex }) => {
+        const prefix = startIndex > 0 ? '… ' : '';
+        const suffix = endIndex < entry.text.length ? ' …' : '';
+        const offset = prefix.length - startIndex;
+        return {
+          ...entry,
+          text: prefix + entry.text.slice(startIndex, endIndex) + suffix,
+          ranges: quotes
+            .filter((quote) => quote.startIndex >= startIndex && quote.startIndex < endIndex)
+            .map((quote) => ({
+              startIndex: quote.startIndex + offset,
+              endIndex: Math.min(quote.endIndex, endIndex) + offset,
+            })),
+        };
       });
-      shownEndIndex = endIndex;
-    }
-  }
-  return excerpts.slice(0, MAX_EXCERPT_COUNT);
+    })
+    .slice(0, MAX_EXCERPT_COUNT);
 }

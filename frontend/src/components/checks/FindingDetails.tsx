@@ -1,13 +1,12 @@
 import { getFindingFix, type AuditContext, type Finding } from '@shelfgrade/core/audit';
-import { getChangedEntries, getQuoteExcerpts } from '@shelfgrade/core/checks';
+import { getQuoteExcerpts } from '@shelfgrade/core/checks';
 import type { Listing } from '@shelfgrade/core/listing';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFindingText } from '../../hooks/audit/useFindingText';
 import { useListingLabels } from '../../hooks/checks/useListingLabels';
 import { createStyles, radius, spacing } from '../../theme';
 import { AppText, Column, HighlightedText, Icon, Row } from '../common';
-import { CopyableEntry } from './ListingFields';
+import { SuggestedText } from './SuggestedText';
 
 export interface FindingProps {
   finding: Finding;
@@ -41,31 +40,11 @@ export function FindingDetails({ finding, listing, context }: FindingProps): Rea
             {text.fix}
           </AppText>
         </Row>
-        {fix &&
-          getChangedEntries(listing, fix.listing).map((entry) => (
-            <CopyableEntry key={getEntryLabel(entry)} entry={entry} />
-          ))}
-        {fix && <OmittedPhrases phrases={fix.omittedPhrases} />}
+        {fix && <SuggestedText listing={listing} fix={fix} />}
       </Column>
       <AppText variant="caption" color="neutral">
         {[getSeverityName(finding.severity), text.basis, text.source].join(' · ')}
       </AppText>
-    </Column>
-  );
-}
-
-/** Lists what a fix had to leave out. Renders nothing when everything fitted. */
-export function OmittedPhrases({ phrases }: { phrases: string[] }): ReactNode {
-  const { t } = useTranslation();
-  if (phrases.length === 0) {
-    return null;
-  }
-  return (
-    <Column gap="xs">
-      <AppText variant="tag" color="neutral">
-        {t('checks.finding.omitted')}
-      </AppText>
-      <AppText selectable>{phrases.join(' · ')}</AppText>
     </Column>
   );
 }

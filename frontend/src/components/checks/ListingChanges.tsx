@@ -1,5 +1,10 @@
 import type { TextField } from '@shelfgrade/core/audit';
-import { getChangedEntries, getChangedFields } from '@shelfgrade/core/checks';
+import {
+  getChangedEntries,
+  getChangedFields,
+  getListingEntries,
+  type ListingEntry,
+} from '@shelfgrade/core/checks';
 import type { Listing } from '@shelfgrade/core/listing';
 import type { TextRange } from '@shelfgrade/core/text';
 import { diffWordsWithSpace, type Change } from 'diff';
@@ -68,12 +73,27 @@ function TextChange({ before, after }: { before: string; after: string }): React
   );
 }
 
-/** Returns the text of `field` that `listing` has and `otherListing` lacks. */
-function getDifferingText(listing: Listing, otherListing: Listing, field: TextField): string {
-  return getChangedEntries(otherListing, listing)
-    .filter((entry) => entry.field === field)
-    .map(({ text }) => (field === 'bullets' ? `• ${text}` : text))
-    .join('\n');
+/** Omits the entries that both listings have, unless only their order or number changed. */
+function getVersions(
+  before: Listing,
+  after: Listing,
+  field: TextField,
+): { before: string; after: string } {
+  const formatEntries = (entries: ListingEntry[]): string =>
+    entries
+      .filter((entry) => entry.field === field)
+      .map(({ text }) => (field === 'bullets' ? `• ${text}` : text))
+      .join('\n');
+  const versions = {
+    before: formatEntries(getChangedEntries(after, before)),
+    after: formatEntries(getChangedEntries(before, after)),
+  };
+  return versions.before || versions.after
+    ? versions
+    : {
+        before: formatEntries(getListingEntries(before)),
+        after: formatEntries(getListingEntries(after)),
+      };
 }
 
 /** Shows each changed field before and after, with the differing words marked. */
@@ -86,10 +106,7 @@ export function ListingChanges({ before, after }: { before: Listing; after: List
           <AppText role="heading" variant="subheading">
             {getFieldName(field)}
           </AppText>
-          <TextChange
-            before={getDifferingText(before, after, field)}
-            after={getDifferingText(after, before, field)}
-          />
+          <TextChange {...getVersions(before, after, field)} />
         </Column>
       ))}
     </Column>

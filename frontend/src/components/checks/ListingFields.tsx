@@ -49,7 +49,13 @@ export function EntryControls({ entry }: { entry: ListingEntry }): ReactNode {
 }
 
 /** One field of a listing with its label, length and copy button. */
-export function CopyableEntry({ entry }: { entry: ListingEntry }): ReactNode {
+export function CopyableEntry({
+  entry,
+  maxLines,
+}: {
+  entry: ListingEntry;
+  maxLines?: number;
+}): ReactNode {
   const { getEntryLabel } = useListingLabels();
   return (
     <Column gap="xs">
@@ -59,7 +65,9 @@ export function CopyableEntry({ entry }: { entry: ListingEntry }): ReactNode {
         </AppText>
         <EntryControls entry={entry} />
       </Row>
-      <AppText selectable>{entry.text}</AppText>
+      <AppText selectable={maxLines === undefined} numberOfLines={maxLines}>
+        {entry.text}
+      </AppText>
     </Column>
   );
 }
@@ -80,7 +88,7 @@ export function ListingFields({ listing }: { listing: Listing }): ReactNode {
 export function CopyListingButton({
   listing,
   ...props
-}: { listing: Listing } & Pick<ButtonProps, 'variant' | 'fill'>): ReactNode {
+}: { listing: Listing } & Pick<ButtonProps, 'variant' | 'size' | 'fill'>): ReactNode {
   const { t } = useTranslation();
   const { formatListing } = useListingLabels();
   const copyText = useCopyText();

@@ -146,6 +146,8 @@ export const checks: typeof english = {
   finding: {
     points_one: '+{{count}} Punkt',
     points_other: '+{{count}} Punkte',
+    showAll: 'Ganzen Text anzeigen',
+    removes: 'Ganz löschen: {{labels}}',
     details: 'Details',
     omitted: 'Hat nicht gepasst. Bei Bedarf woanders verwenden:',
   },
@@ -235,7 +237,7 @@ export const checks: typeof english = {
     addBullet: 'Stichpunkt hinzufügen',
     removeBullet: 'Stichpunkt {{number}} entfernen',
     withheld: 'Amazon hat dieses Feld nicht geliefert. Das Listing kann hier bereits Text haben.',
-    beyondText: 'Mit Text nicht zu beheben',
+    beyondText: 'Außerhalb des Texts zu beheben',
     save: 'Im Verlauf speichern',
     draftNote:
       'Ihr Entwurf ist auf diesem Telefon gespeichert. Das Bearbeiten ändert nichts auf Amazon.',

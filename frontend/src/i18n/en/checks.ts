@@ -144,6 +144,8 @@ export const checks = {
   finding: {
     points_one: '+{{count}} point',
     points_other: '+{{count}} points',
+    showAll: 'Show the whole text',
+    removes: 'Delete entirely: {{labels}}',
     details: 'Details',
     omitted: 'Did not fit. Use it elsewhere if it matters:',
   },
@@ -231,7 +233,7 @@ export const checks = {
     addBullet: 'Add a bullet point',
     removeBullet: 'Remove bullet {{number}}',
     withheld: 'Amazon didn’t send this field. The listing may already have text here.',
-    beyondText: 'Text can’t fix these',
+    beyondText: 'To fix outside the text',
     save: 'Save to history',
     draftNote: 'Your draft is saved on this phone. Editing it changes nothing on Amazon.',
     reset: 'Restore the original text',

@@ -146,6 +146,8 @@ export const checks: typeof english = {
   finding: {
     points_one: '+{{count}} point',
     points_other: '+{{count}} points',
+    showAll: 'Afficher tout le texte',
+    removes: 'À supprimer entièrement : {{labels}}',
     details: 'Détails',
     omitted: 'Faute de place, à reprendre ailleurs si besoin :',
   },
@@ -235,7 +237,7 @@ export const checks: typeof english = {
     addBullet: 'Ajouter une puce',
     removeBullet: 'Supprimer la puce {{number}}',
     withheld: 'Amazon n’a pas transmis ce champ. La fiche contient peut-être déjà du texte ici.',
-    beyondText: 'Ce que le texte ne corrige pas',
+    beyondText: 'À corriger en dehors du texte',
     save: 'Enregistrer dans l’historique',
     draftNote:
       'Votre brouillon est enregistré sur ce téléphone. Le modifier ne change rien sur Amazon.',

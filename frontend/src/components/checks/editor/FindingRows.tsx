@@ -7,7 +7,8 @@ import { useFindingText } from '../../../hooks/audit/useFindingText';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { AppText, Button, Column, Icon, Row, Touchable, type IconName } from '../../common';
 import { SEVERITY_TONES } from '../FindingCard';
-import { FindingDetails, OmittedPhrases, type FindingProps } from '../FindingDetails';
+import { FindingDetails, type FindingProps } from '../FindingDetails';
+import { OmittedPhrases } from '../SuggestedText';
 
 const SEVERITY_ICONS: Record<Severity, IconName> = {
   high: 'alert-circle',

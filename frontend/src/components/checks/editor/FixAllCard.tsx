@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { DraftAudit } from '../../../hooks/checks/useDraftAudit';
 import { Button, Card, Dialog, Notice } from '../../common';
-import { OmittedPhrases } from '../FindingDetails';
 import { ListingChanges } from '../ListingChanges';
+import { OmittedPhrases } from '../SuggestedText';
 import type { DraftProps } from './EditorScreen';
 import { ScoreComparison } from './ScoreComparison';
 

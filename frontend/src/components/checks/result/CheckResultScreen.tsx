@@ -1,13 +1,11 @@
 import { AUDIT_CATEGORIES, type AuditCategory } from '@shelfgrade/core/audit';
-import { hasEdits, openDraft, TOP_FINDING_COUNT, type ListingCheck } from '@shelfgrade/core/checks';
+import { TOP_FINDING_COUNT, type ListingCheck } from '@shelfgrade/core/checks';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useListingDraft } from '../../../hooks/checks/useListingDraft';
-import { useOpenListingEditor } from '../../../hooks/checks/useOpenListingEditor';
 import { useShareReport } from '../../../hooks/checks/useShareReport';
-import { Button, Column, IconButton, SectionHeader } from '../../common';
+import { Column, IconButton, SectionHeader } from '../../common';
 import { Screen } from '../../layout';
 import { FindingCard } from '../FindingCard';
 import { AdditionsDialog, getAddableFields } from './AdditionsDialog';
@@ -16,6 +14,7 @@ import { CategorySection } from './CategorySection';
 import { CheckActions } from './CheckActions';
 import { CheckNotices } from './CheckNotices';
 import { MissingTerms } from './MissingTerms';
+import { OpenEditorButton } from './OpenEditorButton';
 import { RecheckRow } from './RecheckRow';
 import { ScoreHistory } from './ScoreHistory';
 import { ScoreSummary } from './ScoreSummary';
@@ -23,23 +22,6 @@ import { ScoreSummary } from './ScoreSummary';
 export interface CheckProps {
   jobId: string;
   check: ListingCheck;
-}
-
-function OpenEditorButton({ jobId, check }: CheckProps): ReactNode {
-  const { t } = useTranslation();
-  const { productKey, listing, context, asin, sku } = check;
-  const [storedDraft] = useListingDraft(productKey);
-  const openEditor = useOpenListingEditor();
-  const label = t(check.result.findings.length > 0 ? 'checks.result.fix' : 'checks.result.edit');
-  return (
-    <Button
-      icon="construct"
-      label={
-        hasEdits(openDraft({ listing, context }, storedDraft)) ? t('checks.editor.resume') : label
-      }
-      onPress={() => openEditor(listing, { productKey, context, check: { jobId, asin, sku } })}
-    />
-  );
 }
 
 export function CheckResultScreen({ jobId, check }: CheckProps): ReactNode {
@@ -50,6 +32,9 @@ export function CheckResultScreen({ jobId, check }: CheckProps): ReactNode {
   const sectionOffsets = useRef<Partial<Record<AuditCategory, number>>>({});
   const [additionCategory, setAdditionCategory] = useState<AuditCategory>();
   const { listing, context, result } = check;
+  const topFindings = result.findings.slice(0, TOP_FINDING_COUNT);
+  // The title's findings share one suggested title, which is shown once.
+  const firstTitleFinding = topFindings.find(({ field }) => field === 'title');
 
   function openCategory(category: AuditCategory): void {
     if (
@@ -82,9 +67,15 @@ export function CheckResultScreen({ jobId, check }: CheckProps): ReactNode {
       <RecheckRow jobId={jobId} check={check} />
       <CheckNotices check={check} />
       <CategoryGrid result={result} onSelect={openCategory} />
-      {result.findings.length > 0 && <SectionHeader title={t('checks.result.startHere')} />}
-      {result.findings.slice(0, TOP_FINDING_COUNT).map((finding) => (
-        <FindingCard key={finding.id} finding={finding} listing={listing} context={context} />
+      {topFindings.length > 0 && <SectionHeader title={t('checks.result.startHere')} />}
+      {topFindings.map((finding) => (
+        <FindingCard
+          key={finding.id}
+          finding={finding}
+          listing={listing}
+          context={context}
+          isInitiallyExpanded={finding.field !== 'title' || finding === firstTitleFinding}
+        />
       ))}
       <MissingTerms terms={result.missingTerms} />
       <ScoreHistory check={check} />
