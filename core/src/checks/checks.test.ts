@@ -89,7 +89,7 @@ describe('getQuoteExcerpts', () => {
 
     expect(excerpts).toMatchObject([
       {
-        text: '… here. Plain words here. Plain words here. Top deal, best price. More words follow. More words …',
+        text: '… here. Plain words here. Plain words here. Top deal, best price. More words follow. More words follow. More …',
       },
     ]);
     expect(

@@ -44,13 +44,15 @@ export const listingDraftSchema = z.object({
   check: z
     .object({ jobId: z.string(), asin: z.string().optional(), sku: z.string().optional() })
     .optional(),
+  /** The job that generated `originalListing`, where a model did. */
+  generatorJobId: z.string().optional(),
   /** The AI rewrite whose text is in the draft. */
   rewriteJobId: z.string().optional(),
   /** Oldest first. */
   steps: z.array(stepSchema),
 });
 export type ListingDraft = z.infer<typeof listingDraftSchema>;
-export type DraftSource = Pick<ListingDraft, 'listing' | 'context' | 'check'>;
+export type DraftSource = Pick<ListingDraft, 'listing' | 'context' | 'check' | 'generatorJobId'>;
 
 export function hasEdits(draft: ListingDraft): boolean {
   return getChangedFields(draft.originalListing, draft.listing).length > 0;

@@ -73,10 +73,6 @@ describe('a draft', () => {
     });
   });
 
-  it('ends bullet points with headers at a last sentence without one', () => {
-    expect(parseListingText([title, ...bullets, description].join('\n'))).toEqual(draft);
-  });
-
   it('keeps a second list as the description', () => {
     expect(parseListingText(`${title}\n• Cold\n• Light\n\n- Steel\n- 340 g`).description).toBe(
       '- Steel\n- 340 g',

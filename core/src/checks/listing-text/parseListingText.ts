@@ -6,8 +6,6 @@ import { hasTitleLabel, splitSections } from './sections';
 /** More or longer lines than these are a description. */
 const MAX_UNMARKED_BULLET_COUNT = 10;
 const MAX_UNMARKED_BULLET_LENGTH = 700;
-/** A leading symbol, or a few words before a colon or dash. */
-const BULLET_HEADER_PATTERN = /^(?:[^\p{L}\p{N}<]|[^.:<]{2,70}(?::| [-–—] ))/u;
 /** A document's own heading, date and author may precede the title label. */
 const MAX_PREAMBLE_LINE_COUNT = 10;
 /** Emojis and check marks are no markers: they are part of the text, and the audit reports them. */
@@ -27,28 +25,16 @@ function isMarked(line: string): boolean {
   return LIST_MARKER_PATTERN.test(line);
 }
 
-/** Where no layout separates the two, a description differs from the bullet points in length or form. */
+/** Where no layout separates the two, the description is what follows five lines, or a far longer one. */
 function countLeadingBullets(textLines: string[]): number {
-  const descriptionIndex = textLines.findIndex((line, index) => {
-    const bullets = textLines.slice(0, index);
-    const isFarLonger =
-      index > 0 &&
-      line.length >
-        Math.max(MAX_BULLET_LENGTH, 2 * Math.max(...bullets.map(({ length }) => length)));
-    if (
-      isFarLonger ||
-      line.length > MAX_UNMARKED_BULLET_LENGTH ||
-      index >= MAX_UNMARKED_BULLET_COUNT
-    ) {
-      return true;
-    }
-    const hasHeaders = index > 1 && bullets.every((bullet) => BULLET_HEADER_PATTERN.test(bullet));
-    const hasHeader = BULLET_HEADER_PATTERN.test(line);
-    return index < RECOMMENDED_BULLET_COUNT
-      ? hasHeaders && !hasHeader && index === textLines.length - 1 && line.endsWith('.')
-      : !(hasHeaders && hasHeader);
-  });
-  return descriptionIndex < 0 ? textLines.length : descriptionIndex;
+  const lengths = textLines.slice(0, RECOMMENDED_BULLET_COUNT).map(({ length }) => length);
+  const descriptionIndex = lengths.findIndex(
+    (length, index) =>
+      length > MAX_UNMARKED_BULLET_LENGTH ||
+      (index === textLines.length - 1 &&
+        length > Math.max(MAX_BULLET_LENGTH, 2 * Math.max(...lengths.slice(0, index)))),
+  );
+  return descriptionIndex < 0 ? lengths.length : descriptionIndex;
 }
 
 /** Returns the index of the first line after the bullet points in text that has no labels. */

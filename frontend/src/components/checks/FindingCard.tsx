@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFindingText } from '../../hooks/audit/useFindingText';
 import { MIN_TOUCH_SIZE, spacing, type Tone } from '../../theme';
-import { AppText, Card, Icon, Row, Tag, Touchable } from '../common';
+import { AppText, Card, Icon, Row, Tag, Touchable, type IconName } from '../common';
 import { FindingDetails, type FindingProps } from './FindingDetails';
 
 export const SEVERITY_TONES: Record<Severity, Tone> = {
@@ -12,6 +12,16 @@ export const SEVERITY_TONES: Record<Severity, Tone> = {
   medium: 'warning',
   low: 'info',
 };
+
+const SEVERITY_ICONS: Record<Severity, IconName> = {
+  high: 'alert-circle',
+  medium: 'warning',
+  low: 'information-circle',
+};
+
+export function SeverityIcon({ severity }: { severity: Severity }): ReactNode {
+  return <Icon name={SEVERITY_ICONS[severity]} color={SEVERITY_TONES[severity]} />;
+}
 
 interface FindingCardProps extends FindingProps {
   isInitiallyExpanded?: boolean;
@@ -31,6 +41,7 @@ export function FindingCard({
     <Card gap="none" stripeTone={SEVERITY_TONES[finding.severity]} style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <Row style={styles.header}>
+          <SeverityIcon severity={finding.severity} />
           <AppText variant="subheading" fill>
             {getFindingText(finding).headline}
           </AppText>

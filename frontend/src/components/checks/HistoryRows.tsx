@@ -6,11 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import {
-  getEditorRoute,
-  useLastDraftKey,
-  useListingDraft,
-} from '../../hooks/checks/useListingDraft';
+import { getEditorRoute } from '../../hooks/checks/editorRoutes';
+import { useLastDraftKey, useListingDraft } from '../../hooks/checks/useListingDraft';
 import { useErrorMessage } from '../../hooks/common/useErrorMessage';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { spacing } from '../../theme';

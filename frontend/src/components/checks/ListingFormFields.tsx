@@ -1,13 +1,12 @@
 import {
   listingFormErrorSchema,
   type ListingFormField,
-  type ListingFormOutput,
   type ListingFormValues,
 } from '@shelfgrade/core/checks';
 import { MAX_TEXT_LENGTH } from '@shelfgrade/core/limits';
 import { MAX_LISTING_BULLET_COUNT } from '@shelfgrade/core/listing';
 import type { ReactNode } from 'react';
-import { Controller, type Control } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '../common';
 
@@ -38,18 +37,13 @@ export function useListingFormError(): (message: string | undefined) => string |
   };
 }
 
-interface ListingFormFieldsProps {
-  control: Control<ListingFormValues, unknown, ListingFormOutput>;
-  names: readonly ListingFormField[];
-}
-
-export function ListingFormFields({ control, names }: ListingFormFieldsProps): ReactNode {
+/** The inputs `names` of the surrounding FormProvider, whose schema is `listingFormSchema`. */
+export function ListingFormFields({ names }: { names: readonly ListingFormField[] }): ReactNode {
   const { t } = useTranslation();
   const getError = useListingFormError();
   return names.map((name) => (
-    <Controller
+    <Controller<ListingFormValues>
       key={name}
-      control={control}
       name={name}
       render={({ field, fieldState }) => (
         <TextField

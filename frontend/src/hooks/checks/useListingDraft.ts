@@ -4,13 +4,7 @@ import { useDraft } from '../common/useDraft';
 
 const productKeySchema = z.string();
 
-export function getListingDraftName(productKey: string): string {
-  return `listing/${productKey}`;
-}
-
-export function getEditorRoute(productKey: string): string {
-  return `/drafts/${productKey}`;
-}
+export const LISTING_DRAFT_PREFIX = 'listing/';
 
 /** The product whose draft was edited last. */
 export function useLastDraftKey(): ReturnType<typeof useDraft<string>> {
@@ -19,7 +13,7 @@ export function useLastDraftKey(): ReturnType<typeof useDraft<string>> {
 
 /** The editor's draft of one product, which stays on the device until sign-out. */
 export function useListingDraft(productKey: string): ReturnType<typeof useDraft<ListingDraft>> {
-  const [draft, setDraft] = useDraft(getListingDraftName(productKey), listingDraftSchema);
+  const [draft, setDraft] = useDraft(LISTING_DRAFT_PREFIX + productKey, listingDraftSchema);
   const [lastDraftKey, setLastDraftKey] = useLastDraftKey();
   return [
     draft,

@@ -103,6 +103,7 @@ export const checks: typeof english = {
     checkedAt: 'Geprüft: {{age}}',
     recheck: 'Erneut prüfen',
     startHere: 'Damit anfangen',
+    allAreas: 'Alle sechs Bereiche im Detail',
     fix: 'Listing verbessern',
     edit: 'Listing bearbeiten',
     share: 'Bericht teilen',

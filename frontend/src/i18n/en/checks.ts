@@ -101,6 +101,7 @@ export const checks = {
     checkedAt: 'Checked {{age}}',
     recheck: 'Check again',
     startHere: 'Start here',
+    allAreas: 'All six areas in detail',
     fix: 'Fix this listing',
     edit: 'Edit this listing',
     share: 'Share report',

@@ -103,6 +103,7 @@ export const checks: typeof english = {
     checkedAt: 'Vérifiée {{age}}',
     recheck: 'Relancer',
     startHere: 'Commencez ici',
+    allAreas: 'Les six domaines en détail',
     fix: 'Corriger cette fiche',
     edit: 'Modifier cette fiche',
     share: 'Partager le rapport',

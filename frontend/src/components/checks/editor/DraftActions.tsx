@@ -17,10 +17,11 @@ export function DraftActions({
 }: DraftProps & { audit: DraftAudit }): ReactNode {
   const { t } = useTranslation();
   const { getFindingText } = useFindingText();
-  const createCheck = useCreateJob(listingCheckContract, (job) =>
-    router.dismissTo(getJobRoute(job)),
-  );
   const { listing, check } = draft;
+  const createCheck = useCreateJob(listingCheckContract, (job) => {
+    onChange({ ...draft, originalListing: listing, steps: [] });
+    router.dismissTo(getJobRoute(job));
+  });
   const otherFindings = audit.result.findings.filter(({ field }) => !isTextField(field));
   return (
     <>
@@ -35,6 +36,7 @@ export function DraftActions({
         <Button
           variant="outlined"
           label={t('checks.editor.save')}
+          isDisabled={listing.title.trim() === ''}
           isLoading={createCheck.isPending}
           onPress={() =>
             createCheck.mutate({ source: 'text', listing, previousJobId: check?.jobId })

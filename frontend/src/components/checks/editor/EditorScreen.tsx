@@ -7,11 +7,11 @@ import { useDraftAudit } from '../../../hooks/checks/useDraftAudit';
 import { IconButton } from '../../common';
 import { Screen } from '../../layout';
 import { DraftActions } from './DraftActions';
+import { DraftAiNote } from './DraftAiNote';
 import { DraftScore } from './DraftScore';
 import { EditorFooter } from './EditorFooter';
 import { FieldEditor } from './FieldEditor';
 import { FixAllCard } from './FixAllCard';
-import { RewriteNote } from './RewriteResult';
 
 export interface DraftProps {
   draft: ListingDraft;
@@ -25,6 +25,7 @@ export function EditorScreen({
   const { t } = useTranslation();
   const { draft, onChange } = draftProps;
   const audit = useDraftAudit(draft);
+  const aiJobId = draft.rewriteJobId ?? draft.generatorJobId;
   // On a small phone, the score and the footer together leave no room for a field above the keyboard.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
@@ -42,7 +43,7 @@ export function EditorScreen({
       pinned={<DraftScore audit={audit} />}
       footer={!isKeyboardVisible && <EditorFooter productKey={productKey} {...draftProps} />}
     >
-      {draft.rewriteJobId !== undefined && <RewriteNote jobId={draft.rewriteJobId} />}
+      {aiJobId !== undefined && <DraftAiNote jobId={aiJobId} />}
       <FixAllCard audit={audit} {...draftProps} />
       {TEXT_FIELDS.map((field) => (
         <FieldEditor key={field} field={field} audit={audit} {...draftProps} />

@@ -1,20 +1,13 @@
 import type { AcceptedFix } from '@shelfgrade/core/checks';
-import type { Severity } from '@shelfgrade/core/rules';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFindingText } from '../../../hooks/audit/useFindingText';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
-import { AppText, Button, Column, Icon, Row, Touchable, type IconName } from '../../common';
-import { SEVERITY_TONES } from '../FindingCard';
+import { AppText, Button, Column, Icon, Row, Touchable } from '../../common';
+import { SeverityIcon } from '../FindingCard';
 import { FindingDetails, type FindingProps } from '../FindingDetails';
 import { OmittedPhrases } from '../SuggestedText';
-
-const SEVERITY_ICONS: Record<Severity, IconName> = {
-  high: 'alert-circle',
-  medium: 'warning',
-  low: 'information-circle',
-};
 
 interface FindingRowProps extends FindingProps {
   isFixable: boolean;
@@ -36,10 +29,7 @@ export function FindingRow({ isFixable, onAccept, ...detailProps }: FindingRowPr
           onPress={() => setIsExpanded(!isExpanded)}
         >
           <Row>
-            <Icon
-              name={SEVERITY_ICONS[finding.severity]}
-              color={SEVERITY_TONES[finding.severity]}
-            />
+            <SeverityIcon severity={finding.severity} />
             <Column fill gap="none">
               <AppText>{headline}</AppText>
               <Row gap="xs">

@@ -1,15 +1,10 @@
-import {
-  listingRewriteContract,
-  openDraft,
-  replaceDraftText,
-  type ListingRewrite,
-} from '@shelfgrade/core/checks';
+import { openDraft, replaceDraftText, type ListingRewrite } from '@shelfgrade/core/checks';
 import type { Job } from '@shelfgrade/core/jobs';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getEditorRoute, useListingDraft } from '../../../hooks/checks/useListingDraft';
-import { useJob } from '../../../hooks/jobs/useJob';
+import { getEditorRoute } from '../../../hooks/checks/editorRoutes';
+import { useListingDraft } from '../../../hooks/checks/useListingDraft';
 import { AiNote } from '../../ai/AiNote';
 import { AppText, Button, Card, Row } from '../../common';
 import { ListingChanges } from '../ListingChanges';
@@ -61,10 +56,4 @@ export function RewriteActions({
       <Button fill label={t('checks.rewrite.accept')} onPress={acceptRewrite} />
     </Row>
   );
-}
-
-/** The AI note of a draft that holds the text of the rewrite `jobId`. */
-export function RewriteNote({ jobId }: { jobId: string }): ReactNode {
-  const { data } = useJob(listingRewriteContract, jobId);
-  return <AiNote targetType="job" targetId={jobId} isReported={data?.job.isReported ?? false} />;
 }

@@ -10,7 +10,7 @@ import {
   type ListingFormOutput,
 } from '@shelfgrade/core/checks';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
@@ -50,10 +50,8 @@ export function PasteScreen(): ReactNode {
   const [textError, setTextError] = useState<string>();
   const parsedListing = useMemo(() => parseListingText(text), [text]);
   const createCheck = useCreateJob(listingCheckContract);
-  const { control, handleSubmit, reset, subscribe } = useForm({
-    resolver: zodResolver(listingFormSchema),
-    defaultValues: storedValues,
-  });
+  const form = useForm({ resolver: zodResolver(listingFormSchema), defaultValues: storedValues });
+  const { handleSubmit, reset, subscribe } = form;
 
   useEffect(
     () =>
@@ -147,7 +145,9 @@ export function PasteScreen(): ReactNode {
         ) : (
           <>
             <AppText color="neutral">{t('checks.paste.fieldsHint')}</AppText>
-            <ListingFormFields control={control} names={LISTING_FORM_FIELDS} />
+            <FormProvider {...form}>
+              <ListingFormFields names={LISTING_FORM_FIELDS} />
+            </FormProvider>
           </>
         )}
       </Card>

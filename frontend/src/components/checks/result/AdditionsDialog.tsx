@@ -8,13 +8,15 @@ import {
   type ListingFormOutput,
 } from '@shelfgrade/core/checks';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFindingText } from '../../../hooks/audit/useFindingText';
 import { useRecheck } from '../../../hooks/checks/useRecheck';
 import { AppText, Button, Dialog, ErrorNotice } from '../../common';
 import { ListingFormFields } from '../ListingFormFields';
 import type { CheckProps } from './CheckResultScreen';
+
+const additionsFormSchema = listingFormSchema.partial();
 
 /** The fields of each category that can be unknown, the decisive one first. */
 export const CATEGORY_FIELDS: Record<AuditCategory, ListingFormField[]> = {
@@ -39,6 +41,7 @@ export function getAddableFields(
 
 interface AdditionsDialogProps extends CheckProps {
   category: AuditCategory;
+  isOpen: boolean;
   onClose: () => void;
 }
 
@@ -47,20 +50,20 @@ export function AdditionsDialog({
   jobId,
   check,
   category,
-  onClose,
+  ...dialogProps
 }: AdditionsDialogProps): ReactNode {
   const { t } = useTranslation();
   const { getCategoryName } = useFindingText();
   const { asin, listing } = check;
   const names = getAddableFields(check, category);
   const recheck = useRecheck();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(listingFormSchema),
-    defaultValues: toListingFormValues(listing),
+  const listingValues = toListingFormValues(listing);
+  const form = useForm({
+    resolver: zodResolver(additionsFormSchema),
+    defaultValues: Object.fromEntries(names.map((name) => [name, listingValues[name]])),
   });
 
-  function submitAdditions(values: ListingFormOutput): void {
-    const additions = Object.fromEntries(names.map((name) => [name, values[name]]));
+  function submitAdditions(additions: Partial<ListingFormOutput>): void {
     recheck.mutate(
       asin
         ? {
@@ -74,19 +77,20 @@ export function AdditionsDialog({
 
   return (
     <Dialog
-      isOpen
+      {...dialogProps}
       title={getCategoryName(category)}
-      onClose={onClose}
       actions={
         <Button
           label={t('checks.additions.submit')}
           isLoading={recheck.isPending}
-          onPress={() => void handleSubmit(submitAdditions)()}
+          onPress={() => void form.handleSubmit(submitAdditions)()}
         />
       }
     >
       <AppText color="neutral">{t('checks.additions.explanation')}</AppText>
-      <ListingFormFields control={control} names={names} />
+      <FormProvider {...form}>
+        <ListingFormFields names={names} />
+      </FormProvider>
       <ErrorNotice error={recheck.error} />
     </Dialog>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFindingText } from '../../../hooks/audit/useFindingText';
 import { spacing } from '../../../theme';
-import { AppText, Button, Card, Icon, IconTile, Row, Tag } from '../../common';
+import { AppText, Button, Card, Column, Icon, IconTile, Row, Tag } from '../../common';
 import { FindingCard } from '../FindingCard';
 import { CATEGORY_FIELDS, getAddableFields } from './AdditionsDialog';
 import { CATEGORY_ICONS, getCategoryTone } from './CategoryGrid';
@@ -34,7 +34,7 @@ export function CategorySection({ check, category, onAdd }: CategorySectionProps
       : 'checks.additions.notPasted',
   );
   return (
-    <>
+    <Column>
       <Row style={styles.header}>
         <IconTile icon={CATEGORY_ICONS[category]} tone={tone} size={32} />
         <AppText role="heading" variant="heading" fill>
@@ -81,7 +81,7 @@ export function CategorySection({ check, category, onAdd }: CategorySectionProps
           />
         </Card>
       )}
-    </>
+    </Column>
   );
 }
 

@@ -2,10 +2,11 @@ import { AUDIT_CATEGORIES, type AuditCategory } from '@shelfgrade/core/audit';
 import { TOP_FINDING_COUNT, type ListingCheck } from '@shelfgrade/core/checks';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useShareReport } from '../../../hooks/checks/useShareReport';
-import { Column, IconButton, SectionHeader } from '../../common';
+import { AppText, IconButton, SectionHeader } from '../../common';
 import { Screen } from '../../layout';
 import { FindingCard } from '../FindingCard';
 import { AdditionsDialog, getAddableFields } from './AdditionsDialog';
@@ -29,7 +30,7 @@ export function CheckResultScreen({ jobId, check }: CheckProps): ReactNode {
   const shareReport = useShareReport(check);
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
-  const sectionOffsets = useRef<Partial<Record<AuditCategory, number>>>({});
+  const sections = useRef<Partial<Record<AuditCategory, View | null>>>({});
   const [additionCategory, setAdditionCategory] = useState<AuditCategory>();
   const { listing, context, result } = check;
   const topFindings = result.findings.slice(0, TOP_FINDING_COUNT);
@@ -43,10 +44,9 @@ export function CheckResultScreen({ jobId, check }: CheckProps): ReactNode {
     ) {
       setAdditionCategory(category);
     } else {
-      scrollView.current?.scrollTo({
-        y: sectionOffsets.current[category],
-        animated: !isMotionReduced,
-      });
+      sections.current[category]?.measure((_x, y) =>
+        scrollView.current?.scrollTo({ y, animated: !isMotionReduced }),
+      );
     }
   }
 
@@ -79,11 +79,15 @@ export function CheckResultScreen({ jobId, check }: CheckProps): ReactNode {
       ))}
       <MissingTerms terms={result.missingTerms} />
       <ScoreHistory check={check} />
+      <AppText role="heading" variant="title">
+        {t('checks.result.allAreas')}
+      </AppText>
       {AUDIT_CATEGORIES.map((category) => (
-        <Column
+        <View
           key={category}
-          onLayout={({ nativeEvent }) => {
-            sectionOffsets.current[category] = nativeEvent.layout.y;
+          collapsable={false}
+          ref={(view) => {
+            sections.current[category] = view;
           }}
         >
           <CategorySection
@@ -91,17 +95,16 @@ export function CheckResultScreen({ jobId, check }: CheckProps): ReactNode {
             category={category}
             onAdd={() => setAdditionCategory(category)}
           />
-        </Column>
+          <AdditionsDialog
+            jobId={jobId}
+            check={check}
+            category={category}
+            isOpen={category === additionCategory}
+            onClose={() => setAdditionCategory(undefined)}
+          />
+        </View>
       ))}
       <CheckActions check={check} />
-      {additionCategory && (
-        <AdditionsDialog
-          jobId={jobId}
-          check={check}
-          category={additionCategory}
-          onClose={() => setAdditionCategory(undefined)}
-        />
-      )}
     </Screen>
   );
 }
