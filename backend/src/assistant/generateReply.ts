@@ -82,11 +82,11 @@ export async function generateReply(
   ];
   const outputs: ToolOutput[] = [];
 
-  for (let stepNumber = 1; stepNumber <= MAX_STEP_COUNT; stepNumber += 1) {
+  for (let stepNumber = 1; stepNumber < MAX_STEP_COUNT; stepNumber += 1) {
     const reply = await context.ai.completeChat({
       ...request,
       messages,
-      allowsToolCalls: stepNumber < MAX_STEP_COUNT,
+      allowsToolCalls: true,
     });
     if (reply.toolCalls.length === 0) {
       return buildReply(reply.text, outputs);
@@ -107,5 +107,9 @@ export async function generateReply(
       outputs.push(output);
     }
   }
-  throw new AppError('aiOutputRejected');
+  const finalReply = await context.ai.completeChat({ ...request, messages, allowsToolCalls: false });
+if (finalReply.toolCalls.length > 0) {
+throw new AppError('aiOutputRejected');
+}
+return buildReply(finalReply.text, outputs);
 }

@@ -206,8 +206,6 @@ export const assistant: typeof english = {
     textRequired: 'Beschreiben Sie, was Sie erreichen möchten.',
     positiveNumber: 'Geben Sie eine Zahl über 0 ein.',
     invalidNumber: 'Geben Sie eine Zahl von 0 bis {{max, number}} ein.',
-    ambiguousNumber:
-      'Das lässt sich auf zwei Arten lesen. Lassen Sie das Tausendertrennzeichen weg.',
     invalidDate: 'Geben Sie Tag, Monat und Jahr ein, etwa 31.03.2027.',
   },
   proposal: {

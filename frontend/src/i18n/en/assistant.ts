@@ -200,7 +200,6 @@ export const assistant = {
     textRequired: 'Say what you want to achieve.',
     positiveNumber: 'Enter a number above 0.',
     invalidNumber: 'Enter a number from 0 to {{max, number}}.',
-    ambiguousNumber: 'This could be read in two ways. Leave out the thousands separator.',
     invalidDate: 'Enter day, month and year, such as 31/03/2027.',
   },
   proposal: {

@@ -212,7 +212,6 @@ export const assistant: typeof english = {
     textRequired: 'Décrivez ce que vous voulez atteindre.',
     positiveNumber: 'Saisissez un nombre supérieur à 0.',
     invalidNumber: 'Saisissez un nombre entre 0 et {{max, number}}.',
-    ambiguousNumber: 'Ce nombre peut se lire de deux façons. Retirez le séparateur de milliers.',
     invalidDate: 'Saisissez le jour, le mois et l’année, par exemple 31/03/2027.',
   },
   proposal: {

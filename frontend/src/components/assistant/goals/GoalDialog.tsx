@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSaveGoal } from '../../../hooks/assistant/useGoals';
+import { useInputFormatters } from '../../../hooks/calculators/useInputFormatters';
 import { useDraft } from '../../../hooks/common/useDraft';
 import { useFormatters } from '../../../hooks/common/useFormatters';
 import { useLanguage } from '../../../hooks/common/useLanguage';
@@ -64,7 +65,8 @@ interface GoalDialogProps {
 export function GoalDialog({ goalId, goal, onClose }: GoalDialogProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatDate } = useFormatters();
+const { formatNumberInput } = useInputFormatters();
   const [usualMarketplace] = useMarketplace();
   const [draft, setDraft] = useDraft(
     `assistant.goal.${goal ? goalId : 'new'}`,
@@ -72,8 +74,6 @@ export function GoalDialog({ goalId, goal, onClose }: GoalDialogProps): ReactNod
   );
   const saveGoal = useSaveGoal();
 
-  const formatAmount = (value: number | undefined): string =>
-    value === undefined || Number.isInteger(value) ? String(value ?? '') : formatNumber(value, 2);
   const { control, handleSubmit, setValue, getValues } = useForm<
     GoalFormValues,
     unknown,
@@ -84,8 +84,8 @@ export function GoalDialog({ goalId, goal, onClose }: GoalDialogProps): ReactNod
       text: goal?.text ?? '',
       metric: goal?.metric ?? 'revenue',
       marketplace: goal ? (goal.marketplace ?? 'all') : usualMarketplace,
-      targetValue: formatAmount(goal?.targetValue),
-      manualValue: formatAmount(goal?.manualValue),
+      targetValue: formatNumberInput(goal?.targetValue) ?? '',
+      manualValue: formatNumberInput(goal?.manualValue) ?? '',
       dueDate: goal?.dueDate ? formatDate(goal.dueDate, NUMERIC_DATE_FORMAT) : '',
     },
   });
