@@ -1,10 +1,14 @@
 import { AppError } from '@shelfgrade/core/errors';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { waitForAbort } from './fakes/voice';
 import { advanceTime, renderApp } from './renderApp';
+
+// Reanimated's mock lacks this hook.
+const frameCallback = { setActive: jest.fn() };
+require('react-native-reanimated/mock').useFrameCallback = () => frameCallback;
 
 const BRIEFING = {
   changes: [{ kind: 'sales', marketplace: 'DE', revenue: 548, previousRevenue: 690 }],
@@ -58,7 +62,17 @@ describe('the orb', () => {
     expect(voice.speakText).toHaveBeenCalledWith('Daily sales in Germany fell from €690 to €548. Start here: Get your offer shown again. Steel Bottle, Germany.', 'en', expect.anything());
   });
 
-  it('stays asleep after an early release', async () => {
+  it('stops animating while another tab is open', async () => {
+await renderAssistant();
+expect(frameCallback.setActive).toHaveBeenLastCalledWith(true);
+
+fireEvent.press(screen.getByRole('tab', { name: 'Tools' }));
+await advanceTime(50);
+
+expect(frameCallback.setActive).toHaveBeenLastCalledWith(false);
+});
+
+it('stays asleep after an early release', async () => {
     await renderAssistant();
 
     await pressOrb([State.BEGAN, State.FAILED]);

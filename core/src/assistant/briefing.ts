@@ -67,7 +67,9 @@ interface BriefingInput {
 }
 
 /** A listing with a score, from the seller's offers or from a check. */
-interface ScoredListing extends ProductStep {
+interface ScoredListing {
+  title: string;
+  marketplace: Marketplace;
   score: number;
   asin?: string;
   jobId?: string;
@@ -82,7 +84,7 @@ function scoreOffer({ title, marketplace, asin, audit }: Offer): ScoredListing[]
   return audit
     ? [
         {
-          productName: shortenTitle(title),
+          title,
           marketplace,
           asin,
           score: audit.score,
@@ -98,7 +100,7 @@ function scoreOtherChecks({ checks, offers }: BriefingInput): ScoredListing[] {
   return checks
     .filter(({ asin }) => asin === undefined || !ownAsins.has(asin))
     .map(({ title, marketplace, score, jobId, scoreChange, checkedAtMs }) => ({
-      productName: shortenTitle(title),
+      title,
       marketplace,
       score,
       jobId,
@@ -157,9 +159,14 @@ function getAlertChanges({ alerts, newAlertCount, nowMs }: BriefingInput): Brief
 
 function getScoreChanges(input: BriefingInput): BriefingChange[] {
   return [...input.offers.flatMap(scoreOffer), ...scoreOtherChecks(input)]
-    .flatMap(({ productName, score, lastChange }) =>
+    .flatMap(({ title, score, lastChange }) =>
       lastChange?.points && lastChange.changedAtMs >= input.nowMs - BRIEFING_PERIOD_MS
-        ? { kind: 'score' as const, productName, score, scoreChange: lastChange.points }
+        ? {
+            kind: 'score' as const,
+            productName: shortenTitle(title),
+            score,
+            scoreChange: lastChange.points,
+          }
         : [],
     )
     .sort((first, second) => Math.abs(second.scoreChange) - Math.abs(first.scoreChange));
@@ -223,7 +230,13 @@ function getListingSteps(input: BriefingInput): BriefingStep[] {
     input.offers.length > 0
       ? groupOffersByProduct(weakOffers).flatMap(({ offers }) => scoreOffer(offers[0]))
       : scoreOtherChecks(input).filter(({ score }) => score < GOOD_SCORE);
-  return listings.map(({ lastChange, ...listing }) => ({ kind: 'improveListing', ...listing }));
+  return listings
+    .slice(0, STEP_COUNT)
+    .map(({ title, lastChange, ...listing }) => ({
+      kind: 'improveListing',
+      productName: shortenTitle(title),
+      ...listing,
+    }));
 }
 
 /** A lost link comes first, then whatever costs sales now, then what could add sales. */

@@ -2,10 +2,18 @@ import { expect, it } from 'vitest';
 import { estimateProfit } from './profit';
 
 const NOW_MS = Date.parse('2027-01-07T12:00Z');
-const OFFER = { marketplace: 'DE', fulfilmentChannel: 'fba', price: 119, packageDimensionsCm: [28, 8, 8], packageWeightG: 420 };
+const OFFER = {
+  marketplace: 'DE',
+  fulfilmentChannel: 'fba',
+  price: 119,
+  packageDimensionsCm: [28, 8, 8],
+  packageWeightG: 420,
+};
 
 it('subtracts VAT, the referral fee and the unit cost of an offer that the seller ships', () => {
-  expect(estimateProfit({ marketplace: 'DE', fulfilmentChannel: 'merchant', price: 119 }, 30, NOW_MS)).toMatchObject({ totalFees: 17.85, profit: 52.15, excludesPostage: true });
+  expect(
+    estimateProfit({ marketplace: 'DE', fulfilmentChannel: 'merchant', price: 119 }, 30, NOW_MS),
+  ).toMatchObject({ totalFees: 17.85, profit: 52.15, excludesPostage: true });
 });
 
 it.each([

@@ -25,9 +25,9 @@ const offerFilterSchema = z.strictObject({
     .describe('A SKU, an ASIN, or words of the title in the language of its marketplace.'),
 });
 
-/** Returns the matching offers, those whose findings cost the most sales first. */
+/** Matches each offer on its own, so that a SKU does not bring the other offers of its ASIN. */
 function searchOffers(offers: Offer[], searchText: string): Offer[] {
-  return searchProducts(groupOffersByProduct(offers), searchText).flatMap(
+  return searchProducts(offers.map((offer) => ({ key: offer.sku, offers: [offer] })), searchText).flatMap(
     (product) => product.offers,
   );
 }
@@ -39,8 +39,7 @@ function sortOffers(matches: Offer[], order: z.infer<typeof offerOrderSchema>): 
       return sortByRevenue(matches);
     case 'lowestStock':
       return matches.toSorted((first, second) => getStockKey(first) - getStockKey(second));
-    case 'mostToImprove':
-      return matches;
+    case 'mostToImprove': return groupOffersByProduct(matches).flatMap((product) => product.offers);
   }
 }
 
