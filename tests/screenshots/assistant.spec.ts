@@ -94,6 +94,17 @@ test('the assistant of a linked seller', async ({ page, user }) => {
   await captureWithText(page, 'Measured by', 'goal-form');
 });
 
+test('the charging orb', async ({ page, user }) => {
+  await page.clock.install();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openAssistant(page, user);
+  await page.getByRole('button', { name: 'Wake the assistant' }).hover();
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await page.mouse.down();
+  await page.clock.runFor(750);
+  await page.screenshot({ path: 'output/screenshots/assistant-charging.dark.png' });
+});
+
 test('the empty, failed and offline states of the assistant', async ({ page, user }) => {
   await openAssistant(page, user);
   await wakeAssistant(page);

@@ -28,7 +28,7 @@ interface Question {
 
 function toPromptMessage({ role, text, replyDraft }: ChatMessage): AiChatMessage {
   // The draft is included so that the seller can ask for a change to it.
-  const fullText = replyDraft ? `${text}\n[Attached draft: ${replyDraft}]` : text;
+  const fullText = replyDraft ? `${text}\n[Attached draft: ${replyDraft.text}]` : text;
   return { role, text: truncateText(fullText, MAX_HISTORY_TEXT_LENGTH) };
 }
 
@@ -107,9 +107,13 @@ export async function generateReply(
       outputs.push(output);
     }
   }
-  const finalReply = await context.ai.completeChat({ ...request, messages, allowsToolCalls: false });
-if (finalReply.toolCalls.length > 0) {
-throw new AppError('aiOutputRejected');
-}
-return buildReply(finalReply.text, outputs);
+  const finalReply = await context.ai.completeChat({
+    ...request,
+    messages,
+    allowsToolCalls: false,
+  });
+  if (finalReply.toolCalls.length > 0) {
+    throw new AppError('aiOutputRejected');
+  }
+  return buildReply(finalReply.text, outputs);
 }

@@ -1,4 +1,6 @@
 import { chatMessageSchema, type ChatMessage } from '@shelfgrade/core/assistant';
+import { REPLY_RETENTION_DAYS } from '@shelfgrade/core/replies';
+import { DAY_MS } from '@shelfgrade/core/time';
 import type { CollectionReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { getUserCollection, runUserTransaction } from '../account/userStore';
 import type { UserContext } from '../dependencies';
@@ -102,9 +104,13 @@ export function storeTurn(
       role: 'assistant',
       proposalId: proposal?.id,
     };
-    transaction.set(collection.doc(questionId), question);
+    // A turn that quotes a buyer expires as the reply tool's jobs do.
+    const expiresAt =
+      reply.replyDraft && new Date(reply.createdAtMs + REPLY_RETENTION_DAYS * DAY_MS);
+    transaction.set(collection.doc(questionId), { ...question, expiresAt });
     transaction.set(collection.doc(replyId), {
       ...reply,
+      expiresAt,
       replyDraftIndex: reply.replyDraft && reply.index,
     });
     if (proposal) {

@@ -13,7 +13,11 @@ async function storeTurns({ context }, turnCount) {
     await storeTurn(
       context,
       { requestId: randomUUID(), text: `Question ${number}` },
-      { text: `Reply ${number}`, sources: [], replyDraft: 'Hello' },
+      {
+        text: `Reply ${number}`,
+        sources: [],
+        replyDraft: { text: 'We are sorry.', buyerText: 'The lid leaks.' },
+      },
     );
   }
 }
@@ -77,6 +81,18 @@ describe('the thread', () => {
       messages: [{ text: 'Reply 1' }, { text: 'Question 1' }],
       nextCursor: null,
     });
+  });
+
+  it('lets a turn with a reply draft expire after 30 days', async () => {
+    const user = await backend.createUser();
+    backend.setNowMs(Date.parse('2027-01-01T00:00Z'));
+
+    await askAssistant(user, 'Reply to this: The lid arrived broken.');
+
+    const { docs } = await getUserReference(user.context).collection('messages').get();
+    expect(docs.map((message) => message.get('expiresAt').toDate())).toEqual(
+      Array(2).fill(new Date('2027-01-31T00:00Z')),
+    );
   });
 
   it('is cleared with its drafts, and the goals stay', async () => {

@@ -8,8 +8,8 @@ const MAX_DRAFT_COUNT = 20;
 /** The target is the chat message or the reply tool's job that holds the draft. */
 export interface RecentReplyDraft extends ReportTarget {
   text: string;
-  /** The review or message that it answers. Unknown for a draft from the chat. */
-  buyerText?: string;
+  /** The review or message that it answers. */
+  buyerText: string;
   /** False for a template that the reply tool used while the model was unavailable. */
   isAiMade: boolean;
   isReported: boolean;
@@ -23,14 +23,20 @@ export async function listRecentReplyDrafts(context: UserContext): Promise<Recen
     listReplyDrafts(context, MAX_DRAFT_COUNT),
   ]);
   const drafts = [
-    ...messages.map(({ id, replyDraft = '', isReported, createdAtMs }): RecentReplyDraft => ({
-      targetType: 'message',
-      targetId: id,
-      text: replyDraft,
-      isAiMade: true,
-      isReported,
-      createdAtMs,
-    })),
+    ...messages.flatMap(({ id, replyDraft, isReported, createdAtMs }): RecentReplyDraft[] =>
+      replyDraft
+        ? [
+            {
+              ...replyDraft,
+              targetType: 'message',
+              targetId: id,
+              isAiMade: true,
+              isReported,
+              createdAtMs,
+            },
+          ]
+        : [],
+    ),
     ...jobDrafts.map(
       ({ jobId, text, request, fallbackReason, isReported, createdAtMs }): RecentReplyDraft => ({
         targetType: 'job',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { goalInputSchema } from './goals';
 
-export const DATA_SOURCE_KINDS = [
+const DATA_SOURCE_KINDS = [
   'sales',
   'alerts',
   'offers',
@@ -14,7 +14,7 @@ export const DATA_SOURCE_KINDS = [
 ] as const;
 
 /** Data that a tool read for a reply. Code records it, so the model cannot misstate it. */
-export const dataSourceSchema = z.object({
+const dataSourceSchema = z.object({
   kind: z.enum(DATA_SOURCE_KINDS),
   isMissing: z.boolean(),
   /** Undefined for data that is always current, such as goals. */
@@ -34,6 +34,6 @@ export const chatMessageSchema = z.object({
   proposalId: z.string().optional(),
   suggestedGoal: goalInputSchema.optional(),
   /** A reply to a buyer that has passed the policy check. */
-  replyDraft: z.string().optional(),
+  replyDraft: z.object({ text: z.string(), buyerText: z.string() }).optional(),
 });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;

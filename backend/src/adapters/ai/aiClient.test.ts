@@ -1,4 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { z } from 'zod';
 import { AI_OUTPUTS } from '../../../../dev/mock-server/ai/aiOutputs';
 import { setUpTestBackend } from '../../../../dev/testing/setUpTestBackend';
@@ -25,6 +27,16 @@ const chatRequest = {
   signal: new AbortController().signal,
 };
 const recording = Buffer.from('transcript:%20Wo%20fange%20ich%20an%3F%20');
+
+function createClientWithShortTimeout(baseUrl) {
+  return createAiClient({
+    baseUrl,
+    apiKey: 'key',
+    textModel: 'text',
+    transcriptionModel: 'speech',
+    timeoutMs: 100,
+  });
+}
 
 it('sends data and images, and returns the structured output', async () => {
   expect(await dependencies.ai.generateObject(objectRequest)).toEqual({
@@ -70,6 +82,17 @@ it("ends a stalled chat when the caller's signal aborts", async () => {
   ).rejects.toMatchObject(AI_UNAVAILABLE);
 });
 
+it('does not wait for a Retry-After that exceeds timeoutMs', async () => {
+  const server = createServer((_request, response) =>
+    response.writeHead(429, { 'retry-after': '3600' }).end(),
+  );
+  onTestFinished(() => void server.close());
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const client = createClientWithShortTimeout(`http://127.0.0.1:${server.address().port}`);
+
+  await expect(client.completeChat(chatRequest)).rejects.toMatchObject(AI_UNAVAILABLE);
+});
+
 it('returns the trimmed transcript of a recording', async () => {
   expect(await dependencies.ai.transcribeAudio(recording, 'de')).toBe('Wo fange ich an?');
 });
@@ -99,13 +122,7 @@ describe.each([
 
   it('throws aiUnavailable when the endpoint stalls past timeoutMs', async () => {
     standIn.faults.push({ service: 'ai', mode: 'stall' });
-    const client = createAiClient({
-      baseUrl: `${standIn.url}/ai/v1`,
-      apiKey: 'key',
-      textModel: 'text',
-      transcriptionModel: 'speech',
-      timeoutMs: 50,
-    });
+    const client = createClientWithShortTimeout(`${standIn.url}/ai/v1`);
 
     await expect(callMethod(client)).rejects.toMatchObject(AI_UNAVAILABLE);
   });

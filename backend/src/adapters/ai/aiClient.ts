@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { AppError } from '@shelfgrade/core/errors';
 import type { Language } from '@shelfgrade/core/marketplaces';
 import * as logger from 'firebase-functions/logger';
@@ -43,6 +44,11 @@ export interface AiClient {
   transcribeAudio: (m4aAudio: Buffer, language: Language) => Promise<string>;
 }
 
+async function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  await once(signal, 'abort');
+  throw signal.reason;
+}
+
 export function createAiClient(options: AiClientOptions): AiClient {
   // The client falls back to OpenAI's own service when baseURL is empty.
   const baseURL = z.url().parse(options.baseUrl);
@@ -50,14 +56,21 @@ export function createAiClient(options: AiClientOptions): AiClient {
   async function callEndpoint<Result>(
     task: string,
     sendRequest: (client: OpenAI, requestOptions: { signal: AbortSignal }) => Promise<Result>,
+    callerSignals: AbortSignal[] = [],
   ): Promise<Result> {
     const { OpenAI: Client } = await import('openai');
     const client = new Client({ baseURL, apiKey: options.apiKey, maxRetries: 1 });
+    const timeoutController = new AbortController();
+    const timer = setTimeout(() => timeoutController.abort(), options.timeoutMs);
+    const signal = AbortSignal.any([timeoutController.signal, ...callerSignals]);
     try {
-      return await sendRequest(client, { signal: AbortSignal.timeout(options.timeoutMs) });
+      // The client ignores `signal` while it waits for a 429's Retry-After, however long that is.
+      return await Promise.race([sendRequest(client, { signal }), rejectOnAbort(signal)]);
     } catch (error) {
       logger.error(`AI task ${task} failed: ${String(error)}`);
       throw new AppError('aiUnavailable', undefined, { cause: error });
+    } finally {
+      clearTimeout(timer);
     }
   }
 
@@ -87,21 +100,25 @@ export function createAiClient(options: AiClientOptions): AiClient {
       }),
 
     completeChat: ({ instructions, messages, tools, allowsToolCalls, signal }) =>
-      callEndpoint('chat', async (client, requestOptions) => {
-        const completion = await client.chat.completions.create(
-          {
-            model: options.textModel,
-            messages: [
-              { role: 'system', content: instructions },
-              ...messages.map(toRequestMessage),
-            ],
-            tools: tools.map(toRequestTool),
-            tool_choice: allowsToolCalls ? 'auto' : 'none',
-          },
-          { signal: AbortSignal.any([requestOptions.signal, signal]) },
-        );
-        return parseChatReply(completion);
-      }),
+      callEndpoint(
+        'chat',
+        async (client, requestOptions) => {
+          const completion = await client.chat.completions.create(
+            {
+              model: options.textModel,
+              messages: [
+                { role: 'system', content: instructions },
+                ...messages.map(toRequestMessage),
+              ],
+              tools: tools.map(toRequestTool),
+              tool_choice: allowsToolCalls ? 'auto' : 'none',
+            },
+            requestOptions,
+          );
+          return parseChatReply(completion);
+        },
+        [signal],
+      ),
 
     transcribeAudio: (m4aAudio, language) =>
       callEndpoint('transcription', async (client, requestOptions) => {

@@ -1,7 +1,7 @@
 import { MAX_TEXT_LENGTH } from '@shelfgrade/core/limits';
 import { languageSchema } from '@shelfgrade/core/marketplaces';
 import { guessLanguage } from '@shelfgrade/core/phrases';
-import { classifyBuyerMessage, REPLY_LANGUAGES } from '@shelfgrade/core/replies';
+import { classifyBuyerMessage, listBlanks, REPLY_LANGUAGES } from '@shelfgrade/core/replies';
 import type { RankedTopic } from '@shelfgrade/core/review-results';
 import { z } from 'zod';
 import { validateDraft } from '../../replies/validateDraft';
@@ -83,6 +83,9 @@ function findDraftProblems(
   if (guessLanguage(text, [language, ...REPLY_LANGUAGES]) !== language) {
     return [`text is not in the language ${language}.`];
   }
+  if (listBlanks(text).length > 0) {
+    return ['text has a blank in square brackets, which the seller cannot fill in here. Omit it.'];
+  }
   return validateDraft(text, language, {
     message: buyerText,
     note: sellerText.replaceAll(buyerText, ''),
@@ -97,13 +100,21 @@ function findDraftProblems(
 const attachDraftTool = defineTool({
   name: 'attach_reply_draft',
   description:
-    'Checks your reply to a review or buyer message against Amazon\'s rules and attaches it for the seller to copy. Amazon has no public review replies, so tell the seller to send it if the buyer writes in. Write in the buyer\'s language; for other languages refer to "Reply to a buyer" under Tools. Offer only what the seller told you to. Never mention the review or ask for one; no incentives, marketing, links or contact details.',
+    'Checks your reply to a review or buyer message against Amazon\'s rules and attaches it for the seller to copy. Amazon has no public review replies, so tell the seller to send it if the buyer writes in. Write in the buyer\'s language; for other languages refer to "Reply to a buyer" under Tools. Offer only what the seller told you to. Never mention the review or ask for one; no blanks, incentives, marketing, links or contact details.',
   inputSchema: draftSchema,
   run: ({ sellerText }, draft) => {
     const problems = findDraftProblems(draft, sellerText);
     return problems.length > 0
       ? { result: { error: 'The draft was discarded. Correct these problems.', problems } }
-      : { result: { isAttached: true }, attachment: { replyDraft: draft.text } };
+      : {
+          result: { isAttached: true },
+          attachment: {
+            replyDraft: {
+              text: draft.text,
+              buyerText: truncateText(draft.buyerText, MAX_QUOTE_LENGTH),
+            },
+          },
+        };
   },
 });
 

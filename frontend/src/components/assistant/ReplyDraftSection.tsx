@@ -33,7 +33,7 @@ function ReplyDraftCard({
       <ListRow
         icon={isFromChat ? 'sparkles' : 'chatbubbles'}
         tone={isFromChat ? 'primary' : 'warning'}
-        title={draft.buyerText ?? t('assistant.drafts.fromChat')}
+        title={draft.buyerText}
         maxTitleLines={2}
         description={formatDateTime(draft.createdAtMs)}
         onPress={

@@ -160,7 +160,7 @@ export const assistant: typeof english = {
   },
   drafts: {
     draft: 'Antwortentwurf',
-    fromChat: 'Aus der Unterhaltung',
+    replyTo: 'Antwort auf „{{buyerText}}“',
     passedPolicyCheck: 'Richtlinienprüfung bestanden',
     emptyTitle: 'Noch keine Entwürfe',
     emptyMessage:

@@ -155,7 +155,7 @@ export const assistant = {
   },
   drafts: {
     draft: 'Reply draft',
-    fromChat: 'From the conversation',
+    replyTo: 'Reply to “{{buyerText}}”',
     passedPolicyCheck: 'Passed the policy check',
     emptyTitle: 'No reply drafts yet',
     emptyMessage: 'Ask the assistant to answer a review, or paste one into the reply tool.',

@@ -166,7 +166,7 @@ export const assistant: typeof english = {
   },
   drafts: {
     draft: 'Brouillon de réponse',
-    fromChat: 'Issu de la conversation',
+    replyTo: 'Réponse à « {{buyerText}} »',
     passedPolicyCheck: 'Contrôle des règles réussi',
     emptyTitle: 'Aucun brouillon',
     emptyMessage:

@@ -89,10 +89,16 @@ export function GoalAttachment({ goalId, goal }: { goalId: string; goal: GoalInp
   );
 }
 
-export function ReplyDraftAttachment({ text }: { text: string }): ReactNode {
+export function ReplyDraftAttachment({
+  text,
+  buyerText,
+}: {
+  text: string;
+  buyerText: string;
+}): ReactNode {
   const { t } = useTranslation();
   return (
-    <Attachment caption={t('assistant.drafts.draft')}>
+    <Attachment caption={t('assistant.drafts.replyTo', { buyerText })}>
       <AppText selectable>{text}</AppText>
       <Row wrap justify="space-between">
         <Tag

@@ -74,6 +74,7 @@ export function ChatThread({
   pendingText,
 }: ChatThreadProps): ReactNode {
   const { background } = useColors();
+  const transparentBackground = `${background}00`;
   const loadedMessages = messages.data ?? [];
   const pendingTurn = pendingText !== undefined && (
     <>
@@ -116,20 +117,20 @@ export function ChatThread({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <LinearGradient colors={[background, `${background}00`]} style={styles.topFade} />
+      <LinearGradient
+        colors={[background, transparentBackground]}
+        style={[styles.fade, { top: 0 }]}
+      />
+      <LinearGradient
+        colors={[transparentBackground, background]}
+        style={[styles.fade, { bottom: 0 }]}
+      />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
-  item: { paddingTop: spacing.sm, paddingBottom: 2 },
-  topFade: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: spacing.sm,
-    pointerEvents: 'none',
-  },
+  item: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  fade: { position: 'absolute', left: 0, right: 0, height: spacing.sm, pointerEvents: 'none' },
 });

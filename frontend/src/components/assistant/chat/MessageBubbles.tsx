@@ -47,7 +47,7 @@ export const ReplyBubble = memo(function ReplyBubble({
         {message.suggestedGoal && (
           <GoalAttachment goalId={message.id} goal={message.suggestedGoal} />
         )}
-        {message.replyDraft !== undefined && <ReplyDraftAttachment text={message.replyDraft} />}
+        {message.replyDraft && <ReplyDraftAttachment {...message.replyDraft} />}
         <SourceList sources={message.sources} />
       </Column>
       <Column justify="center" style={styles.note}>
