@@ -68,7 +68,7 @@ const REPLACEMENTS: Record<Language, Map<string, string>> = {
     'qu un': 'quun',
     'qu une': 'quune',
     'qu il': 'quil',
-    'l avis': 'lavis',
+    'l avis': 'lavis', 'l oeil': 'loeil', 'l avoir': 'lavoir', 'l eau': 'leau', 'j avais': 'javais', 'd avis': 'davis',
     toujours: 'tjs tjrs tjr toujour',
     commande: 'cmd cde',
     probleme: 'pb',

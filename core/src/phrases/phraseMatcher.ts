@@ -3,7 +3,7 @@ import type { TextRange } from '../text';
 import { createTypoCorrector } from './createTypoCorrector';
 import { isNegated } from './isNegated';
 import { foldSpelling, normalizeWord } from './normalizeWord';
-import { parseSentences, type Sentence } from './parseSentences';
+import { getSourceRange, parseSentences, type Sentence } from './parseSentences';
 
 /**
  * Named lists of patterns. A pattern is a regular expression over the whole words of one sentence, in
@@ -26,6 +26,13 @@ export interface PhraseMatcher<Name extends string> {
 /** Between the items of a negated list, as in "no rash, itching or redness". */
 const LIST_SEPARATOR_PATTERN = /^[ ,](?:(?:or|nor|oder|noch|ou|ni) (?:(?:any|de|d) )?)?$/;
 
+/** Recognises a question that was typed without its mark. In normalised spelling. */
+const QUESTION_PATTERNS: Record<Language, RegExp> = {
+  en: /^(?:(?:is|are|does|will|would|can) (?:it|this|these|they|the)|how \w+ (?:is|are|does))\b/,
+  de: /^(?:(?:ist|sind|kann|darf|passt|halt|wird) (?:das|der|die|es|man)|wie \w+ (?:ist|sind|wird))\b/,
+  fr: /^est ce\b|\b(?:est|sont|peut|\w+ t) (?:il|elle)s?\b/,
+};
+
 function compilePatterns(patterns: string[], language: Language): RegExp {
   const source = foldSpelling(patterns.join('|'), language)
     .replace(/\((?!\?)/g, '(?:')
@@ -33,18 +40,6 @@ function compilePatterns(patterns: string[], language: Language): RegExp {
     .replace(/~(\d+) /g, '(?:[^\\s,]+ ){0,$1}?')
     .replace(/ /g, '[ ,]');
   return new RegExp(`\\b(?:${source})\\b`, 'g');
-}
-
-function getSourceRange(
-  { words, startIndex, endIndex }: Sentence,
-  startOffset: number,
-  endOffset: number,
-): TextRange {
-  const precedingWords = words.filter((word) => word.offset < endOffset).reverse();
-  return {
-    startIndex: precedingWords.find((word) => word.offset <= startOffset)?.startIndex ?? startIndex,
-    endIndex: precedingWords[0]?.endIndex ?? endIndex,
-  };
 }
 
 function createPhraseMatcher<Name extends string>(
@@ -67,7 +62,7 @@ function createPhraseMatcher<Name extends string>(
 
   return {
     parseSentences: (text) =>
-      parseSentences(text, (token) => normalizeWord(token, language, correctTypo)),
+      parseSentences(text, (token) => normalizeWord(token, language, correctTypo)).map((sentence) => ({ ...sentence, isQuestion: sentence.isQuestion || QUESTION_PATTERNS[language].test(sentence.normalizedText) })),
 
     findPhrases: (sentence, name) => {
       const { normalizedText } = sentence;

@@ -19,6 +19,7 @@ const EMAIL_PATTERN = new RegExp(
 /** Case-sensitive, so that a missing space after a full stop ("sorry.It") is not a domain. */
 const LINK_PATTERN = new RegExp(
   [
+    String.raw`(?<![\p{L}\d.-])(?:[\p{Lu}\d-]{3,63}\.)(?:CO\.)?${TOP_LEVEL_DOMAIN.toUpperCase()}\b(?:/\S*[^\s.,;:!?)"'])?`,
     // A social network's handle.
     String.raw`(?<!\S)@\p{L}[\p{L}\d_]{2,30}`,
     String.raw`(?:[Hh]ttps?://|HTTPS?://|\b[Ww]{3}\.)\S*[^\s.,;:!?)"']`,

@@ -6,14 +6,15 @@ const EXPLICIT_PHRASES: SafetyPhrase[] = [...HAZARDS, 'symptom'];
 
 /** Each combination is met when the message has one phrase of each of its lists. */
 const INCIDENT_COMBINATIONS: SafetyPhrase[][][] = [
-  [['illness', 'unsafeCondition']],
+  [['illness', 'unsafeCondition', 'affectedPerson']],
   [['bodyPart'], ['distress', 'harmfulAgent', 'failure', 'exposure', 'entrapment', 'fall', 'nearMiss']],
   [['harmfulAgent'], ['dependant', 'victim', 'nearMiss']],
   [['failure'], ['victim', 'fall', 'nearMiss', 'safeguard']],
   [['failure'], ['loadBearing'], ['inUse']],
-  [['fall'], ['loadBearing']],
-  [['safeguard'], ['malfunction']],
+  [['fall'], ['loadBearing', 'nearMiss']],
+  [['safeguard', 'nearMiss'], ['malfunction']],
   [['dependant'], ['entrapment', 'nearMiss', 'fall', 'mouth', 'smallPart']],
+  [['dependant'], ['distress'], ['exposure']],
   [['dependant'], ['eating'], ['failure']],
   [['foreignObject'], ['eating']],
   [['electricalPart'], ['heatDamage', 'discharge']],

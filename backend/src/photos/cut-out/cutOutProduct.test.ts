@@ -51,7 +51,7 @@ it.each([
 
 it("recovers a handle in the product's colour that the model missed", async () => {
   const shapes =
-    '<g fill="#1565C0"><rect x="100" y="90" width="800" height="860"/><rect x="480" y="50" width="40" height="40"/></g>';
+    '<g fill="#1565C0"><rect x="300" y="90" width="400" height="860"/><rect x="480" y="50" width="40" height="40"/></g>';
 
   const { product } = await cutOutProduct(
     createFaultySegmenter((rowRatio) => Number(rowRatio >= 0.09)),

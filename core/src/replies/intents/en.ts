@@ -13,7 +13,7 @@ const OPERATE =
 
 export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
   deliveryStatus: [
-    `where ~3 (is|are|has) (my|our|it|they|the ${SHIPMENT})(?! (refund|money|made|manufactured|produced))|where (my|the) ~1 ${SHIPMENT}|where it (is|has got)|whereabouts`,
+    `where ~3 (is|are|has) (my|our|it|they|(the |this )?${SHIPMENT})(?! (refund|money|made|manufactured|produced))|where (my|the) ~1 ${SHIPMENT}|where it (is|has got)|whereabouts`,
     '(not|never|nothing|yet to) ~2 (arrived?|turned up|showed up|shown up|been delivered|delivered|came|come(?! with| in| on| off)|reached|dispatched|despatched|shipped|posted|been sent|here yet)|still not here',
     `(not|never|yet to) ~1 (received?|got|had) (it|them|anything|this|a thing|(my|the|our) (?!refund|money|invoice|receipt)\\w+)|(received|got) nothing|${SHIPMENT} not received|no (sign of (it|my|the)(?! refund| money)|parcel|package|delivery)`,
     'when ~6 (arrive|arriving|delivered|deliver|ship|shipped|dispatch*|despatch*|sent|posted|coming|get here|be here|(receive|get|expect) (it|them|delivery|my (?!refund|money)\\w+))|(arrive|be here|get here|delivered|get it|have it|come) (by|before|in time)',
@@ -29,7 +29,9 @@ export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
     'courier|carrier|driver|postman|royal mail|evri|hermes|dpd|dhl|yodel|depot|neighbou?rs?|porch|doorstep|letterbox|safe place|deliver*|arrive|arriving|shipping|dispatch*|parcel|still (waiting|nothing)|(was|were) due|late|delay*|eta|ordered ~4 ago|track',
     'doormat|door|reception|locker|post|postie|van|a card|signed for|in transit|customs|fortnight|(mon|tues|wednes|thurs|fri|satur|sun)day|been ~3 (days|weeks?|month)|nothing (here|yet|has|on|in|there)|no sign|any (news|update|idea)|wait*|expected|estimated|promised|supposed to|turn up|chase|chasing|in time|on holiday|next day|yet|package',
     `${COUNT} (days|weeks) (and|now|late|ago)|should have (been|come|arrived)`,
-  ],
+'status|ordered ~10 ago|speed (it|things) up|expedite|hurry',
+'charged on|last i heard|heard nothing|wait in|knock*',
+],
   damagedOrDefective: [
     'broken|broke|damaged|damage|defect*|faulty|fault|malfunction*|cracked|cracks?|smashed|shattered|snapped|chipped|dented|dents?|scratched|scratches|scuffed|bent|warped|torn|ripped|frayed|crushed|squashed|stained|rusty|rusted|rusting|mouldy|moldy|expired|leak|leaks|leaked|leaking|leaky|drips|dripping|dead|died|doa|unusable|wobbl*|rattl*|flicker*|jammed|peeling|flaking|deflates|crackl*|packed (up|in)|conked out|playing up|gave up',
     `(not|never|stopped|stops|no longer|refuses to|fails to|failed to|quit) ((even|seem to|to|be|properly|really|get it to) ){0,2}${OPERATE}(?! for (me|us))`,
@@ -58,6 +60,8 @@ export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
     `${RECEIVED} ~5 but (where|no|not the|without)|(this|it|these|label|box) (is|are|says) ~6 (my order|i ordered|i asked|i paid|i chose|i need)|no \\w+ in the (bag|box|kit|set)|(can not|not) (find|see) (the|any) ~3 in the|(count|counted) (only )?${COUNT}|nowhere to be (found|seen)|never ordered|not order (this|these)|two (left|right)`,
 `(box|label|packet|packaging|sticker|listing|advert|description|picture|photo|title) ~1 (says|said|shows|showed|states|stated) ~9 (but|yet|mine (is|has|had|was))|only the ~2 (${RECEIVED}|was in)|${RECEIVED} only the|none of the(?! ~2 work)|(somebody elses|another (customers|persons))|(supposed to|meant to|should) (be|have been) (a|an|some)|not (find|see) (one|any|them)|where (is|are) the (rest|other|second|remaining)|not (the one|my order)`,
 `(?<!(parcel|package|order|it|still) )(is|are|was|were) not (there|in there|with it)|(is|are|was|got) ~4 i ${ORDERED} (a|an|the|\\d+)|lacks|lacking|omitted|short changed|substitut*|counterfeit|fake|knock ?off|(older|previous|cheaper|basic) (model|version)`,
+'(ordered|paid for|asked for|chose|selected) ~6 and (this|it|these|they) (one )?(is|are) (a|an|the|\\d+|only)',
+`(expecting|expected|ordered) ~8 what (${RECEIVED}|i (got|have))|(half|part|some|rest) (of )?(my|the) order|been forgotten`,
 ],
   wrongOrMissingItemHints: [
     'wrong|instead|the rest|the other|correct (one|item|size)|right (one|item|size)|in the box|(pack|set) of|listing (says|said|shows)',
@@ -70,6 +74,7 @@ export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
     '(prepaid|pre paid|postage|shipping) label|get (it|them|this) back to|(pay|paid|paying) (me )?back|(seen|see|had|received|got) ~1 (the|any|a) (money|penny|payment)|(collect|pick up) (it|them)|pick (it|them) up|(size|go) (up|down)|(bigger|smaller|larger) size',
 'not get on with|too (dark|light|heavy|bulky|long|firm|soft|loud|noisy|thin|thick)|take (it|them) off my hands',
 '(it|they|this|these) (go|come|going|coming) back|not what i (was )?(hoping|hoped|expecting|expected|imagined|had in mind|need|needed)|chargeback|credit (my|me|note)|charged (me )?twice|overcharged|get rid of (it|them)',
+'have (it|them) back',
 ],
   returnOrRefundHints: [
     'label|collection|drop off|unused|unopened|unworn|original packaging|(sent|posted) ~3 back|returned|my refund',
@@ -81,7 +86,7 @@ export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
     '(ordered|bought|purchased|clicked|placed) ~5 (by (mistake|accident)|in error|accidentally|twice|without (my )?(permission|asking))(?! ~12 (return|back))|(accidentally|mistakenly) (ordered|bought|purchased|placed|clicked)(?! ~12 (return|back))|duplicate order|order ~3 (twice|duplicated)|(no longer|not) (be )?(need|needing|want|wanting) ~7 (not (gone|shipped|left|been)|before ~2 (ships?|send|sent|dispatch*|goes)|order)',
     'order ~2 two times|(two|2) (identical )?orders|(if|unless) ~4 (gone out|shipped|dispatched|left|posted) ~6 (stop|keep|not (send|bother)|forget)|too late to stop|not (mean|intend) to (order|buy|click)|not go ahead|not proceed|(before|not) ~3 (ships|shipped|dispatched|goes out) ~6 changed my mind|changed my mind ~8 (before|not (send|ship|yet|been))',
     'no (point|need) ~2 (sending|send|shipping|ship|posting|dispatch*) (the|it|them|my|this)(?! back| replacement)',
-'(^|please |so )not (send|ship|dispatch|post)(?! ~1 (replacement|another|me|any))',
+'(^|please |so )not (send|ship|dispatch|post|process|fulfil*)(?! ~1 (replacement|another|me|any))',
 'stop (it|them|this) (going|being|from|before|shipping)|(can|could) you (still )?stop (it|this|them)$',
 ],
   cancellationHints: [
@@ -93,7 +98,8 @@ export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
   invoiceHints: [
     'company (name|details|address)|expenses?|accountant|accounts|tax|my records',
     'paperwork|document|business (purchase|name)|ltd|bookkeep*|self assessment|hmrc|net|breakdown|po number',
-  ],
+'on paper|in writing|my tax',
+],
   productQuestion: [
     '(does|do|will|would|can|could) (it|this|these|they|(the|this|these) ~1 \\w+) (also |still )?(fit|work|come|have|has|include|contain|support|need|require|run|hold|take|go|be (used|washed|put|mounted|left|adjusted|removed)|connect|charge|keep|shrink|stretch|last|cause|use)',
     '(is|are) (it|this|these|they|(the|this|these) ~1 \\w+) ~2 (compatible|suitable|safe|waterproof|vegan|vegetarian|free|made|available|washable|adjustable|removable|included|real|genuine|rechargeable|ok|okay|true to size|organic|halal)',
@@ -105,7 +111,7 @@ export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
 'between (two )?sizes',
 ],
   productQuestionHints: [
-    'compatible|suitable|dimensions|measurements|material|ingredients|dishwasher|microwave|waterproof|instructions|manual|warranty|guarantee|size|weight|available|wondering (if|whether)|(know|tell me) (if|whether)|question|(is|does|will|can) (it|this)|(are|do) (these|they)|can i (use|put|wash)|is there',
+    'compatible|suitable|dimensions|measurements|material|ingredients|dishwasher|microwave|waterproof|instructions|manual|warranty|guarantee|size|weight|available|wondering (if|whether)|(know|tell me) (if|whether)|question|(is|does|will|can) (it|this)|(are|do) (these|they)|can i (use|put|wash)|is there (a|an)',
     'length|width|height|diameter|capacity|watts?|volts?|cm|inches|litres?|allerg*|age|outdoors?|oven|induction|spare|refills?|recommend|how (do|to|long|many|much)|what (is|are|does)|which|can the',
     '^(is|are|does|will|would) the|(do|should) i (need|have) to|enough',
 '^(will|do|does|would|is|are) (it|this|these|they)',
@@ -114,6 +120,7 @@ export const ENGLISH_INTENT_PATTERNS: IntentPatterns = {
     '(wanted to|just to) (say|thank)|love (it|them|the|this)|(very|really|so) (happy|pleased)|delighted|great (service|product|seller)|works (great|perfectly)|wholesale|bulk|collaborat*|partnership|influencer|sponsor*|discount|unsubscribe|stop (sending|messaging|emailing)|not (message|contact|email) me|ignore my|all (sorted|good)',
     'wrong (seller|person|shop)|trade (accounts?|prices?)|resell*|distribut*|adores?|loves (it|them)|chuffed|over the moon|thrilled|keep up the|(merry|happy) (christmas|new year)|(free )?samples?|(our|my) (agency|services|channel|blog)|seo|job|vacanc*|my (personal )?data|gdpr|no (further )?action|never ?mind|disregard|(has|have) (now|finally) (arrived|turned up)|thanks? ~2 for (the|your) (quick|fast|prompt|help|speedy)',
 '(works?|working|fits?) (perfectly|great|fine now|a treat|beautifully|like a charm)|(are you|anyone|anybody) there|we are an? ~2 (manufacturer|supplier|agency|company|charity|factory)|price list|donat*',
+'(sorted|resolved|fixed) itself|(problem|issue) ~2 (solved|resolved|sorted)|figured it out',
 ],
   otherHints: ['review|feedback|stars|perfect*|excellent|brilliant'],
   complaint: ['(?<!(i|we|you|have|am|do|please) )not (?!mine|sure|happy|yet|a |the |what|been)\\w+|every time|each time|keeps|no matter|already|any ?more|stopped|stops|tried|first (use|time|wash)|problem|issue|even (with|after|though|when)|first (night|day|go|outing|week|attempt)|all the time|constantly|randomly|and then|suddenly|within (a|an|two|days|minutes|hours)|barely|hardly|properly'],

@@ -22,11 +22,16 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
 'à l expéditeur',
 `(arrive|arrivera|livrée?|expédiée?|reçois|recevoir|pour) quand|(chercher|retirer|récupérer) (le|mon|ma) ${SHIPMENT}`,
 '(quelle date|quel jour|quel délai|comptez vous) ~4 (expédi*|livr*|envoy*|recev*)',
+'(il|elle|c) est où|(aucun|pas de|aucune) ~2 (expédition|envoi)|est (il|elle) partie?',
+`ni (l|le|ma|mon|la) ${SHIPMENT}`,
 ],
   deliveryStatusHints: [
     'colissimo|chronopost|la poste|mondial relay|point relais|dpd|dhl|ups|gls|transporteur|livreur|facteur|voisins?|boîte aux lettres|livraison|expédition|colis|attends|retard|devait (arriver|être)|commandé il y a|prévue?',
     'porte|gardien|relais|consigne|signature|douane|lundi|mardi|mercredi|jeudi|vendredi|samedi|(ça fait|cela fait|depuis|voilà) ~2 (jours|semaines?|mois)|attend*|attente|annoncée?|promis|enfin|relancer|enquête|vacances|urgent|express|toujours pas|paquet|acheminement',
-  ],
+'retrait|casier|locker',
+'statut|livrée?|commandé ~8 il y a|accélér*',
+'prélevée?|débitée?|silence|après demain',
+],
   damagedOrDefective: [
     'cassée?s?|casser|brisée?s?|abîmée?s?|abîmer|endommag*|défect*|défaut*|défaill*|dysfonction*|détérior*|fissur*|fêlée?s?|fêlure|fendue?s?|ébréchée?s?|rayée?s?|rayures?|cabossée?s?|bosses?|enfoncée?s?|écrasée?s?|tordue?s?|déformée?s?|voilée?|déchir*|décousue?s?|découd|trouée?s?|un trou|percée?s?|tachée?s?|rouill*|moisi*|périmée?s?|fuit|fuient|fuite|a coulé|panne|hs|hors service|inutilisable|morte?|grésill*|clignote|craqué|lâché|décollée?s?|décolle|écaill*|dégonfle|bancale?|coincée?',
     `${OPERATE} ((déjà|toujours|absolument|même|vraiment|tout simplement) )?(pas|plus|mal)|(jamais|pas|cessé de|arrêté de) (fonctionn*|march*)|(impossible|refuse) (de|d) ~2 ${OPERATE}|n est pas étanche`,
@@ -44,6 +49,8 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     'reste (éteinte?|froide?|bloquée?)|à plat|éraflure*|bulles|déteint|rétréci|perd|moitié de|éclaté|détachée?',
 `(il|elle) (n )?a (que |à peine )?${COUNT} (jours|semaines?|mois)|sous garantie|camelote|a perdu`,
 'par intermittence|arrivée? (complètement|totalement|toute?|avec)',
+'plus (courte?|longue?) que (l|les) autres?',
+'aucune réaction(?! de)',
 ],
   wrongOrMissingItem: [
     'mauvaise?s? (articles?|produits?|taille|couleur|modèle|pointure|référence|version|coloris|commande|colis|parfum|format|livre|pièce|quantité)|pas (reçu )?(le|la|les|du|de la) bon(ne)?s?|manque|manquent|manquait|manquant*|incompl*|absente?s?|pas compl*|erreur (de|d|dans|sur) ~1 (article|produit|taille|couleur|modèle|référence|préparation|envoi|livraison|colis)|vous êtes trompée?s?|(carton|colis|boîte|enveloppe|emballage|paquet) ~2 vide|(non|pas) conforme|correspond* pas|rien à voir|vous avez oublié',
@@ -55,6 +62,7 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
 `(boîte|étiquette|emballage|annonce|description|descriptif|photo|titre|fiche) ~1 (indique|indiquait|dit|montre|montrait|mentionne|annonce) ~9 (mais|or|alors)|seule?s? (le|la|les|l) ~2 (est|sont|a été) ${RECEIVED}|${RECEIVED} (que|seulement|uniquement) (le|la|l|les)|aucune? des|autre (client|cliente|personne)|(devrait|devait|censé) y avoir|où (est|sont) (le reste|les autres|l autre|le deuxième|le second)`,
 'pas (du tout )?(le|la|les|celui|celle) (même|~3 (photo|annonce|description|voulue?|choisie?))|ressemble (pas|en rien)',
 `n y (est|était|sont|étaient|figure) pas|(tout|toute|complètement|totalement) (autre|différente?)|un autre (produit|modèle|article)(?! est)|alors que j (ai|avais) (commandé|payé|pris|acheté)|(eu|trouvé) (qu|que) ${COUNT}|contrefaçon|ancien(ne)? (modèle|version)`,
+'(celui|celle) que j ai ~1 est|(moitié|partie|reste) de (ma|la) commande',
 ],
   wrongOrMissingItemHints: [
     'erreur|au lieu|à la place|le reste|(le bon|la bonne)|lot de|l annonce',
@@ -78,7 +86,8 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     '(command*|acheté|achat|validé|cliqué) ~6 (par (erreur|mégarde|accident|inadvertance)|deux fois|2 fois|en double|sans (faire exprès|mon accord|ma permission|le vouloir))(?! ~12 (retour*|renvoyer|échang*))|doublon|double commande',
     '(deux|2) commandes|(si|s) ~4 pas (encore|déjà) (partie?|expédiée?|envoyée?)|(trop tard pour|encore temps de) ~1 (arrêter|stopper)|voulais pas ~1 (commander|acheter)|(fausse|mauvaise|erreur de) manip*|pas donner suite',
     '(inutile|pas la peine|plus la peine) (de|d) ~2 (envoyer|expédier|livrer)',
-  ],
+'ne pas (traiter|valider|préparer)|laiss* tomber ~1 commande',
+],
   cancellationHints: [
     'plus besoin|(veux|souhaite) plus|moins cher ailleurs|avant (l )?(expédition|envoi)',
   ],
@@ -88,7 +97,8 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
   invoiceHints: [
     'société|entreprise|compta*|ht|ttc|duplicata',
     'document|papier|professionnel|sarl|sas|auto entrepreneur|déduire|détail',
-  ],
+'déclaration|trace écrite',
+],
   productQuestion: [
     '(est (il|elle|ce)|sont (ils|elles)|est ce (que|qu) ~4 (est|sont)|si ~4 est) ~2 (compatibles?|adaptée?s?|étanches?|lavables?|réglables?|disponibles?|fournie?s?|incluse?s?|garantie?|vegan|bio|sans|en|imperméables?|rechargeables?|amovibles?|possible de (l|le|la) (utiliser|laver|mettre))',
     '(convient|passe|fonctionne|marche|contient|existe|résiste|va|supporte|taille|possède|dispose|s adapte) (t )?(il|elle)|(conviennent|passent|fonctionnent|existent|taillent) (ils|elles)|est ce (que|qu) ~3 (convient|passe|fonctionne|marche|contient|existe|va)|(peut on|puis je|on peut|je peux) ~2 (utiliser|laver|mettre|brancher|régler|nettoyer|installer|prendre|fixer)',
@@ -108,6 +118,7 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     'autre (vendeur|boutique)|tarifs? (pro*|dégressifs?)|revendeur*|distribut*|adore|enchantée?|continuez|(joyeux|joyeuses|bonnes?) (noël|fêtes|année)|échantillons?|tester vos|(notre|mon|ma|nos) (agence|services|chaîne|blog)|seo|stage|emploi(?<!mode d emploi)|mes données|rgpd|pas tenir compte|tenez pas compte|finalement (arrivée?|reçue?|retrouvée?)|merci ~1 pour (votre|la|l) (rapidité|réactivité|aide|envoi|livraison)',
 '(fonctionne|marche|convient) (parfaitement|très bien|à merveille|impeccablement)|a (t il )?quelqu un|nous sommes ~2 (fabricant|fournisseur|agence|société|association)|nos tarifs|un don',
 'seriez vous intéressée?s?|sponsor*',
+'problème ~3 (réglé|résolu)',
 ],
   otherHints: ['avis|commentaire|évaluation|étoiles|parfaite?|bravo'],
   complaint: ['chaque fois|sans (cesse|arrêt)|j ai beau|déjà|essayé|première? (utilisation|usage|lavage)|problème|souci|même (avec|après)|malgré|première? (nuit|jour|semaine|sortie|essai)|tout le temps|en permanence|d un coup|soudain*|à peine|correctement|(il|elle|ça) (ne|n) ~1 (plus)',
@@ -121,5 +132,6 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
 '(?<=remboursement n )(est|a) ~1 (pas|jamais) ~1 (arrivé|parvenu|reçu)|remplacement (?=est (bien )?arrivé)|est bien (le bon|la bonne)|(?<=(bientôt|il|elle|est|sera) )de retour',
 '(retourné|renvoyé|reparti|retour) (?=à l expéditeur)',
 'correspond* (?=pas à mes (attentes|besoins))',
+'aucune (?=trace écrite)',
 ],
 };

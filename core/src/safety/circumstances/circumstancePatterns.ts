@@ -1,8 +1,11 @@
 import type { PhrasePatterns } from '../../phrases';
 
-/** Words that are harmless alone. findSafetyReports.ts lists the combinations that describe an incident. */
+/** The parts of an indirect account. isSafetyIncident.ts lists the combinations that describe an incident. */
 export type Circumstance =
+  /** Includes the words that also name a part of a product, such as "leg". */
   | 'bodyPart'
+  /** Something acts on a person's body or senses. */
+  | 'affectedPerson'
   /** A child or a pet. */
   | 'dependant'
   /** A person to whom something happens next or meanwhile: "and my daughter…". */

@@ -5,6 +5,11 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
   bodyPart: [
     `${BODY_PART}|ohrlöcher|ohrloch|augenlid*|lider|achseln|dekolleté|steißbein|magen`,
   ],
+  affectedPerson: ['(mir|ihm|ihr|sich|meine[nmr]?|mein|seine[nmr]?|ihre[nmr]?|am|im|ins|an der|an den|auf der|in den|in die) ~3 (*finger|fingern|fingerkuppe|daumen|lippen?|zunge|zahnfleisch|gaumen|rachen|augen?|stirn|kopfhaut|haut|zahn|wangen?|kinn|oberschenkel|schienbein|knöchel|zeh|zehen|rippen?|pfote|gesicht|gehör)',
+'(schlecht|schlechter|kaum noch|nichts mehr) höre(?<=(links|rechts|seitdem|ohr) ~2 höre)|(sehe|sieht) ~2 (verschwommen|doppelt)(?<!sieht man \\w+)|(mich|ihn) ~2 (abgeworfen|umgehauen|umgerissen|gestochen|gebissen|gezwickt|eingeklemmt|geschleudert)|(mich|sich) (lang ?gemacht|hingelegt|überschlagen|gestoßen)|ratscher|(mir|sich) ~5 zugezogen',
+'(sohn|tochter|kind|baby|kleine|kleiner|*jährige*|enkel*) ~6 (gebissen|reingebissen|abgeleckt|davon (gegessen|getrunken))|nicht kindersicher',
+`(mir|ihm|ihr) ~4 aus (dem|der) ${BODY_PART}`,
+],
   dependant: [`${DEPENDANT}|zwerg|neugeborene*|zwillinge`],
   victim: [`(und|während|als|auf|über|neben) (meine?[nm]?|unsere?[nm]?|das|der|die|den) ~1 (${DEPENDANT}|frau|mann|mutter|vater|oma|opa)(?! ~5 (traurig|enttäuscht|untröstlich|sauer|möchte|will|wollte es|braucht|liebt*|mag|auspack*|ausgepackt|aufbau*|ausprobier*|erste[ns]?|geburtstag|fragt*|sagt*|meint*|bemerkt*|gekauft|bestellt|wartet|freut*|gefreut))`],
   mouth: [
@@ -19,6 +24,9 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(mir|ihm|ihr|uns) ~3 (übel|schlecht|schwarz vor augen|flau)|krank|unwohl|benommen|apathisch|schlapp|*schmerzen|*krämpfe|migräne|fieber|zitter*|gespuckt|spuckt|husten*|hustenanf*|kreislauf*|herzklopfen|humpel*|(kaum|nicht mehr) ~1 (laufen|auftreten|sitzen|schlucken)|ein pflaster|verband|schmerzmittel|krücken|gips|kühlen musste?|[ck]ortison|*arzt|*ärztin|apotheker*|geschrien|frisst nicht',
     'schweißausbr*|herz ~1 (rast*|gerast)|gesabbert|sabber*|gezuckt|zuck(t|te|en|ungen)|schaum vor|krampf*|gekrampft|torkel*|kurzatmig|verwirrt|sehstörung*|nebenwirkung*|symptom*|beschwerden|reaktion(?! (von|ihrer|auf (meine|die)))|haarausfall|(gehen|fallen|fielen|gingen) ~2 haare aus',
 '*weh|halskratzen|kratzen im hals|eiter*|infiziert|infektion|blutvergiftung|geschwür*|schorf|abszess|bindehaut*|hornhautverletzung|schleudertrauma|bänderriss|chirurg*|*operiert|not op|magenspiegelung|darmverschluss|inhalator|asthmaspray|infusion|verschrieben bekommen|diagnos*|engegefühl|reizhusten|niesanf*|niesen|kreidebleich|nicht ansprechbar|verheilt|tut ~3 weh|schmerzt|schmerzhaft*',
+'notfall(set|pen|spray|medikament*)|adrenalin*|epi ?pen',
+'gestorben|verendet|eingeschläfert|ging es (mir|ihm|ihr|uns) ~2 (dreckig|schlecht|elend|mies)|puls (auf|von|raste)|(knochen|arm|bein|rippen|*hals|schlüsselbein|nasenbein)bruch|rote[n]? (striemen|abdrücke)|verbrand',
+'bereitschafts(dienst|praxis)|notfall(praxis|ambulanz)|*klinik|spital|intensivstation|sanitäter*|rettung gerufen|in die praxis|116 ?117',
 ],
   exposure: [
     '(nach|seit|seitdem|nachdem|sobald|beim|jedes mal) ~6 (anwend*|auftrag*|aufgetragen|tragen|getragen|trage|benutz*|gebrauch|verwend*|einnahme|genommen|nehme|verzehr|essen|gegessen|gefressen|trinken|getrunken|anfass*|berühr*|sprühen|eincremen|kapsel*|tablette*|leckerli*|*futter)|davon|danach|wegen (ihres|ihrem|des|dieses)',
@@ -31,6 +39,7 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
   failure: [
     'brach|brachen|*gebrochen|riss|*gerissen|*geplatzt|platzte|zersprungen|zersprang|nachgegeben|gab ~2 nach|*geknickt|knickte|klappte|*geklappt|kippte|*gekippt|versagt*|weggerutscht|gelöst|löste|löst sich|abgefallen|abgegangen|aufgegangen|ging ~3 (auf|ab)|öffnete sich|von (selbst|allein*) geöffnet|krachte|*gekracht|blockiert*|von der (wand|decke)',
 'zerlegt|zerborsten|zerfetzt|verbogen',
+'abgeschert|umgefallen|gekentert',
 ],
   fall: [
     `${PERSON} (ist|bin|wäre|sind) ~6 (*gefallen|gelandet|*gerutscht|geknallt|aufgeschlagen)|${PERSON} (fiel|landete|lag auf|rutschte|knallte)|(bin|wäre|fiel|landete|lag) ich ~4 (*gefallen|boden|rücken)|sturz|auf die straße (gerannt|gelaufen)|(knapp|direkt|zentimeter) neben`,
@@ -57,13 +66,16 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
   escape: ['zisch*|undicht|leckt|riecht|roch|strömt|entweicht|läuft ~2 aus|tropft'],
   experience: ['normal|soll das|warum|wieso|sorgen|seit*|nach|jetzt|nun|schon|ständig|war|wurde|hatte|habe|bin|bei mir|hilfe|tun|*erstatt*|ersatz'],
   safeguard: ['bremsen?|*bremse|kindersicherung|sicherheits(gurt|ventil|verschluss|schalter|bügel|abschaltung)|*schutzgitter|treppengitter|rausfallschutz|schutzhaube|kindersitz|babyschale|gurtschloss|schwimm(weste|flügel|sitz|ring|hilfe)|abschaltautomatik|automatische abschaltung|lenkung'],
-  malfunction: ['nicht (mehr )?(reagiert|funktioniert|gegriffen|gehalten|ausgelöst|eingerastet|gebremst)|(reagiert|funktioniert|greift|hält|rastet|ging|zieht|löst)e? ~2 nicht|ausgefallen|ohne wirkung|luft verloren|aufbekommen'],
+  malfunction: ['nicht (mehr )?(reagiert|funktioniert|gegriffen|gehalten|ausgelöst|eingerastet|gebremst)|(reagiert|funktioniert|greift|hält|rastet|ging|zieht|löst)e? ~2 nicht|ausgefallen|ohne wirkung|luft verloren|aufbekommen',
+'schaltet ~3 nicht ~1 (ab|aus)',
+],
   loadBearing: [
     '*leiter|*hocker|*stuhl|stuhlbein|*sitz|*bett|*schaukel|hängematte|*gurt|babytrage|trage|kinderwagen|buggy|fahrrad|roller|pedal|lenker|bremse|sattel*|helm|seil|karabiner|klimmzugstange|haltegriff|*schutzgitter|treppengitter|wagenheber|gehstock|rollator|trampolin|dachbox|*träger',
   ],
   inUse: [
     '(als|während|mit) ~9 (stand|saß|lag|fuhr|hing|schlief|schaukelte|kletterte|drin|darin|drauf|darauf)|auf der (autobahn|straße|treppe)|im verkehr|bergab|fahrt|beim (fahren|sitzen|hinsetzen|schaukeln|klettern|draufsteigen)',
 'mit mir|unter mir|während|unter (meinem|seinem|ihrem) gewicht|bei der benutzung|beim (training|reifenwechsel|benutzen|aufstehen|spielen)',
+'(saß|stand|lag|hing) ~2 (drauf|darauf|drin|darin|drunter|darunter)',
 ],
   electricalPart: [
     '*stecker|steckdose*|eingesteckt|einstecken|kontakte*|ladegerät|laden|aufladen|netzteil|adapter|*kabel|akku*|aku|batterie*|powerbank|trafo|schalter|heiz(lüfter|decke|kissen|gerät)|gerät|usb|motor|lampe|föhn|fön|toaster',
@@ -74,6 +86,7 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
 'geglüht',
 '(ist|war|sind) (ganz|jetzt|völlig|komplett) schwarz|zu stinken|erhitzt|heißgelaufen',
 'geplatzt|aufgeplatzt|hochgegangen',
+'verschmolzen|zusammengeschmolzen',
 ],
   discharge: [
     'geblitzt|blitzte|(ein|einen|einem) ~1 (blitz|knall|lichtbogen)|gepufft|puff|peng|knallte',

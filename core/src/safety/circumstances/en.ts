@@ -5,6 +5,11 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
   bodyPart: [
     `${OWN_BODY_PART}|(in|on|across|to) the (eye|face|head|hand|leg|arm|foot|shin|mouth)|both ${BODY_PART}|(my|his|her) (nails?|lungs?)|skin|scalp|fingers|eyes|lips`,
   ],
+  affectedPerson: ['(my|his|her|\\w+s(?<=(son|daughter|baby|child|wife|husband|toddler|old)s)) ~1 (fingers?|fingertips?|thumbs?|knuckles?|lips?|tongue|gums?|throat|eyes?|eyelids?|forehead|scalp|skin|tooth|cheeks?|chin|thighs?|shins?|ankles?|toes?|ribs?|paws?|face|hearing|eyesight|vision|breathing)',
+'(can not|barely|hardly) (hear|see) (properly (on|out|since|now)|out of (my|one|that))|(blurry|blurred|double) vision|(threw|flung|knocked|bit|pinched|whipped|trapped|catapulted|stung|winded) (me|him|her)|(wrapped|wound|twisted|tightened) a?round (him|her)',
+'(son|daughter|child|baby|toddler|old|yo|grandson|granddaughter|little one) ~4 (bit (one|into|off)|ate (one|some|a|the (?!lot))|drank (some|the)|licked|got (hold of|into) (the|them|it))|not child ?(proof|safe|resistant)',
+`(pick*|pull*|dig*|dug|remov*|tweez*) ~6 (out of|from) ${OWN_BODY_PART}`,
+],
   dependant: [`${DEPENDANT}|he|she|his|her|newborn|infant|twins`],
   victim: [`(and|while|whilst|when|as|with|onto|over|at) (my|our|the) ~2 (${DEPENDANT}|wife|husband|partner|mum|mother|dad|father)(?! ~3 (upset|sad|gutted|heartbroken|disappointed|devastated|unhappy|wants?|needs?|loves?|loved|likes?|opened|unwrapped|unpacked|tried|first|used|can not|birthday|party|asked|asking|said|says|thinks|noticed|bought|ordered|assembled|built|(put|putting) it together))`],
   mouth: [
@@ -16,9 +21,11 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'bruis*|black and blue|state|mess|discolou?r*|dented',
   ],
   illness: [
-    '(been|being|was|were|felt|feel|feeling|got|is|am) (very |really |so |quite |all |both )?(sick(?! of| and)|ill|unwell|poorly(?! \\w+(ed|de|lt))|faint|queasy|drowsy|lethargic|light ?headed|floppy)|in ~3 (pain|agony)|headaches?|migraines?|cramps?|fever|(i|he|she) was (shaking|shaky)|the runs|upset (stomach|tummy)|coughing|heart ~2 (racing|pounding)|limping|can (not|barely|hardly) ~1 (walk|swallow|put weight)|(a|needed) plasters?|bandage*|painkillers|crutches|a sling|in a cast|ice pack|steroid*|doctors?|gp|vet|nurse|pharmacist|off work|screaming|off (his|her) food',
+    '(been|being|was|were|felt|feel|feeling|got|is|am) (very |really |so |quite |all |both )?(sick(?! of| and)|ill|unwell|poorly(?! \\w+(ed|de|lt))|faint|queasy|drowsy|lethargic|light ?headed|floppy)|in ~3 (pain|agony)|headaches?|migraines?|cramps?|fever|(i|he|she) was (shaking|shaky)|the runs|upset (stomach|tummy)|coughing|heart ~2 (racing|pounding)|limping|can (not|barely|hardly) ~1 (walk|swallow|put weight)|(a|needed) plasters?|bandage*|painkillers|crutches|a sling|in a cast|ice pack|steroid*|doctors?|gp|vet|nurse|pharmacist|signed off work|screaming|off (his|her) food',
     'sweating|sweats|clammy|drool*|twitch*|foaming|convuls*|wobbly on|breathless|confused|hallucinat*|could not sleep|blurred|retch*|bloat*|temperature of|side effects?|symptoms|a ~1 reaction|hair ~3 (falling|coming|fell|came) out|hair loss|bald patch*',
 'sore|soreness|painful|agony|throbbing|infected|infection|septic|pus|ulcers?|scabs?|lesions?|welts?|cysts?|abscess|conjunctivitis|cornea|whiplash|ligament|tendon|consultant|surgeon|operation on|had to operate|endoscopy|blockage in|obstruction|inhaler|oxygen|drip in|prescribed|diagnosed|medication for|tight chest|chest pains?|blood in|coughing fits?|sneez*|streaming eyes|fitting and|unresponsive and|turned (pale|white as)|food poisoning|recovering|recovered from the|healed|healing',
+'(\\d+|two|three|four|five|six|several) stitches|(dog|cat|puppy|kitten|rabbit|hamster|guinea pig|bird|parrot|fish|horse|pet)s? ~2 (died|dead|put (down|to sleep))|killed my|(racing|high|rapid) (pulse|heart)',
+'(at|to) (the|a) ~3 (clinic|surgery|infirmary|health centre|chemist|optician)|(paediatrician|pediatrician|optometrist|allergist|medics?)|minor injuries|out of hours (gp|service)|intensive care',
 ],
   exposure: [
     '(after|since|whenever|every time|each time|as soon as|minutes of|hours? of|from) ~4 (us(e|ed|ing)|wear*|wore|appl*|tak(e|ing)|took|eat*|ate|drink*|drank|having|had (one|these|it)|put*|tr(y|ied|ying)|touch*|sleeping on|spray*|breath*|started|dose|tablet|capsule)|(gave|gives|made|makes|left) (me|him|her|us|my|our)|because of (it|this|these|your)',
@@ -30,15 +37,19 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
 '(hit|struck|caught|got) (me|him|her)',
 ],
   failure: [
-    'broke|broken|snapped|sheared|split|burst|cracked|shattered|collaps*|gave (way|out)|let go|buckled|folded|tipped|toppled|failed|tore|ripped|slipped|detached|unclipped|undid|(came|come|comes|coming|fell|pulled|popped|worked) (off|out|apart|loose|undone|away|down|open)|crash*|opened (by itself|on its own)|released|seized|locked up',
+    'broke|broken|snapped|sheared|parted|split|burst|cracked|shattered|collaps*|gave (way|out)|let go|buckled|folded|tipped|toppled|failed|tore|ripped|slipped|detached|unclipped|undid|(came|come|comes|coming|fell|pulled|popped|worked) (off|out|apart|loose|undone|away|down|open)|crash*|opened (by itself|on its own)|released|seized|locked up',
 'disintegrat*|crumbled|sprang|bent',
+'flipped|overturned|capsized|falls over|fell over',
 ],
   fall: [
     `${PERSON} ~2 (fell|fall|landed|tumbled|went (flying|over|down|through)|(slid|slipped|rolled|tipped) (out|off)|hit the|ended up on|came crashing)|(threw|throwing|dropped|dropping|sent|sending|tipped|tipping|knocked|dumped) (me|him|her)(?! (a|an|the|another|two|some)\\b)|(nasty|bad|a) (fall|tumble)|(ran|bolted|running) (out )?(into|onto|towards) ~1 (road|traffic)|(inches|centimetres|cm|seconds) (from|after|before|away)|(right )?where ~2 ${DEPENDANT}`,
     `(showered|sprayed|covered|missed|missing|towards|past) (me|us|(my|our) ~1 ${PERSON})|(through|into) (my|his|her) (trouser*|jeans|glove|shoe|boot|sleeve|visor)|across the (room|kitchen|garden|garage)|(glass|shards) (everywhere|flying)|near miss|close call|dread to think|what could have happened|(lucky|luckily|thank god|thank goodness) ~6 (home|room|awake|nearby|wearing|near|in time)`,
 '(went|fell) (straight|right) (through|over|down|out)|face first|head first|over the handlebars',
+'(i|he|she) came off',
 ],
-  entrapment: ['wedged|trapped|tangled|pinned|(stuck|caught|jammed) (between|under|inside|behind)'],
+  entrapment: ['wedged|trapped|tangled|pinned|(stuck|caught|jammed) (between|under|inside|behind)',
+'can not get (it|him|her) (out|free)|had to (cut|free|prise) (him|her|it)',
+],
   smallPart: [
     '(coin|button) (cells?|batter*)|magnets?|beads?|(small|tiny|little|loose) (parts?|pieces?|bits?)|silica|stuffing',
   ],
@@ -56,13 +67,16 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
   escape: ['hiss*|leak*|smell*|escap*|seep*'],
   experience: ['normal|supposed to|meant to|why|worr*|since|after|now|already|keeps?|got|was|were|went|has|had|started|mine|help|do i do|should i do|refund|replace*'],
   safeguard: ['brakes?|(safety|child|childproof|child proof) ?(lock|catch|cap|latch|strap|valve|guard|switch|harness)|(stair|baby) ?gate|(blade|finger|bed) guard|car seat|seat ?belt|life ?(jacket|vest)|arm ?bands|swim (vest|seat|ring)|(auto|automatic|thermal) (shut|cut|switch) ?(off|out)|steering'],
-  malfunction: ['(not|never|stopped) ~1 (work*|engag*|hold*|lock*|respond*|stop*|kick* in|latch*)|did nothing|deflat*|(opened|open|undo|undid) (it|in|by)'],
+  malfunction: ['(not|never|stopped) ~1 (work*|engag*|hold*|lock*|respond*|stop*|kick* in|latch*)|did nothing|deflat*|(opened|open|undo|undid) (it|in|by)',
+'not (switch|turn|cut|shut) (itself )?(off|out)',
+],
   loadBearing: [
     'ladder|stepladder|stool|chair|highchair|seat|bench|bed|bunk|cot|crib|swing|hammock|harness|sling|carrier|pram|pushchair|buggy|stroller|bike|scooter|pedal|handlebars?|brakes?|helmet|rope|carabiner|pull up bar|(grab|hand) ?rail|(stair|baby|safety) ?gate|(car|trolley) jack|walking (stick|frame)|trampoline|roof (box|rack|bars)',
   ],
   inUse: [
     `(while|whilst|when|as|with) ~2 ${PERSON} ~3 (on it|in it|up|inside|sitting|sat|standing|stood|riding|driving|climbing|asleep|sleeping|swinging|hanging|leaning|leaned|underneath)|on the (motorway|road|stairs)|in traffic|downhill|at speed|mid (ride|climb|swing|air)`,
 '(while|whilst) (i|we|he|she|in use|using|being used)|under (me|my weight|him|her)',
+'with ~2 (on|in) it|was (sitting|standing|swinging|riding|lying)',
 ],
   electricalPart: [
     'plug|plugs|plugged|socket|pins|charger|charging|adapter|adaptor|cable|cord|flex|wires?|wiring|battery|batteries|power ?(bank|supply|pack|brick)|extension|transformer|fuse|switch|heater|electric*|usb|motor|lamp|dryer|hairdryer|toaster',
@@ -72,6 +86,7 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
 'smell* ~2 (plastic|rubber)|crackl*|sizzl*|scald*|warped|getting (bigger|fatter)|puff*',
 'burn*|(is|are|was) (all|now|completely) black|blackened|to smell|heat(s|ed|ing) up (so|very|a lot|badly)',
 'burst|ruptured|vented|split open',
+'fused|welded',
 ],
   discharge: ['a ~1 (flash|pop|bang|crack and|puff of)|went (pop|bang)|popped and|flashed and'],
   powerLoss: [

@@ -5,6 +5,11 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
   bodyPart: [
     `(?!(pied|tête|dos|bras|corps) (du|de la|de l) )${BODY_PART}|aisselles|coccyx|estomac|tibia`,
   ],
+  affectedPerson: ['(me suis|s est|m a|m ont|lui a|mon|ma|mes|son|sa|ses|au|aux|dans (le|la|l|les)|sur (le|la|les)) ~4 (doigts?|pouce|lèvres?|langue|gencives?|palais|gorge|œil|yeux|paupières?|front|cuir chevelu|peau|dent|joues?(?<=(la|ma|sa|les) joues?)|menton|cuisses?|tibia|orteils?|visage|ouïe)',
+'(entends|entend) (mal|moins|plus rien) (à|de l|d une|depuis)|(vois|voit) (trouble|flou|double)|(m|l) a (envoyée?|jetée?|projetée?|fait tomber|mordue?|pincée?|assommée?) (au sol|par terre|à terre|en arrière|contre)|gamelle(?<=pris une gamelle)|estafilade|balafre|(me suis|s est) fait (une?|très) ~1 (?!livrer|rembourser|avoir|plaisir|idée|joie|raison|cadeau|café|thé)(mal|plaie|bosse|bleu|coupure|frayeur)',
+'(fils|fille|enfant|bébé|petite?) ~6 (mordu|croqué|léché|en a (mangé|bu))',
+`(retir*|enlev*|extraire|sorti*) ~6 de (mon|ma|son|sa) ${BODY_PART}|${RELATIVE} (est|était|est devenue?) (toute? )?rouge(?! de)`,
+],
   dependant: [`${DEPENDANT}|nouveau né|jumeaux|bout de chou`],
   victim: [`(et|pendant que|alors que|quand|lorsque|sur|vers|près de) (mon|ma|notre|le) ${RELATIVE}(?! ~5 (triste|déçue?|inconsolable|veut|voulait|voudrait|besoin|ador*|aime*|ouvert|déballé|monté|essayé|première|anniversaire|demande|dit|pense|remarqué|acheté|commandé|attend))`],
   mouth: [
@@ -19,6 +24,9 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'malades?|patraque|barbouillée?|amorphe|abattue?|(ai|a|eu|très|encore) mal(?! (à|au) (comprendre|ouvrir|monter))|douleurs?|crampes?|migraines?|fièvre|trembl*|a rendu|touss*|toux|tête qui tourne|cœur qui|boite(?= depuis)|(plus|à peine) ~1 (marcher|poser le pied|m asseoir|avaler)|pansement|bandage|antidouleur*|béquilles|plâtre|attelle|cortisone|médecin|docteur|vétérinaire|pharmacien*|hurl*|ne mange plus',
     'sueurs?|bav(e|ait|er)|spasmes?|titub*|essouffl*|effets? (secondaires?|indésirables?)|symptômes?|tachycardie',
 `mal (à|au|aux) ~1 ${BODY_PART}|douloureu*|infectée?s?|infection|(du|de) pus|ulcère*|aphtes?|lésions?|abcès|conjonctivite|cornée|coup du lapin|ligaments?|tendon|chirurg*|(l|être|fait|faire) opérer|endoscopie|occlusion|ventoline|perfusion|prescrit|diagnostiqu*|oppression|quintes?|éternu*|livide|inconsciente?|cicatris(é|ée|ation)|soins`,
+'adrénaline|anapen|epi ?pen',
+'(chien|chienne|chiot|chat|chatte|chaton|lapin|hamster|oiseau|poissons?|cheval) ~2 (morte?s?|euthanasiée?)|(fémur|poignet|cheville|clavicule|nez|côtes?|orteil) ~1 (cassée?s?|fêlée?s?)|pris une ~1 (bourre|poignée de châtaignes)|marques rouges|pouls (à|qui)',
+'sos médecins|(à|en) (la )?clinique|maison médicale|(pharmacie|médecin) de garde|pédiatre|ophtalmo*|allergologue|dermato|infirmi(er|ère)|réanimation|secours(?<=les secours)',
 ],
   exposure: [
     '(après|depuis|dès|chaque fois|suite à) ~5 (utilis*|usage|appli*|port(e|é|ée|ées|és|er)|prise?s?|prends|mang*|bu|bois|mise?s?|essay*|touche*|vaporis*|respir*|gélules?|comprimés?|friandises|croquettes|cure)|(m|lui|nous) (a|ont) (donné|rendu|provoqué|causé)|à cause de',
@@ -32,6 +40,7 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
   failure: [
     'cassée?s?|brisée?|rompue?|pétée?|cédé|lâché|craqué|éclaté|fendue?|effondrée?|écroulée?|affaissée?|pliée?|repliée?|refermée?|basculé|renversée?|dérobée?|déchirée?|détachée?s?|détache|décrochée?|dévissée?|déboîtée?|décollée?|arrachée?|s est ouverte?|bloquée?',
 'désintégrée?|disloquée?|séparée?|tordue?|sauté',
+'s est retournée?|chaviré',
 ],
   fall: [
     `(je suis|j ai|me suis|${RELATIVE} (a|est|s est)) ~1 (tombée?|glissé|atterri|fini (sur|par|au)|basculé|chuté|valdingué|étalée?|retrouvée? (au sol|sur le))|chute|(couru|partie?|filé) sur la route|(centimètres|cm|juste à côté) (de|du) ~1 (${RELATIVE}|tête|berceau)`,
@@ -53,18 +62,22 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
 'toxiques?|amiante|du plomb|salmonelle*|listeria|non déclarée?s?|(noix|arachides?|cacahuètes?|allergènes?|gluten|sésame) ~7 (pas|non) (indiquée?s?|mentionnée?s?|signalée?s?)|rappel (de |du )?produit|risque (de|d) (blesser|tuer|mourir|chute)|(quelqu un|un enfant) (va|pourrait|peut|risque de) ~2 (mal|mourir|tuer)',
 'acouphènes?|aveuglée?|œil au beurre noir|(passer|passé|faire|fait) (une|des) radios?|opérée?(?= (du|de la|en urgence))|dent ~1 (cassée|ébréchée|fêlée)|tête sous l eau|bu la tasse',
 '(sens|sent|senti|ressens|ressenti) ~2 (courant|électricité|jus)|brûlée?s?|(pas|plus) (sûr|sûre|sécurisée?) pour|raisons? de sécurité',
+'(le|du|un) sinistre',
 ],
   fuel: ['gaz|propane|butane|essence|carburant|éthanol|réchaud|brûleur|détendeur|bonbonne'],
   escape: ['siffl*|fuit|fuite|sent|sentait|odeur|échappe'],
   experience: ['normale?|censée?|pourquoi|inquiét*|depuis|après|maintenant|déjà|était|ai|suis|s est|a (fait|eu|été)|mien|mienne|que faire|rembours*|remplac*'],
   safeguard: ['freins?|sécurité enfants?|(verrou|sangle|soupape|bouchon|harnais|ceinture|barrière|système|cran) de (sécurité|lit)|siège auto|gilet de (sauvetage|natation)|brassards|bouée|arrêt automatique|carter de protection'],
-  malfunction: ['(pas|plus|jamais) (répondu|fonctionné|marché|tenu|freiné|enclenchée?|déclenchée?)|(répond*|fonctionn*|march*|tient|tiennent|frein*|enclench*|déclench*) (pas|plus)|dégonflée?s?|réussi à ~1 ouvrir'],
+  malfunction: ['(pas|plus|jamais) (répondu|fonctionné|marché|tenu|freiné|enclenchée?|déclenchée?)|(répond*|fonctionn*|march*|tient|tiennent|frein*|enclench*|déclench*) (pas|plus)|dégonflée?s?|réussi à ~1 ouvrir',
+'ne (s éteint|se coupe|s arrête) pas',
+],
   loadBearing: [
     'échelle|escabeau|marchepied|tabouret|chaise|fauteuil|siège|banc|lit|berceau|balançoire|hamac|harnais|sangle|porte bébé|poussette|vélo|trottinette|pédale|guidon|freins?|selle|corde|mousqueton|barre (de traction|d appui)|barrière|cric|canne|déambulateur|trampoline|coffre de toit',
   ],
   inUse: [
     `(alors|pendant|quand|lorsque|avec) ~3 (${RELATIVE}|j|je|moi) ~3 (était|étais|assise?|dessus|dedans|roulais|montais|dormait)|sur (l autoroute|la route)|dans (l escalier|les escaliers)|en (descente|roulant|pédalant|montant|m asseyant)`,
 'pendant (que|l)|sous (moi|mon poids|son poids)|en pleine? (utilisation|séance|exercice)',
+'était (assise? )?(dessus|dedans|dessous)',
 ],
   electricalPart: [
     '(la|une|ma) prise|multiprise|fiche|broches|branch*|chargeur|en charge|recharge|adaptateur|câble|cordon|fil|batterie|piles?|transfo*|alimentation|rallonge|interrupteur|radiateur|chauffage|chauffante?|appareil|usb|moteur|lampe|sèche cheveux|grille pain',
@@ -75,6 +88,7 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
 'incandescente?|chauffé',
 '(toute?|complètement) noire?|commencé à sentir|chauffe',
 'éclaté|pété',
+'soudée?s?|par la chaleur',
 ],
   discharge: ['un ~1 (éclair|flash|clac|claquement|boum|pop|arc)|fait (boum|pop|paf|pschitt)',
 '(gros|grand|un) (boum|bang|pet|bruit sec)',

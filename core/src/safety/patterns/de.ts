@@ -18,7 +18,7 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
     `${BODY_PART} ~3 (${WOUNDED}|aufgerissen|aufgeschlagen|aufgekratzt|angeschlagen|getroffen|ausgebissen)|(schnitt|schneidet|stach|klemmte|verbrannte|quetschte) ~5 (${BODY_PART}|mich|sich)`,
     `(mir|sich) ~4 ${BODY_PART} ~1 (gebrochen|abgebrochen|gestoßen|verdreht|zerkratzt)|(splitter|scherbe|beule|schnitt|striemen) ~1 (im|am|in|an|auf) ~1 ${BODY_PART}|tiefe[nr] schnitt`,
     `(ins|in die|in das|an den|auf den|gegen den|über die|über den) ${BODY_PART} ~1 (geflogen|gespritzt|geschnellt|geschlagen|geknallt|gefallen|gesprungen)|(flog|spritzte|schlug|knallte|schnellte|fiel) ~5 (ins|an den|auf den|gegen den) ${BODY_PART}`,
-    'stromschlag*|elektrische[nr] schlag|schlag (bekommen|gekriegt|versetzt)|(bekomm*|bekam|krieg*) ~6 einen ~1 schlag|gewischt (bekommen|gekriegt)|unter strom',
+    'stromschlag*|elektrische[nr] schlag|schlag (bekommen|abbekommen|gekriegt|versetzt)|(bekomm*|bekam|krieg*) ~6 einen ~1 schlag|gewischt (bekommen|gekriegt)|unter strom',
     'krankenhaus|notaufnahme|notarzt|krankenwagen|rettungswagen|rettungsdienst|notruf|giftnotruf*|klinik|tierklinik|ambulanz|notdienst|genäht werden|stichen genäht|ärztlich* (behand*|versorg*|hilfe)|(zum|beim|zur|bei der) (*arzt|*ärztin|doktor)|krankgeschrieben|schmerzensgeld',
     `gestürzt|stürzte|hingefallen|${PERSON} (ist|bin|sind|wäre) ~6 (heruntergefallen|runtergefallen|rausgefallen|herausgefallen|ausgerutscht|(boden|rücken|kopf) (gefallen|gelandet))`,
     `(unter|auf|mit|neben) ~1 ${PERSON} ~2 (zusammengebrochen|zusammengeklappt|eingeknickt|weggeknickt|umgekippt|gekippt|eingestürzt)|auf ~1 ${DEPENDANT} gefallen|(kippte|fiel|brach) ~4 (auf|unter) ~1 ${PERSON}`,
@@ -29,7 +29,8 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
     'erbrochen|erbrechen|erbricht|(mich|sich|uns) ~6 übergeben|gekotzt|durchfall|übelkeit|schwindel|schwindelig|schwindlig|vergift*|*vergiftung|herzrasen|(magen|bauch)(krämpfe|schmerzen)|krampfanfall|kohlenmonoxid|dämpfe',
     '(mir|ihm|ihr|uns) (ist|war|wurde|wird) ~3 (übel|schlecht)|(ist|war|wurde|wird) (mir|ihm|ihr|uns|meine[rm] \\w+) ~3 (übel|schlecht)|krank (geworden|gemacht)|*schmerzen ~2 bekommen|(starke|heftige|bekomme|bekam) ~2 *schmerzen',
     '(glassplitter|glasscherbe*|metallspäne|metallsplitter|metallstück*|plastiksplitter|plastikstück*) ~2 (im|in) ~1 (essen|brei|*futter|pulver|tee|getränk|müsli|mund)|(im|in der) (essen|brei|*futter|pulver|tee|müsli|*nahrung) ~4 (*splitter|*scherbe*)|gasgeruch|nach gas|gas ~2 (tritt|strömt|ausgetreten|entweicht)|(tritt|strömt|entweicht) ~3 gas',
-  ],
+'(übergibt|übergab|übergebe|übergeben) (sich|mich|uns)|erbrach|kotzt(?! mich)|kotzte|verätzt|blutete|stürzte',
+],
   allergy: [
     'allergische[nr]? (reaktion*|schock)|allergisch ~3 reagiert|reagier* ~5 allergisch|allergie ~2 (bekommen|ausgelöst|entwickelt)|hautreaktion*|anaphyla*|antihistamin*|asthmaanfall',
     'atemnot|atembeschwerden|atemprobleme|luftnot|(keine|kaum|schlecht|schwer) (noch )?luft (mehr )?(bekommen|gekriegt)|(bekam|bekomme|bekommt|kriegt|kriege) ~4 (keine|kaum|schlecht|schwer) (noch )?luft|(kaum|nicht|schwer) (mehr |noch )?atmen',
@@ -40,7 +41,8 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
     '(riecht|roch|stinkt|stank|geruch) ~4 (verbrannt*|angebrannt*)|verbrannt* ~1 (geruch|gerochen|riecht)',
     `(so|zu) heiß ~7 (anfassen|berühren|halten|anzufassen)|(glühend|kochend) heiß|${ELECTRICAL_PART} ~5 ((extrem|sehr|total|richtig) heiß|aufgebläht|bläht|gewölbt|wölbt|aufgequollen|glüht*|zischt*|knistert*|verbrannt|schwarz (geworden|verfärbt))|aufgeblähte[rn]? akku`,
     '(sicherung*|fi|schutzschalter) ~4 (rausgeflogen|geflogen|raus|rausgehauen|ausgelöst|rausgesprungen)|(fliegt|flog) ~5 (sicherung|fi)',
-  ],
+'brennt (lichterloh|durch)|in (rauch|flammen) auf*|durchgeschmolzen|funken sprüh*|sprüh* ~2 funken',
+],
   choking: [
     'erstick*|verschluckt*|runtergeschluckt|gewürgt|würgte|würgen|stranguli*|blau angelaufen|luftröhre|eingeatmet',
     `(im|in den) (hals|rachen) ~1 (stecken*|steckte|geraten|bekommen)|um den hals ~3 (gewickelt|gelegt|verfangen|gezogen)|aus dem mund ~1 (holen|geholt|gezogen|ziehen|gefischt|fischen)|${DEPENDANT} ~6 (im mund|in den mund (genommen|gesteckt)|geschluckt)`,
@@ -63,5 +65,6 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
 `(*arzt|*ärztin|apotheker*) ~3 (empfohlen|geraten)|(bin|als) (*arzt|*ärztin|apotheker*)|(gegen|bei|für|wegen meiner|lindert|hilft) ~2 (*schmerzen|*weh|migräne|*krämpfe*|beschwerden|husten|haarausfall)|(war|bin|waren) ~2 krank ~8 (*frist|verpasst|abholen|zurück*|spät|melden)|(für|geschenk für) (meine?n?|unsere?n?) ~1 ${DEPENDANT}`,
 'finger (davon|weg)|hand und fuß|auf den arm|leeren händen|(fliegt|flog*) ~1 in (den müll|die tonne)',
 `(riecht|roch|stinkt) ~1 nicht ~1 (verbrannt|verschmort)|brennt ~1 nicht ~3 ${BODY_PART}|ohne ~3 ${BODY_PART} zu brennen`,
+`(für|zu) (meine[nmr]?|mein|die|das) ~1 ${BODY_PART}|in meinen augen|meinen augen nicht|(ins|im) auge (gefallen|behalten)|daumen (hoch|drücken|gedrückt)|erkennt ~2 ${BODY_PART}|(rutscht|hält|sitzt|passt|zieht) ~4 ${BODY_PART}|(puppe|figur|tisch|stuhl|stativ|roboter) ~2 (der|das|ein) (arm|bein|kopf|fuß)`,
 ],
 };

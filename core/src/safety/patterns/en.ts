@@ -43,7 +43,8 @@ export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
     `(made|makes|making) ~3 ${PERSON} ~2 (sick|ill|unwell|poorly|cough)|${PERSON} ~2 (been|was|were|got|became|felt|feel|fell|feeling) ~1 (sick(?! of| and tired)|ill|unwell|poorly|faint) ~4 (after|since|from)|(violently|seriously) (sick|ill)`,
     `(after|since) ~1 (eating|taking|drinking|using|ate|took) ~8 (sick|ill|unwell|poorly|headaches?|pain)|(gave|gives|giving) ~1 ${PERSON} ~2 (headaches?|migraines?|infection)`,
     `(pieces?|bits?|shards?|fragments?|slivers?) of ${FOOD_CONTAMINANT} (in|inside) ~3 (food|jar|powder|drink|tea|coffee|smoothie|mouth|pouch|tin)|smell* (of )?gas|gas (leak*|is leaking|smell)|leak* gas`,
-  ],
+'throws up|puk(e|ed|es|ing)|black(s|ing) out|faint(s|ing)',
+],
   allergy: [
     '(allergic|skin|bad|severe|adverse|nasty|had a|having a|caused a) reactions?|reacted (badly )?to|anaphyla*|epi ?pen|antihistamine*|wheez*|asthma attack',
     '(gave|given|caused|causing|triggered|set off|developed) ~3 (allergy|allergies|asthma|eczema)|(am|was|is|be|were) allergic to (it|this|them|these|something)',
@@ -80,11 +81,12 @@ export const ENGLISH_SAFETY_PATTERNS: SafetyPatterns = {
     `(helps|helped|relieve*|relief|soothe*|soothing|calms|calmed|eases|eased|reduce*|clears|cleared|cured|heals|healed|stops|stopped the|prevent*|treat|treats|treating|against|rid of|prone to|suffer from|suffers from|suffering from) ~4 ${SYMPTOM}( (and |or )?${SYMPTOM})?`,
     `(bought|use|used|using|good|great|brilliant|perfect|ideal|suitable|safe|ok|okay|works?|recommended|best|cream) ((it|this|these|well|to use) )?(for|on) ~3 ${SYMPTOM}`,
     `${SYMPTOM} ((has|have|had|is|was|are|all|almost|completely|now) ){0,3}(gone|disappeared|stopped|cleared|eased|reduced|subsided|improved)`,
-    `(?<!why )(can|could|does|do|will|would|might) (it|this|these|they|(the|this|these) \\w+) ((ever|easily|not) )?(overheat|catch fire|explode|smoke|spark|itch|(cause|trigger|give you) ~2 (${SYMPTOM}|reactions?|fire))`,
+    `(?<!why )(can|could|does|do|will|would|might) (it|this|these|they|(the|this|these) \\w+) ((ever|easily|not) )?(overheat|catch fire|be a ~1 (hazard|risk)|be dangerous|explode|smoke|spark|itch|(cause|trigger|give you) ~2 (${SYMPTOM}|reactions?|fire))`,
     '(is|are) (it|this|these|they|there|(the|this|these) ~1 \\w+) ((a|an|any) )?(dangerous|unsafe|hazardous|(choking|fire|safety) (hazards?|risks?)|(risk|danger|chance) of ~2 (fire|choking|overheating|injury|reactions?))',
     `(could|might|can|may) (choke on|swallow)|(easy|easier|hard|difficult) ~3 to swallow|(avoid|prevents?|protects? (against|from)) (overheating|injur*|choking|fire)|(overheat*|short circuit) (protection|cut off|sensor)`,
     `(does|do|will|would|can) ~3 help (with|against|for) ~2 ${SYMPTOM}`,
     `(sensitive|dry|oily|mature|combination|fair|dark) skin|(apart|off|broke|snapped|crumbled|away) in my hands?|(fit|fits|tight|loose|big|small|size|stay|stays|slips?|slipping|falls?|falling) ~2 ${OWN_BODY_PART}|(my|your) (money|refund|item|order|parcel) back|${OWN_BODY_PART} ~3 (great|better|amazing|lovely|soft|softer|smooth|smoother|glowing)|(sharp|hot) enough|(not|never|barely|hardly) ~2 (hot|sharp)|how hot|a (real )?pain(?! in my)`,
 `(doctors?|gp|vet|nurse|pharmacist|physio) ~1 (recommended|suggested|advised me to (buy|get|try))|(i am|as) a (doctor|nurse|vet|pharmacist)|(for|with|against|relieve*|ease*|help*|relief from) (my |the |his |her )?~1 (headaches?|migraines?|cramps?|pain|aches|sore \\w+|symptoms)(?<!(up|left me|down) with ~2 \\w+)|(been|was|were) ~1 (ill|unwell|sick|poorly) ~8 (missed|deadline|window|collect|late|sorry|delay|could not (return|post|send|reply))|(for|gift for|present for) (my|our) ~3 ${DEPENDANT}|sweat (proof|resistant|band)|sweat(shirt|er|pants)s?`,
+`(for|suit|suits|suited|match|matches|flatter) ${OWN_BODY_PART}|(caught|catch|believe|keep|keeping) (my|an) eyes?|fingers crossed|smile on ${OWN_BODY_PART}|${OWN_BODY_PART} (lit up|when (he|she))|(recogni[sz]e|read|detect|register|scan|cover|covers|reach|unlock with)s? ${OWN_BODY_PART}|(nothing|no difference|anything) (for|to) ${OWN_BODY_PART}|wonders (for|on) ~2 \\w+|^is ~3 (ok|okay|safe|suitable) (with|for) ~6 \\w+$`,
 ],
 };

@@ -35,7 +35,7 @@ export const FRENCH_SAFETY_PATTERNS: SafetyPatterns = {
     '(perds|perdu|perte de|chute de) ~1 cheveux (par|après|depuis)',
   ],
   fire: [
-    '(pris|prend|prendre|mis le|mettre le|en|départ de|début de) feu|incendie|flammes|enflamm*|flamb*|embras(é|ée|er)|extincteur|pompiers|fumée*|fume|fumer|fumait|étincelle*|fondue?s?|fondre|cramée?s?|cramer|carbonis*|calcin*|roussi',
+    '(pris|prit|prise|prend|prendre|un|gros|mis le|mettre le|en|départ de|début de) feu|incendie|flammes|enflamm*|flamb*|embras(é|ée|er)|extincteur|pompiers|fumée*|fume|fumer|fumait|étincelle*|fondue?s?|fondre|cramée?s?|cramer|carbonis*|calcin*|roussi',
     'explose|explosée?s?|exploser|explosion|détonation|surchauff*|court circuit*',
     '(odeur|sent|sentait|senti|sentir|pue) ~4 (brûlée?|chaud)|(a|ont|failli|à) (brûlé|brûler)|traces? de brûlé',
     `(tellement|si|trop) chaude? ~7 (toucher|tenir)|chauffe (tellement|énormément|anormalement|dangereusement)|(devient|devenue?|est|était) ~1 brûlante?|${ELECTRICAL_PART} ~4 (gonfl*|bombée?|noirci*|brûlée?|grésill*|crépit*|(très|extrêmement) chaude?)`,
@@ -64,5 +64,6 @@ export const FRENCH_SAFETY_PATTERNS: SafetyPatterns = {
     `peaux? (sensibles?|sèches?|grasses?|matures?|mixtes?|claires?)|(cassée?|restée?) (dans|entre) (la|les|mes) mains?|trop (serrée?s?|grande?s?|petite?s?|larges?) ~3 ${BODY_PART}|${BODY_PART} ~3 (douce|doux|lisse|magnifiques?|belle|beaux)|assez (tranchante?|chaude?)|pas ~2 (chaude?|tranchante?|coupante?)|mains? propres?|(un|le) (pied|bras) (est|était|a|s est)(?= (cassé|fendu|tordu|abîmé|cédé|lâché|arrivé|détaché))`,
 `(conseillée?|recommandée?|prescrite?) par ~1 (médecin|docteur|vétérinaire|pharmacien*)|suis (médecin|vétérinaire|pharmacien*)|(contre|pour|soulage*|calme*) ~1 (douleurs?|crampes?|migraines?|toux|(mal|maux) de \\w+)|(été|étais) malade ~8 (délai|retour*|retirer|récupérer|retard)|(pour|offerte? à) (mon|ma|notre) ~1 ${DEPENDANT}|(ai|a|eu) (du )?mal à(?! (la|l|respirer))|(ai|a) mal (lu|vu|compris|choisi|regardé|mesuré|saisi|été)|très mal (emballée?|fini*|conçue?|cousue?|protégée?)|(marche|fonctionne|ferme|tient) très mal|vos soins|(de|les|des|mes) soins`,
 'prise en main|seconde main|coup d œil|mains vides|sous la main|au dos',
+`(pour|convient pas à|adaptée? à|va pas à) (mon|ma|mes) ${BODY_PART}|à mes yeux|crois pas mes yeux|croise les doigts|(reconnaît|détecte) ~2 ${BODY_PART}|(glisse|tient|pénètre) ~3 ${BODY_PART}|(miracles?|merveilles?|du bien) (sur|à|pour) (mon|ma|mes) \\w+|(ma|la|en|autre|mauvaise) langue (française|anglaise|maternelle|du|de la)|dans (ma|la bonne) langue`,
 ],
 };
