@@ -55,13 +55,21 @@ function findWordAt(words: Word[], offset: number): Word | undefined {
   let [lowIndex, highIndex] = [0, words.length - 1];
   while (lowIndex < highIndex) {
     const middleIndex = Math.ceil((lowIndex + highIndex) / 2);
-    if ((words[middleIndex]?.offset ?? 0) <= offset) { lowIndex = middleIndex; } else { highIndex = middleIndex - 1; }
+    if ((words[middleIndex]?.offset ?? 0) <= offset) {
+      lowIndex = middleIndex;
+    } else {
+      highIndex = middleIndex - 1;
+    }
   }
   return words[lowIndex];
 }
 
 /** Maps a range of `sentence.normalizedText` to the range of its words in the source text. */
-export function getSourceRange(sentence: Sentence, startOffset: number, endOffset: number): TextRange {
+export function getSourceRange(
+  sentence: Sentence,
+  startOffset: number,
+  endOffset: number,
+): TextRange {
   return {
     startIndex: (findWordAt(sentence.words, startOffset) ?? sentence).startIndex,
     endIndex: (findWordAt(sentence.words, endOffset - 1) ?? sentence).endIndex,

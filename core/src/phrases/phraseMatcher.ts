@@ -62,7 +62,13 @@ function createPhraseMatcher<Name extends string>(
 
   return {
     parseSentences: (text) =>
-      parseSentences(text, (token) => normalizeWord(token, language, correctTypo)).map((sentence) => ({ ...sentence, isQuestion: sentence.isQuestion || QUESTION_PATTERNS[language].test(sentence.normalizedText) })),
+      parseSentences(text, (token) => normalizeWord(token, language, correctTypo)).map(
+        (sentence) => ({
+          ...sentence,
+          isQuestion:
+            sentence.isQuestion || QUESTION_PATTERNS[language].test(sentence.normalizedText),
+        }),
+      ),
 
     findPhrases: (sentence, name) => {
       const { normalizedText } = sentence;

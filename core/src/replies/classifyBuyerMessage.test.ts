@@ -10,7 +10,9 @@ const isMisclassified = ({ text, language, intent }) =>
 it('finds every model-labelled safety incident but one that is told only as a simile', () => {
   const incidents = messages.filter(({ intent }) => intent === 'safetyIncident');
 
-  expect(incidents.filter(isMisclassified).map(({ text }) => text)).toEqual(['Wo die Schminke war, sieht mein Sohn aus wie ein Streuselkuchen.']);
+  expect(incidents.filter(isMisclassified).map(({ text }) => text)).toEqual([
+    'Wo die Schminke war, sieht mein Sohn aus wie ein Streuselkuchen.',
+  ]);
 });
 
 it('classifies at least 95% of the model-labelled messages correctly', () => {

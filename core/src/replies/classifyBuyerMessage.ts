@@ -42,8 +42,13 @@ export function classifyBuyerMessage(text: string, language: Language): BuyerInt
     .parseSentences(text)
     .map((sentence) => matcher.maskPhrases(sentence, 'irrelevant'));
   const baseScores: Partial<Record<ScoredIntent, number>> = {
-productQuestion: sentences.some((sentence) => sentence.isQuestion) ? QUESTION_SCORE : 0,
-damagedOrDefective: sentences.some((sentence) => matcher.findPhrases(sentence, 'complaint').length > 0) ? COMPLAINT_SCORE : 0 };
+    productQuestion: sentences.some((sentence) => sentence.isQuestion) ? QUESTION_SCORE : 0,
+    damagedOrDefective: sentences.some(
+      (sentence) => matcher.findPhrases(sentence, 'complaint').length > 0,
+    )
+      ? COMPLAINT_SCORE
+      : 0,
+  };
 
   const scores = STATEMENT_SCORES.map(([intent, statementScore]) => {
     const countPhrases = (name: keyof IntentPatterns): number =>

@@ -7,7 +7,10 @@ const EXPLICIT_PHRASES: SafetyPhrase[] = [...HAZARDS, 'symptom'];
 /** Each combination is met when the message has one phrase of each of its lists. */
 const INCIDENT_COMBINATIONS: SafetyPhrase[][][] = [
   [['illness', 'unsafeCondition', 'affectedPerson']],
-  [['bodyPart'], ['distress', 'harmfulAgent', 'failure', 'exposure', 'entrapment', 'fall', 'nearMiss']],
+  [
+    ['bodyPart'],
+    ['distress', 'harmfulAgent', 'failure', 'exposure', 'entrapment', 'fall', 'nearMiss'],
+  ],
   [['harmfulAgent'], ['dependant', 'victim', 'nearMiss']],
   [['failure'], ['victim', 'fall', 'nearMiss', 'safeguard']],
   [['failure'], ['loadBearing'], ['inUse']],
@@ -25,9 +28,18 @@ const INCIDENT_COMBINATIONS: SafetyPhrase[][][] = [
 /** True when a buyer's message names or describes an incident. It prefers a false alarm to a miss. */
 export function isSafetyIncident(message: string, language: Language): boolean {
   const sentences = parseSafetySentences(message, language);
-  if (sentences.some(({ findRanges }) => EXPLICIT_PHRASES.some((name) => findRanges(name).length > 0))) { return true; }
+  if (
+    sentences.some(({ findRanges }) => EXPLICIT_PHRASES.some((name) => findRanges(name).length > 0))
+  ) {
+    return true;
+  }
   // "Does the plug get hot?" reports nothing, whereas "Is it normal that it gets hot?" does.
-  const factualSentences = sentences.filter(({ isQuestion, findRanges }) => !isQuestion || findRanges('experience').length > 0);
-  const hasPhrase = (name: SafetyPhrase): boolean => factualSentences.some(({ findRanges }) => findRanges(name).length > 0);
-  return INCIDENT_COMBINATIONS.some((combination) => combination.every((names) => names.some(hasPhrase)));
+  const factualSentences = sentences.filter(
+    ({ isQuestion, findRanges }) => !isQuestion || findRanges('experience').length > 0,
+  );
+  const hasPhrase = (name: SafetyPhrase): boolean =>
+    factualSentences.some(({ findRanges }) => findRanges(name).length > 0);
+  return INCIDENT_COMBINATIONS.some((combination) =>
+    combination.every((names) => names.some(hasPhrase)),
+  );
 }

@@ -30,6 +30,9 @@ export function parseSafetySentences(text: string, language: Language): SafetySe
     .map((sentence) => matcher.maskPhrases(sentence, 'harmless'))
     .map((sentence) => ({
       isQuestion: sentence.isQuestion,
-      findRanges: (name) => matcher.findPhrases(sentence, name).flatMap(({ isNegated, ...range }) => (isNegated ? [] : range)),
+      findRanges: (name) =>
+        matcher
+          .findPhrases(sentence, name)
+          .flatMap(({ isNegated, ...range }) => (isNegated ? [] : range)),
     }));
 }

@@ -8,4 +8,6 @@ export type ScoredIntent = Exclude<BuyerIntent, 'safetyIncident'>;
  * `complaint` matches the way in which any fault is told ("suddenly", "every time").
  * `irrelevant` matches what the buyer declines ("I don't want a refund") or mentions in passing.
  */
-export type IntentPatterns = PhrasePatterns<ScoredIntent | `${ScoredIntent}Hints` | 'complaint' | 'irrelevant'>;
+export type IntentPatterns = PhrasePatterns<
+  ScoredIntent | `${ScoredIntent}Hints` | 'complaint' | 'irrelevant'
+>;

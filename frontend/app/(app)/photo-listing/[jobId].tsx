@@ -23,7 +23,12 @@ export default function PhotoListingResultRoute(): ReactNode {
       <Button
         fill
         label={t('photos.listing.openEditor')}
-        onPress={() => openEditor(output.listing, { context: { mainImage: output.mainImage } })}
+        onPress={() =>
+          openEditor(output.listing, {
+            context: { mainImage: output.mainImage },
+            generatorJobId: jobId,
+          })
+        }
       />
     </Row>
   );

@@ -15,12 +15,6 @@ export const photos: typeof english = {
     cameraDenied:
       'Shelfgrade braucht die Kamera, um Ihr Produkt zu fotografieren. Erlauben Sie den Zugriff in den Einstellungen oder wählen Sie ein Foto aus der Galerie.',
   },
-  recent: {
-    title: 'Letzte Ergebnisse',
-    failed: 'Fehlgeschlagen',
-    running: 'Läuft',
-    showMore: 'Mehr anzeigen',
-  },
   studio: {
     intro: 'Wir stellen Ihr Produkt frei und zentrieren es auf reinem Weiß – fertig als Hauptbild.',
     start: 'Hauptbild erstellen',

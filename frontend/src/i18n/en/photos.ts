@@ -13,12 +13,6 @@ export const photos = {
     cameraDenied:
       'Shelfgrade needs the camera to photograph your product. Allow it in your phone’s settings, or choose a photo from your gallery.',
   },
-  recent: {
-    title: 'Recent results',
-    failed: 'Failed',
-    running: 'In progress',
-    showMore: 'Show more',
-  },
   studio: {
     intro: 'We cut your product out and centre it on pure white, ready to be your main image.',
     start: 'Make main image',

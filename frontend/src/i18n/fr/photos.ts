@@ -15,12 +15,6 @@ export const photos: typeof english = {
     cameraDenied:
       'Shelfgrade a besoin de l’appareil photo pour photographier votre produit. Autorisez-le dans les réglages ou choisissez une photo dans la galerie.',
   },
-  recent: {
-    title: 'Résultats récents',
-    failed: 'Échec',
-    running: 'En cours',
-    showMore: 'Afficher plus',
-  },
   studio: {
     intro:
       'Nous détourons votre produit et le centrons sur un blanc pur, prêt à servir d’image principale.',
