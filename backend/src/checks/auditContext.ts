@@ -131,6 +131,7 @@ export async function buildAuditContext(
       competitorTerms,
       mainImage: mainImage ?? (image && { widthPx: image.width, heightPx: image.height }),
       reviewTopics,
+      isVariationParent: item?.isVariationParent,
     },
     failedParts: failedParts.sort(),
   };

@@ -12,8 +12,8 @@ const sharedUser = await backend.createUser();
 const bottle = { asin: 'B0ABCDE123', marketplace: 'UK' };
 const draft = { marketplace: 'UK', title: 'Norvik Steel Water Bottle 750 ml', brand: 'Norvik' };
 
-const checkProduct = (user, product, additions) =>
-  user.completeJob(listingCheckContract, { source: 'amazon', product, additions });
+const checkProduct = (user, product, additions, clearedFields) =>
+  user.completeJob(listingCheckContract, { source: 'amazon', product, additions, clearedFields });
 const checkText = (user, listing) =>
   user.completeJob(listingCheckContract, { source: 'text', listing });
 const listRequests = (urlPart) =>
@@ -100,6 +100,15 @@ describe('a product on Amazon', () => {
     });
     expect((await checkProduct(sharedUser, bottle)).output.listing.rating).toBeUndefined();
   });
+});
+
+it('clears one typed-in field and keeps the others', async () => {
+  const user = await backend.createUser();
+  await checkProduct(user, bottle, { rating: 4.4, searchTerms: 'flask' });
+
+  const { output } = await checkProduct(user, bottle, {}, ['rating']);
+
+  expect(output.additions).toStrictEqual({ searchTerms: 'flask' });
 });
 
 it('keeps only the bases with typed-in fields when a seller link ends', async () => {

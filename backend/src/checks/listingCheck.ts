@@ -84,7 +84,7 @@ async function checkAmazonProduct(
     return { output: await readVariations(context, access, item), subject: item.listing.title };
   }
   return createCheckResult(context, {
-    ...(await refreshProduct(context, access, item, input.additions)),
+    ...(await refreshProduct(context, access, item, input)),
     productKey: getProductKey(item.listing, item.asin),
     asin: item.asin,
     thumbnailUrl: item.thumbnailUrl,

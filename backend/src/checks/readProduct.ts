@@ -1,6 +1,8 @@
 import {
   applyAuditBasis,
   fillUnknownFields,
+  updateAdditions,
+  type AdditionsUpdate,
   type AuditBasis,
   type ContextPart,
   type ListingAdditions,
@@ -44,7 +46,7 @@ export async function refreshProduct(
   context: UserContext,
   access: AmazonAccess,
   item: CatalogItem,
-  newAdditions?: ListingAdditions,
+  additionsUpdate: AdditionsUpdate = {},
 ): Promise<AuditedProduct> {
   const { asin, listing } = item;
   const previousBasis = await findStoredBasis(context, item);
@@ -52,7 +54,7 @@ export async function refreshProduct(
     findOwnListing(context, { asin, marketplace: listing.marketplace }),
     buildAuditContext(context, access, { listing, item, previousContext: previousBasis?.context }),
   ]);
-  const additions = newAdditions ?? previousBasis?.additions ?? {};
+  const additions = updateAdditions(previousBasis?.additions ?? {}, additionsUpdate);
   const catalogBasis = {
     listing: fillUnknownFields(listing, additions),
     context: contextResult.context,

@@ -8,13 +8,30 @@ export type AuditBasis = z.infer<typeof auditBasisSchema>;
 
 /** What Amazon may withhold and the seller can type in. */
 export const listingAdditionsSchema = listingSchema.pick({
-  highlights: true,
   description: true,
   searchTerms: true,
   rating: true,
   reviewCount: true,
 });
 export type ListingAdditions = z.infer<typeof listingAdditionsSchema>;
+
+/** Changes what the seller typed in for earlier checks of a product. Other fields keep their value. */
+export const additionsUpdateSchema = z.strictObject({
+  additions: listingAdditionsSchema.optional(),
+  clearedFields: z.array(listingAdditionsSchema.keyof()).optional(),
+});
+export type AdditionsUpdate = z.infer<typeof additionsUpdateSchema>;
+
+export function updateAdditions(
+  previous: ListingAdditions,
+  { additions, clearedFields = [] }: AdditionsUpdate,
+): ListingAdditions {
+  return {
+    ...previous,
+    ...Object.fromEntries(clearedFields.map((field) => [field, undefined])),
+    ...additions,
+  };
+}
 
 /** Returns `values` with each undefined property taken from `fallback`. */
 export function fillUnknownFields<Values extends object>(

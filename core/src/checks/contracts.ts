@@ -5,18 +5,13 @@ import type { JobContract } from '../jobs';
 import { listingSchema } from '../listing';
 import { asinSchema, marketplaceSchema } from '../marketplaces';
 import { productReferenceSchema } from '../product-id';
-import { auditBasisSchema, listingAdditionsSchema } from './auditBasis';
+import { additionsUpdateSchema, auditBasisSchema, listingAdditionsSchema } from './auditBasis';
 import { checkChangesSchema, checkEntrySchema } from './checkHistory';
 
 const titledListingSchema = listingSchema.refine(({ title }) => title.trim() !== '');
 
 const listingCheckInputSchema = z.discriminatedUnion('source', [
-  z.strictObject({
-    source: z.literal('amazon'),
-    product: productReferenceSchema,
-    /** Replaces what the seller typed in for earlier checks; undefined keeps it. */
-    additions: listingAdditionsSchema.optional(),
-  }),
+  additionsUpdateSchema.extend({ source: z.literal('amazon'), product: productReferenceSchema }),
   z.strictObject({
     source: z.literal('text'),
     listing: titledListingSchema,

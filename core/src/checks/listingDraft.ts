@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   auditContextSchema,
   findingSchema,
+  getChangedFields,
   getFindingFix,
   TEXT_FIELDS,
   type Finding,
@@ -9,7 +10,7 @@ import {
 import { listingSchema, type Listing } from '../listing';
 import { MAX_SEARCH_TERM_BYTES } from '../search-terms';
 import { countUtf8Bytes } from '../text';
-import { getChangedFields, pickFields, type ListingEntry } from './listingFields';
+import { pickFields, type ListingEntry } from './listingFields';
 
 const MAX_UNDO_STEP_COUNT = 30;
 

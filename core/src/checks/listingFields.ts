@@ -30,12 +30,6 @@ export function getChangedEntries(before: Listing, after: Listing): ListingEntry
   );
 }
 
-export function getChangedFields(before: Listing, after: Listing): TextField[] {
-  return TEXT_FIELDS.filter(
-    (field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]),
-  );
-}
-
 /** Returns `fields` of `source`. A field that `source` lacks is present and undefined. */
 export function pickFields(
   source: Partial<Listing>,

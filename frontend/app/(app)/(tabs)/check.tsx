@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckForm } from '../../../src/components/checks/CheckForm';
 import { CheckedProductRow, PendingCheckRow } from '../../../src/components/checks/HistoryRows';
-import { EmptyState, QueryView, SectionHeader, Skeleton } from '../../../src/components/common';
+import { EmptyState, QueryView, SectionHeader } from '../../../src/components/common';
 import { ListScreen } from '../../../src/components/layout';
+import { getPagingProps } from '../../../src/components/seller/getPagingProps';
 import { useCheckHistory } from '../../../src/hooks/checks/useCheckHistory';
 
 export default function CheckRoute(): ReactNode {
@@ -28,12 +29,7 @@ export default function CheckRoute(): ReactNode {
         data: history.data?.products,
         keyExtractor: (product) => product.productKey,
         renderItem: ({ item }) => <CheckedProductRow product={item} />,
-        onEndReached: () => {
-          if (history.hasNextPage) {
-            void history.fetchNextPage({ cancelRefetch: false });
-          }
-        },
-        ListFooterComponent: history.isFetchingNextPage ? <Skeleton cardCount={1} /> : null,
+        ...getPagingProps(history),
         ListEmptyComponent: (
           <QueryView query={history}>
             {() =>

@@ -1,10 +1,5 @@
-import type { TextField } from '@shelfgrade/core/audit';
-import {
-  getChangedEntries,
-  getChangedFields,
-  getListingEntries,
-  type ListingEntry,
-} from '@shelfgrade/core/checks';
+import { getChangedFields, type TextField } from '@shelfgrade/core/audit';
+import { getChangedEntries, getListingEntries, type ListingEntry } from '@shelfgrade/core/checks';
 import type { Listing } from '@shelfgrade/core/listing';
 import type { TextRange } from '@shelfgrade/core/text';
 import { diffWordsWithSpace, type Change } from 'diff';

@@ -195,8 +195,7 @@ export const checks: typeof english = {
       searchTerms: 'Suchbegriffe eintragen',
       reviews: 'Bewertung eintragen',
     },
-    explanation:
-      'Wir merken uns die Angabe für spätere Prüfungen des Produkts. An Amazon wird nichts gesendet.',
+    explanation: 'Wir prüfen das Listing mit Ihren Angaben erneut. Auf Amazon ändert sich nichts.',
     submit: 'Punktzahl aktualisieren',
   },
   changes: {

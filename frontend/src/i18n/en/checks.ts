@@ -192,7 +192,7 @@ export const checks = {
       searchTerms: 'Add your search terms',
       reviews: 'Add your rating',
     },
-    explanation: 'We keep this for later checks of the product. Nothing is sent to Amazon.',
+    explanation: 'We check the listing again with what you enter. Nothing changes on Amazon.',
     submit: 'Update score',
   },
   changes: {

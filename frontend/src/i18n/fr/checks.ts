@@ -195,8 +195,7 @@ export const checks: typeof english = {
       searchTerms: 'Ajouter vos mots-clés',
       reviews: 'Ajouter votre note',
     },
-    explanation:
-      'Nous gardons ces données pour les prochains audits du produit. Rien n’est envoyé à Amazon.',
+    explanation: 'Nous vérifions à nouveau la fiche avec votre saisie. Rien ne change sur Amazon.',
     submit: 'Actualiser le score',
   },
   changes: {

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { AuditCategory } from '@shelfgrade/core/audit';
 import {
+  additionsUpdateSchema,
   listingFormSchema,
   toListingFormValues,
   type ListingCheck,
@@ -69,7 +70,7 @@ export function AdditionsDialog({
         ? {
             source: 'amazon',
             product: { asin, marketplace: listing.marketplace },
-            additions: { ...check.additions, ...additions },
+            ...additionsUpdateSchema.parse({ clearedFields: names, additions }),
           }
         : { source: 'text', listing: { ...listing, ...additions }, previousJobId: jobId },
     );
