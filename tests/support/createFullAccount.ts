@@ -23,7 +23,7 @@ async function completeEveryJobKind(user) {
   const jobInputs = [
     [listingRewriteContract, { productKey: check.productKey, listing: check.listing, context: {} }],
     [reviewTopicsContract, { product }],
-    [returnReducerContract, { product }],
+    [returnReducerContract, { product, reasonsText: '' }],
     [marketCheckContract, { text: 'Trinkflasche', marketplaces: ['DE'] }],
     [indexCheckContract, { product, terms: ['trinkflasche'] }],
     [shoppingAiCheckContract, source],

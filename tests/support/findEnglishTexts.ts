@@ -1,5 +1,4 @@
-import { en } from '../../frontend/src/i18n/en';
-import { fr } from '../../frontend/src/i18n/fr';
+import { en, fr } from './frontendModules';
 
 /** Returns each text of `resource`, split at its parameters. */
 function listFragments(resource) {

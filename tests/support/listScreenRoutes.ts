@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import { getJobRoute } from '../../frontend/src/utils/getJobRoute';
+import { getJobRoute } from './frontendModules';
 
 /** Returns a route for every screen behind the sign-in, filled in from `createFullAccount`. */
 export function listScreenRoutes({ jobs, ...ids }) {
