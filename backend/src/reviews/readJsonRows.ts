@@ -90,12 +90,18 @@ function convertRecords(nestedRecords: JsonRecord[]): string[][] {
   return [keys, ...records.map((record) => keys.map((key) => formatCell(record[key])))];
 }
 
+function isColumn(value: unknown): boolean {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    Object.entries(value).every(([index, cell]) => /^\d+$/.test(index) && !isRecord(cell))
+  );
+}
+
 /** Converts `{ text: { 0: …, 1: … } }`, the default of pandas. */
 function convertColumns(document: JsonRecord): string[][] {
-  const keys = listKeys([document]).filter((key) =>
-    Object.keys(document[key] ?? {}).every((index) => /^\d+$/.test(index)),
-  );
-  const columns = keys.map((key) => listValues(document[key]).filter((value) => !isRecord(value)));
+  const keys = listKeys([document]).filter((key) => isColumn(document[key]));
+  const columns = keys.map((key) => listValues(document[key]));
   const rowCount = Math.max(0, ...columns.map(({ length }) => length));
   return [
     keys,

@@ -8,13 +8,13 @@ import { selectQuotes } from './quotes';
 const MAX_TOPIC_COUNT = 60;
 const MIN_MENTION_COUNT = 2;
 
-export interface QuotedTopic extends Topic {
+interface QuotedTopic extends Topic {
   /** The number of reviews that mention the topic. */
   mentionCount: number;
   quotes: string[];
 }
 
-export interface TopicAnalysis extends TopicExtraction {
+interface TopicAnalysis extends TopicExtraction {
   topics: QuotedTopic[];
 }
 

@@ -21,7 +21,7 @@ const MIN_COMPOUND_HEAD_LENGTH = 6;
 /** Among this many candidates, a single judgement of a noun is likely to be chance. */
 const LARGE_CANDIDATE_COUNT = 1_000;
 
-export interface Noun {
+interface Noun {
   label: string;
   isProductName: boolean;
   uses: NounCandidate[];

@@ -13,6 +13,8 @@ const LEXICONS = [ENGLISH, GERMAN, FRENCH, ITALIAN, SPANISH, DUTCH];
 const CLAUSE_BOUNDARY_PATTERN = /[.,;:!?…()\n]|\s[-–—]/;
 /** The number of words across which a negator reverses an opinion. */
 const NEGATION_DISTANCE = 4;
+const LANGUAGE_SAMPLE_WORD_COUNT = 25;
+const SHORT_TEXT_WORD_COUNT = 12;
 
 export interface Token extends TextSpan {
   folded: string;
@@ -49,13 +51,12 @@ function selectLexicon(lexicons: Lexicon[], getScore: (lexicon: Lexicon) => numb
   return lexicons[scores.indexOf(Math.max(...scores))] ?? ENGLISH;
 }
 
-/** The start of a text is enough to tell its language. */
+/** Function words tell the language of a sentence. A shorter text may have only an opinion. */
 function countKnownWords(tokens: Token[], lexicon: Lexicon): number {
-  const words = tokens.slice(0, 25).map(({ folded }) => folded);
-  return (
-    words.filter((word) => lexicon.wordClasses.has(word)).length +
-    lexicon.matchOpinions(words).length
-  );
+  const words = tokens.slice(0, LANGUAGE_SAMPLE_WORD_COUNT).map(({ folded }) => folded);
+  const opinionCount =
+    words.length < SHORT_TEXT_WORD_COUNT ? lexicon.matchOpinions(words).length : 0;
+  return words.filter((word) => lexicon.wordClasses.has(word)).length + opinionCount;
 }
 
 function isNegated(

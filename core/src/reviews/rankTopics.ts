@@ -20,7 +20,7 @@ type TopicKind = 'complaint' | 'praise';
 const SENTIMENT_SIGNS: Record<TopicKind, number> = { complaint: -1, praise: 1 };
 const TONE_SIGNS: Record<ReviewTone, number> = { negative: -1, mixed: 0, positive: 1 };
 
-export interface RankedTopicMentions {
+interface RankedTopicMentions {
   topic: RankedTopic;
   mentions: Mention[];
 }

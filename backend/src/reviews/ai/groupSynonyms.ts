@@ -16,7 +16,7 @@ const outputSchema = z.object({
   fillerIds: z.array(z.number()),
 });
 
-export interface SynonymGroup<Item> {
+interface SynonymGroup<Item> {
   items: [Item, ...Item[]];
   isFiller: boolean;
 }

@@ -22,7 +22,7 @@ const sourcesSchema = z.array(sourceSchema);
 const textSchema = z.string();
 
 /** One paste, file or earlier analysis. It holds parsed reviews only, so no reviewer's name. */
-export type ReviewSource = z.infer<typeof sourceSchema>;
+type ReviewSource = z.infer<typeof sourceSchema>;
 
 export interface ReviewSources {
   sources: ReviewSource[];
@@ -62,7 +62,7 @@ export function useReviewSources(): ReviewSources {
   /** A page pasted into the field is added at once, so that its reviewers' names are never kept. */
   function changeText(nextText: string): void {
     const insertedText = nextText.replace(text, '');
-    if (isReviewPage(insertedText)) {
+    if (nextText.includes(text) && isReviewPage(insertedText)) {
       addPaste(insertedText);
     } else {
       setText(nextText);
