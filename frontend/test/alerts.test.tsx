@@ -104,11 +104,27 @@ describe('alert list', () => {
 
     await pressButton('Buy Box lost · 1', 'radio');
 
-    expect(
-      screen.getByText('Yoga mat: Another offer is €1.50 below your €29.99.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Another offer is €1.50 below your €29.99.')).toBeOnTheScreen();
+    expect(screen.getByText('Yoga mat')).toBeOnTheScreen();
     expect(screen.getByText('Usually sells €60 a day')).toBeOnTheScreen();
     expect(screen.queryByText(STOCK_TITLE)).toBeNull();
+  });
+
+  it("opens the fee calculator with the Buy Box price and the offer's size", async () => {
+    const offer = {
+      sku: 'MAT-1',
+      fulfilmentChannel: 'fba',
+      packageDimensionsCm: [62, 14, 13],
+      packageWeightG: 1_100,
+    };
+    await renderAlerts({
+      api: { ...createAlertApi(), listSellerProducts: () => ({ items: [{ offers: [offer] }] }) },
+    });
+
+    await pressButton('See margin');
+
+    expect(screen.getByDisplayValue('28.49')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('62')).toBeOnTheScreen();
   });
 
   it('keeps a card after a short swipe, and dismisses it after a flick', async () => {

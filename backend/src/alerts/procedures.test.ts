@@ -1,3 +1,4 @@
+import { listingCheckContract } from '@shelfgrade/core/checks';
 import { expect, it } from 'vitest';
 import { seedAlerts } from '../../../dev/seed/seedAlerts';
 import { setUpTestBackend } from '../../../dev/testing/setUpTestBackend';
@@ -51,6 +52,24 @@ it("keeps a user's alerts out of reach of another user", async () => {
   await expect(api.getAlert({ alertId })).rejects.toThrow('notFound');
   await expect(api.dismissAlert({ alertId, version: 1 })).rejects.toThrow('notFound');
   await expect(api.restoreAlert({ alertId, version: 1 })).rejects.toThrow('notFound');
+});
+
+it.each([
+  ['B0ABCDE123', 'done'],
+  ['B0UNKNOWN0', 'failed'],
+])('raises an alert for the check of %s, which is %s, until it is seen', async (asin, status) => {
+  const { api, completeJob } = await backend.createUser();
+  const { job } = await completeJob(listingCheckContract, {
+    source: 'amazon',
+    product: { asin, marketplace: 'DE' },
+  });
+  expect((await api.listAlerts({ state: 'open' })).alerts).toMatchObject([
+    { type: 'jobDone', job: { id: job.id, status } },
+  ]);
+
+  await api.markJobSeen({ jobId: job.id });
+
+  expect((await api.listAlerts({ state: 'open' })).alerts).toEqual([]);
 });
 
 it('lists the seeded alerts by sales at stake, and filters them by type', async () => {

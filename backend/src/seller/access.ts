@@ -8,7 +8,7 @@ import { runUserTransaction } from '../account/userStore';
 import type { AmazonAccess } from '../adapters/amazon/amazonClient';
 import type { SellerAccess } from '../adapters/amazon/sellerAccess';
 import type { Dependencies, UserContext } from '../dependencies';
-import { queueLinkLostNotification } from '../watchdog/sellerHooks';
+import { handleSellerLinkLost } from '../watchdog/sellerHooks';
 import {
   findStoredLink,
   getLinkReference,
@@ -42,7 +42,7 @@ function markLinkLost(context: UserContext, rejectedToken: Buffer): Promise<void
       status: isExpired ? 'expired' : 'revoked',
       encryptedRefreshToken: FieldValue.delete(),
     });
-    queueLinkLostNotification(context, transaction, user);
+    handleSellerLinkLost(context, transaction, user);
   });
 }
 

@@ -95,7 +95,7 @@ export function applyTermSearches(
 }
 
 function getRankReading(
-  { term, asin, marketplace, title, isOnFirstPage, lastPosition }: TrackedTerm,
+  { term, asin, marketplace, title, thumbnailUrl, isOnFirstPage, lastPosition }: TrackedTerm,
   watchList: WatchList,
 ): Reading {
   const target = { type: 'rankDrop', marketplace, asin, term } as const;
@@ -107,6 +107,12 @@ function getRankReading(
   return {
     target,
     status: 'present',
-    details: { title, skus: [], dailySales, evidence: { type: 'rankDrop', lastPosition } },
+    details: {
+      title,
+      thumbnailUrl,
+      skus: [],
+      dailySales,
+      evidence: { type: 'rankDrop', lastPosition },
+    },
   };
 }

@@ -18,7 +18,7 @@ export async function handleSellerSynced(context: SellerContext): Promise<void> 
 }
 
 /** Call in the transaction that marks a working link as expired or revoked. It only writes. */
-export function queueLinkLostNotification(
+export function handleSellerLinkLost(
   context: UserContext,
   transaction: Transaction,
   user: User,

@@ -48,6 +48,7 @@ async function listMainTerms(context: SellerContext): Promise<TrackedTerm[]> {
       termsByProduct.set(`${marketplace} ${asin}`, {
         ...target,
         title: offer.title,
+        thumbnailUrl: offer.thumbnailUrl,
         isOnFirstPage: false,
       });
     }

@@ -25,7 +25,7 @@ export async function addTrackedTerm(
     searchTerm(context, target),
   ]);
   const trackedTerm = applyTermSearch(
-    { ...target, title: item.listing.title, isOnFirstPage: false },
+    { ...target, title: item.listing.title, thumbnailUrl: item.thumbnailUrl, isOnFirstPage: false },
     search,
   );
   const reference = getTermListReference(context);

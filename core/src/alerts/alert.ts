@@ -35,7 +35,7 @@ export type DailySales = z.infer<typeof dailySalesSchema>;
 
 const conditionDetailsSchema = z.object({
   title: z.string().optional(),
-  imageUrl: z.string().optional(),
+  thumbnailUrl: z.string().optional(),
   /** The seller's SKUs that show the condition. */
   skus: z.array(z.string()),
   evidence: evidenceSchema,

@@ -22,6 +22,7 @@ export type TermTarget = z.infer<typeof termTargetSchema>;
 
 export const trackedTermSchema = termTargetSchema.extend({
   title: z.string(),
+  thumbnailUrl: z.string().optional(),
   /** Undefined until the first successful search. */
   checkedAtMs: z.number().optional(),
   isOnFirstPage: z.boolean(),

@@ -58,6 +58,17 @@ it('updates only the timestamp on a repeat', () => {
   });
 });
 
+it('keeps the usual sales from before the condition lowered them', () => {
+  const watchdog = runSequence(SUPPRESSED_DE, ['present'], 5);
+
+  watchdog.run(createReading(SUPPRESSED_DE, 'present', 1));
+
+  expect(watchdog.getAlert(SUPPRESSED_DE).conditions[0].dailySales).toEqual({
+    revenue: 100,
+    unitCount: 5,
+  });
+});
+
 it('lists the marketplaces of one product in one alert', () => {
   const watchdog = createWatchdog();
 

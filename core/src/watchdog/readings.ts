@@ -119,7 +119,7 @@ function createPresentReading(
     status: 'present',
     details: {
       title: namedOffer?.title,
-      imageUrl: namedOffer?.thumbnailUrl,
+      thumbnailUrl: namedOffer?.thumbnailUrl,
       skus: offers.map(({ sku }) => sku),
       evidence,
       dailySales: product.dailySales,

@@ -53,9 +53,12 @@ function applyChange(conditions: Condition[], change: ConditionChange, nowMs: nu
   const isChanged = (condition: Condition): boolean =>
     condition.marketplace === marketplace && condition.asin === asin;
   if ('details' in change) {
+    // The 30-day mean falls while the condition lasts, so the figure from its start is the usual one.
+    const dailySales =
+      conditions.filter(isConditionActive).find(isChanged)?.dailySales ?? change.details.dailySales;
     return [
       ...conditions.filter((condition) => !isChanged(condition)),
-      { ...change.details, marketplace, asin },
+      { ...change.details, marketplace, asin, dailySales },
     ];
   }
   return conditions.map((condition) =>

@@ -11,6 +11,7 @@ import {
 } from '../../../src/components/alerts/SwipeableAlertCard';
 import { IconButton, QueryView } from '../../../src/components/common';
 import { ListScreen } from '../../../src/components/layout';
+import { getPagingProps } from '../../../src/components/seller/getPagingProps';
 import { HomeDashboard } from '../../../src/components/seller/HomeDashboard';
 import { useExitingAlerts } from '../../../src/hooks/alerts/useExitingAlerts';
 import { useFilteredAlerts } from '../../../src/hooks/alerts/useFilteredAlerts';
@@ -22,6 +23,12 @@ export default function HomeRoute(): ReactNode {
   const status = useWatchStatus();
   const { list, type, setType } = useFilteredAlerts();
   const { rows, startExit } = useExitingAlerts(list.alerts, DISMISS_ANIMATION_MS);
+  const footer = (
+    <AlertListFooter
+      hasAlerts={rows.length > 0}
+      hasSellerLink={status !== undefined && status.phase !== 'unlinked'}
+    />
+  );
 
   return (
     <ListScreen
@@ -45,6 +52,8 @@ export default function HomeRoute(): ReactNode {
             selectedType={type}
             onSelectType={setType}
           />
+          {/* The end of a paged list is out of reach, so its links go above it. */}
+          {list.query.hasNextPage && footer}
         </>
       }
       listProps={{
@@ -54,18 +63,14 @@ export default function HomeRoute(): ReactNode {
         renderItem: ({ item }) => (
           <SwipeableAlertCard key={item.alert.id} {...item} onExitStart={startExit} />
         ),
-        onEndReached: list.loadNextPage,
+        ItemSeparatorComponent: null,
         ListEmptyComponent: (
           <QueryView query={list.query} skeletonCardCount={2}>
             {() => <NoAlertsCard status={status} />}
           </QueryView>
         ),
-        ListFooterComponent: (
-          <AlertListFooter
-            hasAlerts={rows.length > 0}
-            hasSellerLink={status !== undefined && status.phase !== 'unlinked'}
-          />
-        ),
+        ListFooterComponent: footer,
+        ...getPagingProps(list.query),
       }}
     />
   );

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertDetail } from '../../../src/components/alerts/AlertDetail';
 import { AlertDetailActions } from '../../../src/components/alerts/AlertDetailActions';
-import { getAlertRoute } from '../../../src/components/alerts/alertRoutes';
 import { QueryView } from '../../../src/components/common';
 import { Screen } from '../../../src/components/layout';
 import { useAlert } from '../../../src/hooks/alerts/useAlert';
+import { getAlertRoute } from '../../../src/utils/getAlertRoute';
 
 export default function AlertRoute(): ReactNode {
   const { t } = useTranslation();

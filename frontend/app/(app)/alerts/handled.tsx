@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { HandledAlertCard } from '../../../src/components/alerts/HandledAlertCard';
 import { EmptyState, QueryView } from '../../../src/components/common';
 import { ListScreen } from '../../../src/components/layout';
+import { getPagingProps } from '../../../src/components/seller/getPagingProps';
 import { useAlerts } from '../../../src/hooks/alerts/useAlerts';
 import { goBack } from '../../../src/utils/goBack';
 
 export default function HandledAlertsRoute(): ReactNode {
   const { t } = useTranslation();
-  const { query, alerts, loadNextPage } = useAlerts({ state: 'dismissed' });
+  const { query, alerts } = useAlerts({ state: 'dismissed' });
   return (
     <ListScreen
       title={t('alerts.handledList.title')}
@@ -17,7 +18,7 @@ export default function HandledAlertsRoute(): ReactNode {
         data: alerts,
         keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => <HandledAlertCard key={item.id} alert={item} />,
-        onEndReached: loadNextPage,
+        ...getPagingProps(query),
         ListEmptyComponent: (
           <QueryView query={query}>
             {() => (

@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NOTIFICATION_APPEARANCES } from '../../constants/notificationAppearances';
+import { useAlertAction } from '../../hooks/alerts/useAlertAction';
 import { useAlertText } from '../../hooks/alerts/useAlertText';
 import { useFormatters } from '../../hooks/common/useFormatters';
 import { useNowMs } from '../../hooks/common/useNowMs';
 import { spacing } from '../../theme';
+import { getAlertRoute } from '../../utils/getAlertRoute';
 import { AppText, Button, Card, Column, IconTile, Row, Touchable } from '../common';
-import { findActionRoute, getAlertRoute } from './alertRoutes';
 import { AlertTags, getAlertTone } from './AlertTags';
 
 const TILE_SIZE = 48;
@@ -18,17 +19,25 @@ interface AlertCardProps {
   alert: Alert;
   /** Dismisses an open alert, and restores a dismissed one. */
   onToggleState: () => void;
+  /** A swiped card moves with the pointer, so its release would otherwise count as a press. */
+  isSwiping?: () => boolean;
 }
 
-export function AlertCard({ alert, onToggleState }: AlertCardProps): ReactNode {
+export function AlertCard({ alert, onToggleState, isSwiping }: AlertCardProps): ReactNode {
   const { t } = useTranslation();
-  const { getTitle, getSummary, formatSalesAtStake } = useAlertText();
+  const { getTitle, getSubject, getSummary, formatSalesAtStake } = useAlertText();
   const { formatAge } = useFormatters();
   const nowMs = useNowMs();
   const isOpen = alert.state === 'open';
   const needsAction = isOpen && !isAlertResolved(alert);
   const sales = needsAction && alert.type !== 'jobDone' ? formatSalesAtStake(alert) : '';
-  const actionRoute = findActionRoute(alert);
+  const openAlert = (): void => router.navigate(getAlertRoute(alert));
+  const action = useAlertAction(alert) ?? {
+    label: t('alerts.actions.details'),
+    onPress: openAlert,
+  };
+  const ignoreWhileSwiping = (onPress: () => void) => () => isSwiping?.() || onPress();
+  const subject = getSubject(alert);
 
   return (
     <Card gap="none" style={styles.card}>
@@ -37,7 +46,7 @@ export function AlertCard({ alert, onToggleState }: AlertCardProps): ReactNode {
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'dismiss' && onToggleState()
         }
-        onPress={() => router.navigate(getAlertRoute(alert))}
+        onPress={ignoreWhileSwiping(openAlert)}
       >
         <Row gap="md" align="flex-start">
           <IconTile
@@ -54,9 +63,12 @@ export function AlertCard({ alert, onToggleState }: AlertCardProps): ReactNode {
                 {formatAge(alert.dismissedAtMs ?? alert.createdAtMs, nowMs)}
               </AppText>
             </Row>
-            <AppText color="neutral" numberOfLines={4}>
-              {getSummary(alert)}
-            </AppText>
+            <Column gap="none">
+              {subject ? <AppText numberOfLines={1}>{subject}</AppText> : null}
+              <AppText color="neutral" numberOfLines={3}>
+                {getSummary(alert)}
+              </AppText>
+            </Column>
             {sales ? <AppText variant="chip">{t('alerts.usualSales', { sales })}</AppText> : null}
           </Column>
         </Row>
@@ -66,17 +78,13 @@ export function AlertCard({ alert, onToggleState }: AlertCardProps): ReactNode {
           <AlertTags alert={alert} />
         </Row>
         {needsAction ? (
-          <Button
-            size="small"
-            label={t(`alerts.actions.${actionRoute ? alert.type : 'details'}`)}
-            onPress={() => router.navigate(actionRoute ?? getAlertRoute(alert))}
-          />
+          <Button size="small" {...action} onPress={ignoreWhileSwiping(action.onPress)} />
         ) : (
           <Button
             size="small"
             variant="outlined"
             label={t(isOpen ? 'alerts.dismiss' : 'alerts.restore')}
-            onPress={onToggleState}
+            onPress={ignoreWhileSwiping(onToggleState)}
           />
         )}
       </Row>

@@ -61,7 +61,7 @@ export function AlertDetail({ alert }: { alert: WatchAlert }): ReactNode {
         </Row>
         <Divider />
         <ListRow
-          leading={<ProductThumbnail url={primary.imageUrl} />}
+          leading={<ProductThumbnail url={primary.thumbnailUrl} />}
           title={primary.title || getProductName(primary)}
           description={primary.asin ?? t('alerts.detail.noAsin')}
           maxTitleLines={3}

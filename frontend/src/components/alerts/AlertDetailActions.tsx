@@ -1,18 +1,17 @@
 import { isAlertResolved, type Alert } from '@shelfgrade/core/alerts';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAlertAction } from '../../hooks/alerts/useAlertAction';
 import { useAlertState } from '../../hooks/alerts/useAlertState';
 import { goBack } from '../../utils/goBack';
 import { Button, Row } from '../common';
-import { findActionRoute } from './alertRoutes';
 
 export function AlertDetailActions({ alert }: { alert: Alert }): ReactNode {
   const { t } = useTranslation();
   const { dismissAlert, restoreAlert } = useAlertState(alert);
   const isOpen = alert.state === 'open';
   const toggleState = isOpen ? dismissAlert : restoreAlert;
-  const actionRoute = isAlertResolved(alert) ? undefined : findActionRoute(alert);
+  const action = useAlertAction(alert);
   return (
     <Row>
       <Button
@@ -24,13 +23,7 @@ export function AlertDetailActions({ alert }: { alert: Alert }): ReactNode {
           goBack();
         }}
       />
-      {actionRoute && (
-        <Button
-          fill
-          label={t(`alerts.actions.${alert.type}`)}
-          onPress={() => router.navigate(actionRoute)}
-        />
-      )}
+      {action && !isAlertResolved(alert) && <Button fill {...action} />}
     </Row>
   );
 }

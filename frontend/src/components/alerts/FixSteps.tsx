@@ -72,7 +72,12 @@ export function FixSteps({
             variant="outlined"
             icon="open-outline"
             label={t('alerts.detail.openSellerCentral')}
-            onPress={() => openSellerCentral(marketplace, 'fixProducts')}
+            onPress={() =>
+              openSellerCentral(
+                marketplace,
+                evidence.type === 'suppressed' ? 'fixProducts' : 'inventory',
+              )
+            }
           />
         )}
       </Card>

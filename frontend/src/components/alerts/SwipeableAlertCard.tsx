@@ -20,6 +20,8 @@ import { AlertCard } from './AlertCard';
 export const DISMISS_ANIMATION_MS = durationMs.fast + durationMs.normal;
 /** The gap belongs to the row, so that it collapses with it. */
 const ROW_GAP = 10;
+/** A spring keeps moving by less than this after the card looks still. */
+const REST_TOLERANCE = 1;
 
 interface SwipeableAlertCardProps {
   alert: Alert;
@@ -57,7 +59,9 @@ export function SwipeableAlertCard({
     opacity: 1 - collapseRatio.get(),
   }));
   const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
-  const revealStyle = useAnimatedStyle(() => ({ opacity: translateX.get() < -1 ? 1 : 0 }));
+  const revealStyle = useAnimatedStyle(() => ({
+    opacity: translateX.get() < -REST_TOLERANCE ? 1 : 0,
+  }));
   const labelStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withSpring(isPastThreshold.get() ? 1.1 : 0.9) }],
   }));
@@ -78,7 +82,11 @@ export function SwipeableAlertCard({
         </Animated.View>
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <Animated.View style={cardStyle}>
-            <AlertCard alert={alert} onToggleState={onDismiss} />
+            <AlertCard
+              alert={alert}
+              onToggleState={onDismiss}
+              isSwiping={() => translateX.get() < -REST_TOLERANCE}
+            />
           </Animated.View>
         </GestureDetector>
       </Animated.View>

@@ -1,27 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Settings } from '@shelfgrade/core/account';
 import { parseTimeInput } from '@shelfgrade/core/notifications';
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useUpdateSettings } from '../../hooks/settings/useSettings';
 import { AppText, Button, Dialog, Row } from '../common';
-import { TimeField, type QuietHoursForm } from './TimeField';
+import { TimeField } from './TimeField';
 
-function createFormSchema(t: TFunction): z.ZodType<QuietHoursForm, QuietHoursForm> {
-  const timeSchema = z
-    .string()
-    .transform(parseTimeInput)
-    .pipe(z.string(t('notifications.invalidTime')));
-  return z
-    .object({ quietStart: timeSchema, quietEnd: timeSchema })
-    .refine(({ quietStart, quietEnd }) => quietStart !== quietEnd, {
-      path: ['quietEnd'],
-      error: t('notifications.sameTime'),
-    });
-}
+const timeSchema = z.string().transform(parseTimeInput).pipe(z.string());
+const formSchema = z
+  .object({ quietStart: timeSchema, quietEnd: timeSchema })
+  .refine(({ quietStart, quietEnd }) => quietStart !== quietEnd, {
+    path: ['quietEnd'],
+    error: 'sameTime',
+  });
 
 interface QuietHoursDialogProps {
   settings: Settings;
@@ -34,7 +28,7 @@ export function QuietHoursDialog({ settings, isOpen, onClose }: QuietHoursDialog
   const updateSettings = useUpdateSettings();
   const { quietStart, quietEnd, timeZone } = settings;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createFormSchema(t)),
+    resolver: zodResolver(formSchema),
     values: { quietStart, quietEnd },
     // The typed times survive the rollback of a failed save.
     resetOptions: { keepDirtyValues: true },

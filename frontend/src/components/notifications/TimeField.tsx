@@ -1,9 +1,10 @@
 import { parseTimeInput } from '@shelfgrade/core/notifications';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Column, TextField } from '../common';
 
-export interface QuietHoursForm {
+interface QuietHoursForm {
   quietStart: string;
   quietEnd: string;
 }
@@ -17,15 +18,17 @@ interface TimeFieldProps {
 
 /** Accepts the usual spellings of a time of day, and shows it as "HH:mm" once it loses focus. */
 export function TimeField({ control, name, label, onSubmit }: TimeFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { value, onChange } = field;
+  const errorKey = fieldState.error?.message === 'sameTime' ? 'sameTime' : 'invalidTime';
   return (
     <Column fill>
       <TextField
         label={label}
         icon="time-outline"
         value={value}
-        error={fieldState.error?.message}
+        error={fieldState.error && t(`notifications.${errorKey}`)}
         keyboardType="numbers-and-punctuation"
         autoCapitalize="none"
         autoCorrect={false}

@@ -9,6 +9,7 @@ import {
 } from '@shelfgrade/core/alerts';
 import { SEARCH_PAGE_SIZE } from '@shelfgrade/core/limits';
 import { MARKETPLACE_DETAILS, type Currency } from '@shelfgrade/core/marketplaces';
+import { getIssueTopic } from '@shelfgrade/core/seller';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../common/useFormatters';
 
@@ -17,7 +18,9 @@ const MIN_ROUNDED_AMOUNT = 10;
 
 interface AlertText {
   getTitle: (alert: Alert) => string;
-  /** The product and the cause, in one or two sentences. */
+  /** The product's name, or what a job was about. */
+  getSubject: (alert: Alert) => string;
+  /** The cause, or how the alert ended, in a sentence. */
   getSummary: (alert: Alert) => string;
   getCause: (condition: Condition, term: string | undefined) => string;
   /** "€140 + £52", or an empty string when the product has no known sales. */
@@ -72,19 +75,25 @@ export function useAlertText(): AlertText {
         `alerts.titles.${evidence.type === 'suppressed' && evidence.isSearchOnly ? 'searchSuppressed' : alert.type}`,
       );
     },
+    getSubject: (alert) =>
+      alert.type === 'jobDone' ? alert.job.subject : getProductName(getPrimaryCondition(alert)),
     getSummary: (alert) => {
       if (alert.type === 'jobDone') {
-        return [t(`common.jobs.kinds.${alert.job.kind}`), alert.job.subject]
-          .filter(Boolean)
-          .join(' · ');
+        return t(`common.jobs.kinds.${alert.job.kind}`);
       }
       const condition = getPrimaryCondition(alert);
-      const removal = alert.term ? 'termRemoved' : 'offerRemoved';
-      const resolution = condition.isRemoved ? removal : alert.type;
-      const cause = isAlertResolved(alert)
-        ? t(`alerts.resolutions.${resolution}`, { term: alert.term })
-        : getCause(condition, alert.term);
-      return t('alerts.summary', { product: getProductName(condition), cause });
+      if (isAlertResolved(alert)) {
+        const removal = alert.term ? 'termRemoved' : 'offerRemoved';
+        return t(`alerts.resolutions.${condition.isRemoved ? removal : alert.type}`, {
+          term: alert.term,
+        });
+      }
+      // Amazon's messages are too long for a card, so a known topic is stated briefly.
+      const [topic = 'other'] =
+        condition.evidence.type === 'suppressed'
+          ? condition.evidence.issues.map(getIssueTopic)
+          : [];
+      return topic === 'other' ? getCause(condition, alert.term) : t(`alerts.issueTopics.${topic}`);
     },
     formatSalesAtStake: (alert) =>
       listSalesAtStake(alert)

@@ -19,7 +19,6 @@ export interface AlertList {
   alerts: Alert[];
   /** The counts of every type, whatever the filter. */
   typeCounts: AlertPage['typeCounts'];
-  loadNextPage: () => void;
 }
 
 /** Dismissals and restorations that are still being sent apply on top of whatever a refetch returns. */
@@ -49,10 +48,5 @@ export function useAlerts({ state, type }: AlertFilter): AlertList {
       typeCounts: pages[0]?.typeCounts ?? [],
     };
   }, [data, pendingAlerts, state, type]);
-  const loadNextPage = (): void => {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  };
-  return { ...list, query, loadNextPage };
+  return { ...list, query };
 }

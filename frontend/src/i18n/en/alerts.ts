@@ -22,7 +22,15 @@ export const alerts = {
     jobDone: 'Your result is ready',
     jobFailed: "A task didn't finish",
   },
-  summary: '{{product}}: {{cause}}',
+  issueTopics: {
+    image: 'An image is missing or not accepted.',
+    text: 'Amazon rejects part of the listing text.',
+    safety: 'Product safety details are missing or not accepted.',
+    price: 'Amazon doesn’t accept the price.',
+    approval: 'You need Amazon’s approval to sell it.',
+    missingAttribute: 'A required product detail is missing.',
+    invalidAttribute: 'A product detail has an invalid value.',
+  },
   causes: {
     noStock: 'No units are left.',
     inbound_one: 'No units are left, and {{count, number}} is on the way.',

@@ -25,7 +25,15 @@ export const alerts: typeof english = {
     jobDone: 'Votre résultat est prêt',
     jobFailed: 'Une tâche a échoué',
   },
-  summary: '{{product}} – {{cause}}',
+  issueTopics: {
+    image: 'Une image manque ou est refusée.',
+    text: 'Amazon refuse une partie du texte.',
+    safety: 'Des informations de sécurité manquent ou sont refusées.',
+    price: 'Amazon n’accepte pas le prix.',
+    approval: 'Il vous faut l’autorisation d’Amazon pour le vendre.',
+    missingAttribute: 'Une information obligatoire manque.',
+    invalidAttribute: 'Une information produit n’est pas valide.',
+  },
   causes: {
     noStock: 'Le stock est épuisé.',
     inbound_one: 'Le stock est épuisé, {{count, number}} unité est en route.',
