@@ -10,7 +10,7 @@ import { seedSeller } from '../seed/seedSeller';
 import { setSellerCondition } from '../seed/sellerControls';
 import type { TestBackend } from './testBackend';
 
-export interface WatchedSeller extends DevUser {
+interface WatchedSeller extends DevUser {
   token: string;
   setCondition: (
     type: Condition['type'],

@@ -20,10 +20,12 @@ export function raiseJobAlert(
   job: JobAlert['job'],
 ): void {
   const nowMs = context.getNowMs();
+  // A reply's subject quotes the buyer's message, which must not reach Expo or a lock screen.
+  const subject = job.kind === 'buyerReply' ? '' : job.subject;
   const alert: JobAlert = {
     id: getJobAlertId(job.id),
     type: 'jobDone',
-    job: { id: job.id, kind: job.kind, status: job.status, subject: job.subject },
+    job: { id: job.id, kind: job.kind, status: job.status, subject },
     state: 'open',
     version: 1,
     createdAtMs: nowMs,

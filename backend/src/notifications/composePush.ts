@@ -9,7 +9,7 @@ import {
   type WatchAlert,
 } from '@shelfgrade/core/alerts';
 import type { Language } from '@shelfgrade/core/marketplaces';
-import type { PushTarget } from '@shelfgrade/core/notifications';
+import { JOB_KIND_NAMES, type PushTarget } from '@shelfgrade/core/notifications';
 import type { NotificationSubject } from './leaseNotifications';
 import type { WatchEvent } from './outbox';
 import { PUSH_TEXTS } from './pushTexts';
@@ -73,7 +73,7 @@ function composeJobPush({ id, job }: JobAlert, language: Language): PushContent 
   const isDone = job.status === 'done';
   return {
     title: isDone ? texts.jobDoneTitle : texts.jobFailedTitle,
-    body: [texts.jobKinds[job.kind], job.subject].filter(Boolean).join(' · '),
+    body: [JOB_KIND_NAMES[language][job.kind], job.subject].filter(Boolean).join(' · '),
     data: { screen: 'job', jobId: job.id, jobKind: job.kind },
     channelId: 'jobDone',
     tag: id,

@@ -1,5 +1,4 @@
 import type { AlertType } from '@shelfgrade/core/account';
-import type { JobKind } from '@shelfgrade/core/jobs';
 import { SEARCH_PAGE_SIZE } from '@shelfgrade/core/limits';
 import type { Language } from '@shelfgrade/core/marketplaces';
 
@@ -10,7 +9,6 @@ interface PushText {
 
 interface PushTexts {
   alertTitles: Record<AlertType, string>;
-  jobKinds: Record<JobKind, string>;
   jobDoneTitle: string;
   jobFailedTitle: string;
   linkLost: PushText;
@@ -31,21 +29,6 @@ export const PUSH_TEXTS: Record<Language, PushTexts> = {
       buyBoxLost: 'Buy Box lost',
       rankDrop: 'Dropped off page 1',
       jobDone: 'Task finished',
-    },
-    jobKinds: {
-      listingCheck: 'Listing check',
-      listingRewrite: 'AI rewrite',
-      reviewAnalysis: 'Review analysis',
-      reviewTopics: 'Review topics',
-      buyerReply: 'Reply to a buyer',
-      returnReducer: 'Return reducer',
-      marketCheck: 'Market check',
-      indexCheck: 'Index check',
-      shoppingAiCheck: 'Shopping-AI check',
-      textCheck: 'Text check',
-      categoryCheck: 'Category check',
-      imageStudio: 'Image studio',
-      photoListing: 'Photo to listing',
     },
     jobDoneTitle: 'Your result is ready',
     jobFailedTitle: "A task didn't finish",
@@ -76,21 +59,6 @@ export const PUSH_TEXTS: Record<Language, PushTexts> = {
       buyBoxLost: 'Buy Box verloren',
       rankDrop: 'Nicht mehr auf Seite 1',
       jobDone: 'Aufgabe beendet',
-    },
-    jobKinds: {
-      listingCheck: 'Listing-Prüfung',
-      listingRewrite: 'KI-Neufassung',
-      reviewAnalysis: 'Rezensionsanalyse',
-      reviewTopics: 'Rezensionsthemen',
-      buyerReply: 'Käufern antworten',
-      returnReducer: 'Retouren senken',
-      marketCheck: 'Marktcheck',
-      indexCheck: 'Index-Prüfung',
-      shoppingAiCheck: 'Shopping-KI-Prüfung',
-      textCheck: 'Textprüfung',
-      categoryCheck: 'Kategorieprüfung',
-      imageStudio: 'Bildstudio',
-      photoListing: 'Foto zu Listing',
     },
     jobDoneTitle: 'Ihr Ergebnis ist fertig',
     jobFailedTitle: 'Eine Aufgabe ist fehlgeschlagen',
@@ -124,21 +92,6 @@ export const PUSH_TEXTS: Record<Language, PushTexts> = {
       buyBoxLost: 'Buy Box perdue',
       rankDrop: 'Sortie de la page 1',
       jobDone: 'Tâche terminée',
-    },
-    jobKinds: {
-      listingCheck: 'Audit de fiche',
-      listingRewrite: 'Réécriture par IA',
-      reviewAnalysis: 'Analyse des avis',
-      reviewTopics: 'Thèmes des avis',
-      buyerReply: 'Répondre à un acheteur',
-      returnReducer: 'Réduire les retours',
-      marketCheck: 'Étude de marché',
-      indexCheck: 'Test d’indexation',
-      shoppingAiCheck: 'Test IA d’achat',
-      textCheck: 'Contrôle du texte',
-      categoryCheck: 'Contrôle de catégorie',
-      imageStudio: 'Studio photo',
-      photoListing: 'Photo en fiche',
     },
     jobDoneTitle: 'Votre résultat est prêt',
     jobFailedTitle: 'Une tâche a échoué',

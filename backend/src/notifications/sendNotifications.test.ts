@@ -31,10 +31,10 @@ async function createRecipient(settings = {}) {
   return { ...user, token: await registerDevice(user) };
 }
 
-async function finishJob({ context }) {
+async function finishJob({ context }, kind = 'listingCheck') {
   const job = {
     id: randomUUID(),
-    kind: 'listingCheck',
+    kind,
     status: 'done',
     subject: 'Bottle',
     createdAtMs: EVENING_MS,
@@ -70,6 +70,15 @@ it.each([
   expect(push.messages.filter(({ to }) => to === user.token)).toMatchObject([
     { title, channelId: 'jobDone', data: { screen: 'job', jobId, jobKind: 'listingCheck' } },
   ]);
+});
+
+it("leaves a buyer's message out of the push", async () => {
+  const user = await createRecipient();
+  await finishJob(user, 'buyerReply');
+
+  await sendAfterMinutes(1);
+
+  expect(push.messages.find(({ to }) => to === user.token).body).toBe('Reply to a buyer');
 });
 
 describe('held notifications', () => {

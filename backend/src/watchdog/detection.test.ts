@@ -182,6 +182,21 @@ it('confirms a lost Buy Box on the second run, except where its batch entry fail
   ]);
 });
 
+it('alerts again when a dismissed Buy Box loss reaches another marketplace', async () => {
+  const seller = await createWatchedSeller(backend, { marketplaces: ['DE', 'UK'] });
+  await seller.setCondition('buyBoxLost', BOTTLE);
+  await seller.runOnce();
+  await seller.runOnce();
+  const [{ id: alertId }] = await seller.listOpenAlerts();
+  await seller.api.dismissAlert({ alertId, version: 1 });
+
+  await seller.setCondition('buyBoxLost', BOTTLE, { marketplace: 'UK' });
+  await seller.runOnce();
+  await seller.runOnce();
+
+  expect(await seller.describeOpenAlerts()).toEqual(['buyBoxLost DE,UK v2']);
+});
+
 describe('failed reads', () => {
   it('neither raise nor resolve an alert, whatever the fault', async () => {
     const seller = await createWatchedSeller(backend);

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { watchAlertSchema } from '@shelfgrade/core/alerts';
 import {
   detectChanges,
-  getAlertKey,
   updateAlert,
   type Observation,
   type Reading,
@@ -60,8 +59,8 @@ export async function storeReadings(
 }
 
 /**
- * Splits a run's readings into the inputs of `storeReadings`. The readings of one alert stay
- * together, and those that only repeat a dismissed alert are dropped, so that it costs nothing.
+ * Splits a run's readings into the inputs of `storeReadings`. The readings that change one alert stay
+ * together, and are dropped if they only repeat a dismissed alert, so that it costs nothing.
  */
 export async function batchReadings(
   context: UserContext,
@@ -69,29 +68,24 @@ export async function batchReadings(
   readings: Reading[],
 ): Promise<{ alertBatches: Reading[][]; otherReadings: Reading[] }> {
   const { changesByAlertKey } = detectChanges(observations, readings);
-  const readingsByAlertKey = new Map<string, Reading[]>(
-    [...changesByAlertKey.keys()].map((alertKey) => [alertKey, []]),
-  );
-  const otherReadings: Reading[] = [];
-  for (const reading of readings) {
-    (readingsByAlertKey.get(getAlertKey(reading.target)) ?? otherReadings).push(reading);
-  }
   if (changesByAlertKey.size === 0) {
-    return { alertBatches: [], otherReadings };
+    return { alertBatches: [], otherReadings: readings };
   }
-
   const { docs } = await queryAlerts(context, 'open').select().get();
   const openAlertIds = new Set(docs.map(({ id }) => id));
-  const alertReadings = [...changesByAlertKey]
+  const readingsPerAlert = [...changesByAlertKey]
     .filter(
       ([alertKey, changes]) =>
         openAlertIds.has(getAlertId(alertKey)) || changes.some(({ kind }) => kind !== 'repeated'),
     )
-    .map(([alertKey]) => readingsByAlertKey.get(alertKey) ?? []);
+    .map(([, changes]) => changes.map(({ reading }) => reading));
+  const alertReadings = new Set(
+    [...changesByAlertKey.values()].flat().map(({ reading }) => reading),
+  );
   return {
-    alertBatches: splitIntoBatches(alertReadings, MAX_ALERTS_PER_TRANSACTION).map((chunk) =>
-      chunk.flat(),
+    alertBatches: splitIntoBatches(readingsPerAlert, MAX_ALERTS_PER_TRANSACTION).map((batch) =>
+      batch.flat(),
     ),
-    otherReadings,
+    otherReadings: readings.filter((reading) => !alertReadings.has(reading)),
   };
 }

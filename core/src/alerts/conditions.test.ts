@@ -72,3 +72,7 @@ it.each([
 ])('normalizes the term %j', (text) => {
   expect(normalizeTerm(text)).toBe('gourde isotherme été');
 });
+
+it('keeps a decimal comma in a term', () => {
+  expect(normalizeTerm('Flasche, 1,5 L')).toBe('flasche 1,5 l');
+});

@@ -3,12 +3,12 @@ import { asinSchema, marketplaceSchema } from '../marketplaces';
 
 export const MAX_TERM_LENGTH = 100;
 
-/** Amazon's search ignores letter case and spacing, so such variants are one term. */
+/** Amazon's search ignores letter case and spacing, so such variants are one term. A decimal comma stays. */
 export function normalizeTerm(text: string): string {
   return text
     .normalize('NFC')
     .replace(/[\p{Cf}"“”„«»]/gu, '')
-    .replace(/[\s,;]+/g, ' ')
+    .replace(/(?:[\s;]|,(?!\d)|(?<!\d),)+/g, ' ')
     .trim()
     .toLowerCase();
 }

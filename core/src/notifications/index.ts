@@ -1,3 +1,4 @@
+export * from './jobKindNames';
 export * from './parseTimeInput';
 export * from './preferences';
 export * from './pushTarget';

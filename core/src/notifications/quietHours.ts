@@ -2,10 +2,7 @@ import { tzOffset } from '@date-fns/tz/tzOffset';
 import type { Settings } from '../account';
 import { MINUTE_MS } from '../time';
 
-export type QuietHours = Pick<
-  Settings,
-  'quietHoursEnabled' | 'quietStart' | 'quietEnd' | 'timeZone'
->;
+type QuietHours = Pick<Settings, 'quietHoursEnabled' | 'quietStart' | 'quietEnd' | 'timeZone'>;
 
 /** Returns the wall-clock time as "HH:mm", which sorts as text. */
 function getLocalTime(timeMs: number, timeZone: string): string {

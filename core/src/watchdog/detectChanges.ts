@@ -1,15 +1,9 @@
-import type { ConditionDetails } from '../alerts';
-import {
-  getAlertKey,
-  getTargetKey,
-  type Observation,
-  type Reading,
-  type WatchTarget,
-} from './observation';
+import { getAlertKey, getTargetKey, type Observation, type Reading } from './observation';
 
-export type ConditionChange =
-  | { kind: 'raised' | 'repeated'; target: WatchTarget; details: ConditionDetails }
-  | { kind: 'resolved' | 'removed'; target: WatchTarget };
+export interface ConditionChange {
+  kind: 'raised' | 'repeated' | 'resolved' | 'removed';
+  reading: Reading;
+}
 
 export interface Detection {
   observations: Observation[];
@@ -73,12 +67,11 @@ function findChange(
   wasActive: boolean,
   isActive: boolean,
 ): ConditionChange | undefined {
-  const { target } = reading;
   if (isActive && reading.status === 'present') {
-    return { kind: wasActive ? 'repeated' : 'raised', target, details: reading.details };
+    return { kind: wasActive ? 'repeated' : 'raised', reading };
   }
   if (wasActive && !isActive) {
-    return { kind: reading.status === 'removed' ? 'removed' : 'resolved', target };
+    return { kind: reading.status === 'removed' ? 'removed' : 'resolved', reading };
   }
   return undefined;
 }

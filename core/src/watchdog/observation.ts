@@ -10,7 +10,7 @@ const watchTargetSchema = z.object({
   sku: z.string().optional(),
   term: z.string().optional(),
 });
-export type WatchTarget = z.infer<typeof watchTargetSchema>;
+type WatchTarget = z.infer<typeof watchTargetSchema>;
 
 /** What the watchdog remembers about a target between runs. */
 export const observationSchema = z.object({

@@ -23,7 +23,7 @@ export function updateAlert(
     previous?.conditions ?? [],
   );
   const timeline = appendEvents(previous?.timeline ?? [], createEvents(changes, nowMs));
-  const raisedTarget = changes.find(({ kind }) => kind === 'raised')?.target;
+  const raisedTarget = changes.find(({ kind }) => kind === 'raised')?.reading.target;
   if (raisedTarget) {
     return {
       id: alertId,
@@ -48,22 +48,27 @@ export function updateAlert(
   );
 }
 
-function applyChange(conditions: Condition[], change: ConditionChange, nowMs: number): Condition[] {
-  const { marketplace, asin } = change.target;
+function applyChange(
+  conditions: Condition[],
+  { kind, reading }: ConditionChange,
+  nowMs: number,
+): Condition[] {
+  const { marketplace, asin } = reading.target;
   const isChanged = (condition: Condition): boolean =>
     condition.marketplace === marketplace && condition.asin === asin;
-  if ('details' in change) {
+  if (reading.status === 'present') {
     // The 30-day mean falls while the condition lasts, so the figure from its start is the usual one.
     const dailySales =
-      conditions.filter(isConditionActive).find(isChanged)?.dailySales ?? change.details.dailySales;
+      conditions.filter(isConditionActive).find(isChanged)?.dailySales ??
+      reading.details.dailySales;
     return [
       ...conditions.filter((condition) => !isChanged(condition)),
-      { ...change.details, marketplace, asin, dailySales },
+      { ...reading.details, marketplace, asin, dailySales },
     ];
   }
   return conditions.map((condition) =>
     isChanged(condition)
-      ? { ...condition, resolvedAtMs: nowMs, isRemoved: change.kind === 'removed' }
+      ? { ...condition, resolvedAtMs: nowMs, isRemoved: kind === 'removed' }
       : condition,
   );
 }
@@ -74,7 +79,9 @@ function createEvents(changes: ConditionChange[], nowMs: number): AlertEvent[] {
     atMs: nowMs,
     marketplaces: [
       ...new Set(
-        changes.filter((change) => change.kind === kind).map(({ target }) => target.marketplace),
+        changes
+          .filter((change) => change.kind === kind)
+          .map(({ reading }) => reading.target.marketplace),
       ),
     ],
   })).filter(({ marketplaces }) => marketplaces.length > 0);

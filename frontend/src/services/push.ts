@@ -3,7 +3,7 @@ import type { NotificationType } from '@shelfgrade/core/account';
 /** `undetermined` means that the system prompt can still be shown. */
 export type PushPermission = 'granted' | 'undetermined' | 'denied';
 
-export interface PushListeners {
+interface PushListeners {
   /** A push arrived while the app was open. */
   onReceive: () => void;
   /** Gets the `data` of a tapped notification, including the one that launched the app. */

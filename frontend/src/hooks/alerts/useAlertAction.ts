@@ -6,6 +6,7 @@ import {
   type WatchAlert,
 } from '@shelfgrade/core/alerts';
 import { getFeeCategoryId } from '@shelfgrade/core/fees';
+import { getIssueTopic } from '@shelfgrade/core/seller';
 import { useMutation } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -14,12 +15,15 @@ import { useApiClient } from '../../context/ApiContext';
 import type { ApiClient } from '../../services/apiClient';
 import { getAlertRoute } from '../../utils/getAlertRoute';
 
-/** Returns the button that opens the tool for `alert`, filled in. An offer without an ASIN has none. */
+/** The causes of a suppression that the listing check can find. */
+const AUDITED_TOPICS: ReturnType<typeof getIssueTopic>[] = ['image', 'text', 'safety'];
+
+/** Returns the button that opens the tool for `alert`, filled in, or undefined when no tool helps. */
 export function useAlertAction(alert: Alert): ButtonProps | undefined {
   const { t } = useTranslation();
   const apiClient = useApiClient();
   const { mutate, isPending } = useMutation({ mutationFn: () => getActionRoute(apiClient, alert) });
-  if (alert.type !== 'jobDone' && !getPrimaryCondition(alert).asin) {
+  if (alert.type !== 'jobDone' && !hasTool(getPrimaryCondition(alert))) {
     return undefined;
   }
   return {
@@ -27,6 +31,16 @@ export function useAlertAction(alert: Alert): ButtonProps | undefined {
     isLoading: isPending,
     onPress: () => mutate(undefined, { onSuccess: (route) => router.navigate(route) }),
   };
+}
+
+function hasTool({ asin, evidence }: Condition): boolean {
+  if (evidence.type !== 'suppressed') {
+    return true;
+  }
+  return (
+    asin !== undefined &&
+    evidence.issues.some((issue) => AUDITED_TOPICS.includes(getIssueTopic(issue)))
+  );
 }
 
 async function getActionRoute(apiClient: ApiClient, alert: Alert): Promise<Href> {
@@ -40,7 +54,7 @@ async function getActionRoute(apiClient: ApiClient, alert: Alert): Promise<Href>
     case 'suppressed':
       return { pathname: '/check', params: { asin, marketplace } };
     case 'rankDrop':
-      return { pathname: '/index-check', params: { asin, marketplace } };
+      return { pathname: '/index-check', params: { asin, marketplace, term: alert.term } };
     case 'outOfStock':
       return {
         pathname: '/reorder',

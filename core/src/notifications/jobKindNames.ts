@@ -1,0 +1,51 @@
+import type { JobKind } from '../jobs';
+import type { Language } from '../marketplaces';
+
+/** Shared by push text, which the server writes, and the app's translations. */
+export const JOB_KIND_NAMES: Record<Language, Record<JobKind, string>> = {
+  en: {
+    listingCheck: 'Listing check',
+    listingRewrite: 'AI rewrite',
+    reviewAnalysis: 'Review analysis',
+    reviewTopics: 'Review topics',
+    buyerReply: 'Reply to a buyer',
+    returnReducer: 'Return reducer',
+    marketCheck: 'Market check',
+    indexCheck: 'Index check',
+    shoppingAiCheck: 'Shopping-AI check',
+    textCheck: 'Text check',
+    categoryCheck: 'Category check',
+    imageStudio: 'Image studio',
+    photoListing: 'Photo to listing',
+  },
+  de: {
+    listingCheck: 'Listing-Prüfung',
+    listingRewrite: 'KI-Neufassung',
+    reviewAnalysis: 'Rezensionsanalyse',
+    reviewTopics: 'Rezensionsthemen',
+    buyerReply: 'Käufern antworten',
+    returnReducer: 'Retouren senken',
+    marketCheck: 'Marktcheck',
+    indexCheck: 'Index-Prüfung',
+    shoppingAiCheck: 'Shopping-KI-Prüfung',
+    textCheck: 'Textprüfung',
+    categoryCheck: 'Kategorieprüfung',
+    imageStudio: 'Bildstudio',
+    photoListing: 'Foto zu Listing',
+  },
+  fr: {
+    listingCheck: 'Audit de fiche',
+    listingRewrite: 'Réécriture par IA',
+    reviewAnalysis: 'Analyse des avis',
+    reviewTopics: 'Thèmes des avis',
+    buyerReply: 'Répondre à un acheteur',
+    returnReducer: 'Réduire les retours',
+    marketCheck: 'Étude de marché',
+    indexCheck: 'Test d’indexation',
+    shoppingAiCheck: 'Test IA d’achat',
+    textCheck: 'Contrôle du texte',
+    categoryCheck: 'Contrôle de catégorie',
+    imageStudio: 'Studio photo',
+    photoListing: 'Photo en fiche',
+  },
+};
