@@ -41,6 +41,12 @@ it('sends the distinct terms for the product of the route', async () => {
   });
 });
 
+it('starts with the term of an alert', async () => {
+  await renderApp({ route: '/index-check?asin=B0ABCDE123&term=water%20bottle' });
+
+  expect(await screen.findByDisplayValue('water bottle')).toBeOnTheScreen();
+});
+
 it('names the limit of 50 terms and creates no job', async () => {
   const createJobHandler = jest.fn();
   await renderApp({ route: '/index-check?asin=B0ABCDE123', api: { createJob: createJobHandler } });

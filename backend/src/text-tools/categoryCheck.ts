@@ -14,7 +14,8 @@ import { getRecommendedProductTypes } from '../adapters/amazon/productTypes';
 import { requireCatalogAccess } from '../checks/readProduct';
 import { requireCatalogItem } from '../checks/resolveProduct';
 import { defineJobHandler } from '../jobs/defineJobHandler';
-import { ignoreAmazonFailure, toProductSummary } from './sources';
+import { ignoreAmazonOutage } from '../seller/ignoreAmazonOutage';
+import { toProductSummary } from './sources';
 
 async function fetchCompetitorCategories(
   amazon: AmazonClient,
@@ -50,8 +51,8 @@ export const categoryCheckHandler = defineJobHandler(categoryCheckContract, {
     const { listing, browsePath } = item;
     const searchTerm = getMainSearchTerm(listing);
     const [recommendedProductTypes, competitorCategories] = await Promise.all([
-      ignoreAmazonFailure(getRecommendedProductTypes(context.amazon, access, listing)),
-      ignoreAmazonFailure(fetchCompetitorCategories(context.amazon, access, item, searchTerm)),
+      ignoreAmazonOutage(getRecommendedProductTypes(context.amazon, access, listing)),
+      ignoreAmazonOutage(fetchCompetitorCategories(context.amazon, access, item, searchTerm)),
     ]);
     if (!recommendedProductTypes && !competitorCategories) {
       throw new AppError('amazonUnavailable');

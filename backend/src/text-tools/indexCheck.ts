@@ -16,7 +16,8 @@ import { requireCatalogItem, resolveProductReference } from '../checks/resolvePr
 import { defineJobHandler } from '../jobs/defineJobHandler';
 import { findCatalogAccess } from '../seller/access';
 import { findOwnListing } from '../seller/ownListing';
-import { ignoreAmazonFailure, toProductSummary } from './sources';
+import { ignoreAmazonOutage } from '../seller/ignoreAmazonOutage';
+import { toProductSummary } from './sources';
 
 const SEARCH_CONCURRENCY = 2;
 /** No search starts later, so that a slow Amazon yields a partial result and not a job timeout. */
@@ -77,7 +78,7 @@ export const indexCheckHandler = defineJobHandler(indexCheckContract, {
       async (term) => {
         const position =
           context.getNowMs() < deadlineMs
-            ? await ignoreAmazonFailure(findPosition(context.amazon, access, item, term))
+            ? await ignoreAmazonOutage(findPosition(context.amazon, access, item, term))
             : undefined;
         return { term, ...(position ?? UNCHECKED), ...locateTerm(term) };
       },

@@ -1,5 +1,4 @@
 import { getListingText } from '@shelfgrade/core/audit';
-import { hasErrorCode } from '@shelfgrade/core/errors';
 import type { Marketplace } from '@shelfgrade/core/marketplaces';
 import { formatProductReference } from '@shelfgrade/core/product-id';
 import { collapseWhitespace } from '@shelfgrade/core/text';
@@ -47,18 +46,4 @@ export async function readSourceText(
     product: toProductSummary(item),
     brand,
   };
-}
-
-/** Resolves to undefined when Amazon fails, for a part without which the result is still useful. */
-export async function ignoreAmazonFailure<Value>(
-  request: Promise<Value>,
-): Promise<Value | undefined> {
-  try {
-    return await request;
-  } catch (error) {
-    if (hasErrorCode(error, 'amazonUnavailable')) {
-      return undefined;
-    }
-    throw error;
-  }
 }

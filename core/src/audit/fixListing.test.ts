@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { applyAutomaticFixes, auditListing, fixListing, getFindingFix } from '.';
+import { applyAutomaticFixes, auditListing, fixClaims, fixListing, getFindingFix } from '.';
 import { MARKETPLACES } from '../marketplaces';
 
 describe('title split', () => {
@@ -132,6 +132,12 @@ it('turns HTML into text with line breaks', () => {
   });
 
   expect(description).toBe('Größe M<br>Holz & Stahl');
+});
+
+it('leaves no empty line where a claim stood alone', () => {
+  const text = '🌿 Eco-friendly bottle\n\nBest seller\n\nHolds 750 ml';
+
+  expect(fixClaims(text, { language: 'en', marketplace: 'UK' })).toBe('🌿 Bottle\n\nHolds 750 ml');
 });
 
 it('cleans backend search terms', () => {

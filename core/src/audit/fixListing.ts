@@ -40,6 +40,8 @@ interface FixScope {
 type FindingKey = Pick<Finding, 'ruleId' | 'field'>;
 
 const SCORE_TOLERANCE = 1e-9;
+/** More than one for each rule and field. It bounds text in which every fix uncovers the next. */
+const MAX_FIX_COUNT = 120;
 
 function countQuotes({ violations }: Assessment): number {
   return violations.reduce((count, { quotes = [] }) => count + quotes.length, 0);
@@ -86,7 +88,11 @@ function applyFixes(listing: Listing, scope: FixScope): ListingFix {
     assessment: assessListing(listing, scope.context, scope.fields),
     omittedPhrases: [],
   };
-  for (let next = applyNextFix(state, scope); next; next = applyNextFix(state, scope)) {
+  for (let fixCount = 0; fixCount < MAX_FIX_COUNT; fixCount += 1) {
+    const next = applyNextFix(state, scope);
+    if (!next) {
+      break;
+    }
     state = next;
   }
   return {

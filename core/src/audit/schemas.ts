@@ -11,7 +11,7 @@ export const AUDIT_CATEGORIES = [
   'searchTerms',
   'reviews',
 ] as const;
-export const auditCategorySchema = z.enum(AUDIT_CATEGORIES);
+const auditCategorySchema = z.enum(AUDIT_CATEGORIES);
 export type AuditCategory = z.infer<typeof auditCategorySchema>;
 
 export const TEXT_FIELDS = [

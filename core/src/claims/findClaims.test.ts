@@ -69,6 +69,8 @@ describe('findClaims', () => {
     ['en', 'Dog treats with cured ham and green tea, BPA-free'],
     ['en', 'Natural oak with a water-repellent finish'],
     ['en', 'A trap for Tinea pellionella'],
+    ['en', 'The fly rod prevents tangles'],
+    ['de', 'Fliegen Sie die Drohne gegen den Wind'],
     ['en', 'For dry, eczema-prone skin'],
     ['en', 'Not intended to diagnose, treat or cure any disease'],
     ['en', 'Grown without the use of pesticides'],

@@ -57,14 +57,15 @@ function extendToPartner(
   before: string,
   after: string,
   partner: RegExp,
+  isVerbFinal: boolean | undefined,
 ): TextRange | undefined {
   const [next] = findSpans(after, partner);
   if (next && next.startIndex <= PARTNER_DISTANCE) {
     return { startIndex: range.startIndex, endIndex: range.endIndex + next.endIndex };
   }
   const previous = findSpans(before, partner).at(-1);
-  // An object comes first only within a clause: "pain relief", "um Schmerzen schnell zu lindern".
-  if (previous && /^[\w\s&-]{0,25}$/.test(before.slice(previous.endIndex))) {
+  const allowedGap = isVerbFinal ? /^[\w\s&-]{0,25}$/ : /^[\s-]$/;
+  if (previous && allowedGap.test(before.slice(previous.endIndex))) {
     return {
       startIndex: range.startIndex - before.length + previous.startIndex,
       endIndex: range.endIndex,
@@ -110,7 +111,9 @@ export function createPatternMatcher(pattern: ClaimPattern): PatternMatcher {
       if (notAfter?.test(before) || notBefore?.test(after)) {
         return [];
       }
-      const claimRange = partner ? extendToPartner(range, before, after, partner) : range;
+      const claimRange = partner
+        ? extendToPartner(range, before, after, partner, pattern.isVerbFinal)
+        : range;
       if (
         !claimRange ||
         notNear?.test(before + text.slice(range.startIndex, range.endIndex) + after)

@@ -2,7 +2,7 @@ import { findSpans, type TextSpan } from '../../text';
 import { replaceSpans } from './replaceSpans';
 
 const HTML =
-  /<\/?(?:a|b|big|blockquote|center|div|em|font|h[1-6r]|i|iframe|img|li|ol|p|script|small|span|strong|style|su[bp]|table|tbody|t[dhr]|u|ul)(?:\s[^<>]{0,500})?\/?>|&(?:[a-z]{2,6}|#\d{2,5});/gi;
+  /<\/?(?:a|b|big|blockquote|center|div|em|font|h[1-6r]|i|iframe|img|li|ol|p|script|small|span|strong|style|su[bp]|table|tbody|t[dhr]|u|ul)(?:\s[^<>]{0,500})?\/?>|&(?:amp;)*(?:[a-z]{2,6}|#\d{2,5});/gi;
 const BLOCK_TAG = /^<\/?(?:blockquote|div|h[1-6r]|li|ol|p|table|tr|ul)\b/i;
 const NAMED_ENTITIES = new Map(
   Object.entries({
@@ -42,7 +42,8 @@ const ACCENT_MARKS = new Map(
 );
 
 function decodeEntity(entity: string): string {
-  const name = entity.slice(1, -1);
+  // Text that was escaped twice has "&amp;uuml;".
+  const name = entity.slice(1, -1).replaceAll('amp;', '');
   if (name.startsWith('#')) {
     return String.fromCodePoint(Number(name.slice(1)));
   }

@@ -119,10 +119,16 @@ function findRemovableRange(
   return undefined;
 }
 
-/** Deletes `ranges`, and repairs the capital letter or the English article before the next word. */
+/** Deletes `ranges` and emptied lines, and repairs the next word's capital or English article. */
 function deleteRanges(text: string, ranges: TextRange[], language: Language | undefined): string {
   const edits = ranges.map(({ startIndex, endIndex }) => {
     const before = text.slice(Math.max(startIndex - 4, 0), startIndex);
+    const lineBreaks = /^$|\n$/.test(before)
+      ? /^[\r\n]+/.exec(text.slice(endIndex))?.[0]
+      : undefined;
+    if (lineBreaks) {
+      return { startIndex, endIndex: endIndex + lineBreaks.length, replacement: '' };
+    }
     const nextCharacter = text.charAt(endIndex);
     const article = language === 'en' ? /(?<=^| )an? $/i.exec(before)?.[0] : undefined;
     if (article) {
@@ -133,7 +139,7 @@ function deleteRanges(text: string, ranges: TextRange[], language: Language | un
       };
     }
     const needsCapital =
-      /^$|[.!?:] $/.test(before) &&
+      /(?:^|\n)[^\p{L}\d]*$|[.!?:] $/u.test(before) &&
       /\P{Ll}/u.test(text.charAt(startIndex)) &&
       /\p{Ll}/u.test(nextCharacter);
     return needsCapital && !ranges.some((range) => range.startIndex === endIndex)

@@ -54,7 +54,8 @@ export const ENGLISH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
       ${ALL}?(?:${DURATION} )?(?:full )?money ?back(?: ${WARRANTY}| promise)?, (?:full|100 ?%|unconditional|instant) refund(?:ed)?(?: ${WARRANTY})?,
       refund (?:${WARRANTY}|you|your money|or (?:an? )?(?:free )?(?:replace|exchange|resend)\w*), (?:replace|exchange|return)\w* (?:it )?or (?:an? )?(?:full )?refund,
       ${ALL}?(?:customer )?(?:satisfaction|quality|happiness|results?) (?:is )?${ALL}?guarantee[ds]?, 100 ?% (?:customer )?(?:satisfaction|guarantee[ds]?),
-      guaranteed? (?:your |the )?(?:satisfaction|quality|results?), no questions? asked, no quibble(?: ${WARRANTY})?, ${ALL}?risk free,
+      guaranteed? (?:your |the )?(?:satisfaction|quality|results?), no questions? asked,
+      replace (?:it|them) (?:for )?free(?: of charge)?, (?:life ?time|satisfaction) promise, no quibble(?: ${WARRANTY})?, ${ALL}?risk free,
       (?:hassle free|free|${DURATION}) (?:returns?|refunds?)(?: policy| ${WARRANTY})?, (?:buy|purchase|order|shop) with confidence`,
   },
   {
@@ -80,8 +81,8 @@ export const ENGLISH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
       (?:climate|ocean|reef) (?:friendly|safe), (?:eco|environmentally) (?:conscious|responsible|safe|sound|sustainable), ecological(?:ly)?,
       (?:good|better|kind(?:er)?|safer?|gentler?|friendly|harmless) (?:for|to|on) (?:you and )?(?:the |our )?(?:environment|planet|earth),
       (?:sav|protect|help|respect)(?:e|es|s|ing)? (?:the|our) (?:environment|planet|earth), environmental protection(?! agency| against),
-      sustainably(?: sourced| made| produced| grown| harvested)?, sustainab(?:le|ility), zero waste, go green, environmental materials?, bio ?based,
-      (?:green(?:er)?|eco) (?:choice|products?|alternative|living|lifestyle|packaging|future),
+      sustainably(?: sourced| made| produced| grown| harvested)?, sustainab(?:le|ility), zero waste, go green, (?:eco|environmental) materials?, bio ?based, compostable,
+      (?:green(?:er)?|eco) (?:choice|way|option|products?|alternative|living|lifestyle|packaging|future),
       (?:low(?:er)?|minimal|reduc\w+|minimi[sz]\w+|smaller) (?:your |the |our )?(?:environmental|carbon|ecological) (?:impact|footprint)`,
     notBefore: anyOf`\s(?:weight|results|pace|habits?|routine)`,
     notNear: anyOf`eu ecolabel, blue angel, nordic swan`,
@@ -130,7 +131,7 @@ export const ENGLISH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
   {
     ruleId: 'brandComparison',
     phrase: anyOf`
-      (?:similar to|inspired by|(?:better|cheaper|stronger) than|as good as|same as|comparable to|equivalent to|alternative to|(?:just|looks?) like|dupe (?:for|of)) (?:an? |the )?${KNOWN_BRANDS},
+      (?:similar to|inspired by|(?:better|cheaper|stronger) than|as good as|same as|comparable to|equivalent to|alternative to|(?:just|looks?|works?|feels?|smells?) like|dupe (?:for|of)) (?:an? |the )?${KNOWN_BRANDS},
       ${KNOWN_BRANDS} (?:style|like|inspired|dupes?|replica|look ?alike|alternative|quality)`,
   },
   { ruleId: 'ceAdvertising', phrase: anyOf`ce (?:certifi(?:ed|cation|cate)|tested|approved)` },

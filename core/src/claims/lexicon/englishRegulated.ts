@@ -27,7 +27,7 @@ const PEST = anyOf`
   gnats?, (?:dust )?mites?, lice, larvae?, beetles?, silverfish, rodents?, rats?, mice, slugs?, termites?, weeds?, moss, woodworm, vermin`;
 const BIOCIDE = anyOf`
   anti ?(?:bacterial|bac|microbial|viral|mou?ld|mildew|germ|moth|mosquito|(?:dust )?mite), disinfect\w*, saniti[sz](?:ers?|es|ing), sterili[sz]es,
-  (?:insecti|pesti|bio|fungi|bacteri|germi|viru|rodenti|herbi|algae|algi|larvi|acari)cid(?:es?|al), bacteriostatic,
+  (?:insecti|pesti|bio|fungi|bacteri|germi|viru|rodenti|herbi|algae|algi|larvi|acari)cid(?:es?|al), bacteriostatic, germ free,
   (?:${PEST}|${MICROBE}|mouse) (?:killers?|killing|repell?[ae]n(?:ts?|cy)|repellers?|repelling|deterrents?|poison|foggers?),
   (?:moth|flea|fly|bug|mosquito|ant|wasp|insect|tick) (?:sprays?|treatments?|bombs?|powder|protection)`;
 const NEGATION = anyOf`
@@ -52,7 +52,7 @@ export const ENGLISH_REGULATED_PATTERNS: ClaimPattern[] = [
       anti ?(?:inflammator(?:y|ies)|itch(?:ing)?|septic|histamine|depressant|anxiety|snor(?:e|ing)|nausea|cancer|acne), pain ?kill(?:ers?|ing), analgesic,
       medicated, medicinal, (?:healing|therapeutic|curative) (?:properties|grade|effects?|benefits?|powers?|ointment|cream|balm|salve),
       (?:promot|speed|accelerat|aid|support)\w* (?:up )?(?:the |skin |faster |natural )?healing, heals, miracle cure,
-      lower(?:s|ing)? (?:your )?(?:blood (?:pressure|sugar)|cholesterol)`,
+      (?:lower|reduc|regulat)\w* (?:your )?(?:blood (?:pressure|sugar)|cholesterol)`,
     notAfter: NEGATION,
     notNear: WARNING,
   },
@@ -96,7 +96,7 @@ export const ENGLISH_REGULATED_PATTERNS: ClaimPattern[] = [
     ruleId: 'biocideClaim',
     phrase: anyOf`
       kill(?:s|ing)?, eliminat\w+, destroy\w*, eradicat\w+, exterminat\w+, repel(?:s|ling)?, deter(?:s|ring)?, inhibit\w*, prevent(?:s|ing)?, fights?, combats?,
-      (?:gets?|getting) rid of, (?:effective|protects?|protection) against, wards? off, resists?, resistant to`,
+      (?:gets?|getting) rid of, (?:effective|protects?|protection) against, wards? off, stops?(?! by), removes? (?:up to )?99\w*, resists?, resistant to`,
     partner: anyOf`${MICROBE}, ${PEST}, (?:re)?infestations?`,
     notAfter: NEGATION,
     notNear: anyOf`\b(?:nets?|netting|mesh|screens?|swatter|spider veins|fly ?aways?)\b`,

@@ -16,12 +16,12 @@ export const FRENCH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
   {
     ruleId: 'promotionalClaim',
     phrase: anyOf`
-      best ?sellers?, (?:meilleures?|top)(?: des)? ventes?, l(?:e|a|es) (?:plus vendue?s?|mieux notée?s?), leader (?:du marché|mondial|européen), choix d'amazon,
+      best ?sellers?, (?:meilleures?|top)(?: des)? ventes?, l(?:e|a|es) (?:plus vendue?s?|mieux notée?s?), leader (?:du marché|mondial|européen), choix d'amazon, préférée?s? des français,
       élue? (?:meilleure? )?produit(?: de l'année)?, (?:livraison|expédition|envoi|(?:frais de )?port) (?:gratuite?s?|offerte?s?|rapide|express), franco de port,
       en promo(?:tion)?, (?:code )?promos?, (?:en )?soldes, en solde, déstockage, ventes? flash, black friday, prime day, bon plan, bonne affaire,
       offres? (?:spéciales?|limitées?|exceptionnelles?|exclusives?|promotionnelles?|de lancement|découverte|à durée limitée),
       (?:meilleurs?|petits?|bas) prix, prix (?:bas|réduits?|cassés?|imbattables?|choc|mini|spécial|de lancement|abordables?|attractifs?|avantageux|compétitifs?), pas ch(?:er|ère)s?, l[ea] moins ch(?:er|ère),
-      (?:meilleur|excellent|bon) rapport qualité[\s/-]{1,3}prix, meilleure qualité, \d{1,2} ?% de (?:remise|rabais), (?:code|bon) de réduction,
+      (?:meilleur|excellent|bon) rapport qualité[\s/-]{1,3}prix, meilleure qualité, \d{1,2} ?% de (?:remise|rabais|réduction(?! d)), (?:code|bon) de réduction,
       (?:stocks?|quantités?) limitée?s?, jusqu'à épuisement(?: des stocks)?, dernière chance, n'attendez plus, profitez en,
       (?:achetez|commandez)(?: l(?:e|a|es))?(?: vôtres?)? (?:dès )?(?:maintenant|aujourd'hui|vite), ajoute[rz](?: l(?:e|a|es))? (?:au|à votre) panier,
       (?:cadeaux?|échantillons?|e ?books?|bonus) (?:gratuite?s?|offerte?s?), (?:\+ ?)?\d{1,2} (?:gratuite?s?|offerte?s?), offerte?s?(?! (?:par|à|aux?|en|comme|pour|dans)\b)`,
@@ -40,7 +40,7 @@ export const FRENCH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
   {
     ruleId: 'refundGuarantee',
     phrase: anyOf`
-      (?:garantie )?${ALL}?satisfaite?s? ou (?:100 ?% |intégralement )?(?:remboursée?s?|échangée?s?), remboursement (?:intégral|complet|total|garanti|immédiat|sans condition|ou (?:un )?(?:remplacement|échange)),
+      (?:garantie )?${ALL}?satisfaite?s? ou (?:100 ?% |intégralement )?(?:remboursée?s?|échangée?s?), remboursement (?:intégral|complet|total|garanti|immédiat|sans condition|sous \d+ jours|ou (?:un )?(?:remplacement|échange)),
       (?:remplacement|échange) ou (?:un )?remboursement, garantie (?:de )?(?:remboursement|satisfaction|qualité), (?:nous )?vous rembours(?:ons|erons), intégralement remboursée?s?,
       ${ALL}?(?:satisfaction|qualité|résultats?|efficacité) (?:client |est )?${ALL}?garantie?s?, 100 ?% (?:de )?satisfaction, (?:achat|essai|essayez|achetez)(?: l[ea])? sans risques?,
       retours? gratuits?, argent (?:remboursé|rendu), achetez en toute confiance`,
@@ -63,7 +63,7 @@ export const FRENCH_COMMERCIAL_PATTERNS: ClaimPattern[] = [
   {
     ruleId: 'greenClaimEu',
     phrase: anyOf`
-      écolo(?:giques?|giquement)?, éco ?(?:responsables?|conçue?s?|conception), zéro déchet, (?:préserv|prot[eé]g)\w+ (?:de )?${ENVIRONMENT}, geste pour ${ENVIRONMENT},
+      écolo(?:giques?|giquement)?, éco ?(?:responsables?|conçue?s?|conception), zéro déchet, (?:préserv|prot[eé]g)\w+ (?:de )?${ENVIRONMENT}, (?:geste|durables?) pour ${ENVIRONMENT},
       (?:développement|agriculture|sources?|production|approvisionnement|culture|mode de vie|gestion|démarche|consommation) durables?, (?:gérée?s?|sourcée?s?|cultivée?s?|produite?s?) (?:durablement|de (?:manière|façon) durable),
       (?:faible|rédui\w+|limit\w+) (?:l'|votre |son |notre )?(?:impact|empreinte) (?:environnementale?|carbone|écologique), (?:produit|choix|alternative) verte?, respectueu(?:x|ses?) des océans`,
     notNear: ECOLABEL,

@@ -8,7 +8,7 @@ const DISEASE = anyOf`
   rosacée, sciatique, scoliose, sinusites?, tendinites?, urticaire, varices, verrues?, zona, acouphènes, infections? (?:fongiques?|urinaires?|cutanées?)`;
 const SYMPTOM = anyOf`
   ${DISEASE}, allergies, anxiété, ballonnements, brûlures, cancers?, coliques, courbatures, crampes, démangeaisons?, douleurs?, entorses?, fièvre,
-  grippe, infections?, inflammations?, maladies?, ma(?:l|ux) de (?:tête|dos|gorge|ventre|dents), nausées?, œdèmes?, plaies?, prurit, rhumes?,
+  grippe, jambes lourdes, infections?, inflammations?, maladies?, ma(?:l|ux) de (?:tête|dos|gorge|ventre|dents), nausées?, œdèmes?, plaies?, prurit, rhumes?,
   ronflements?, symptômes?, toux, chute de(?:s)? cheveux, éruptions cutanées, érythèmes?, affections? (?:cutanées?|de la peau)`;
 const TREATMENT = anyOf`
   guéri\w+, soign(?:e|ent|er), trait(?:e|ent|er|ant|ements?), soulag\w+, apais\w+, calm(?:e|ent|er|ante?), atténu\w+, rédui\w+, diminu\w+, prévien\w+, préven(?:ir|tion),

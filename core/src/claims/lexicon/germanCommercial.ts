@@ -33,7 +33,7 @@ export const GERMAN_COMMERCIAL_PATTERNS: ClaimPattern[] = [
       (?:best|top|unschlagbar|hervorragend|gut|super)${ENDING} preis[\s/-]{0,2}leistung\w*(?: verhältnis)?,
       nur (?:heute|für kurze zeit), solange (?:der )?vorrat reicht, (?:zeitlich )?(?:begrenzt|limitiert|befristet)${ENDING} angebot,
       (?:jetzt|heute|gleich|sofort) (?:noch )?(?:kaufen|bestellen|zugreifen|zuschlagen|sichern|sparen), (?:kaufen?|bestellen?|greifen?|sichern?) (?:sie |dir )?(?:sich )?(?:jetzt|noch heute),
-      in den (?:warenkorb|einkaufswagen), (?:\+ ?\d{1,2} )?gratis\w*, kostenlos${ENDING} (?:geschenk|zugabe|probe|e ?book)`,
+      (?:sparen sie|spare) \d{1,2} ?%(?! (?:energie|strom|wasser|platz)), in den (?:warenkorb|einkaufswagen), (?:\+ ?\d{1,2} )?gratis\w*, kostenlos${ENDING} (?:geschenk|zugabe|probe|e ?book)`,
   },
   {
     ruleId: 'promotionalClaim',
@@ -74,7 +74,8 @@ export const GERMAN_COMMERCIAL_PATTERNS: ClaimPattern[] = [
     phrase: anyOf`
       umwelt(?:bewusst|gerecht|sicher)\w*, (?:klima|ressourcen|riff|korallen|meeres) ?(?:freundlich|schonend)\w*, ökologisch\w*, der umwelt zuliebe, zero waste,
       (?:gut|besser|schonend|sanft|sicher|unbedenklich|unschädlich) (?:für|zur?) (?:\w+ (?:und|&) )?(?:die |den |unsere )?(?:umwelt|planeten|natur),
-      (?:schon|schütz)(?:t|en) (?:sie )?(?:\w+ )?(?:die|unsere) umwelt, umwelt (?:zu )?(?:schonen|schützen), umweltschutz\w*, respekt (?:für|vor) (?:\w+ ){0,2}umwelt, biobasiert\w*, grüne (?:wahl|alternative)`,
+      (?:schon|schütz)(?:t|en) (?:sie )?(?:\w+ )?(?:die|unsere) umwelt, umwelt (?:zu )?(?:schonen|schützen), umweltschutz\w*, respekt (?:für|vor) (?:\w+ ){0,2}umwelt, biobasiert\w*, kompostierbar\w*,
+      (?:öko|eco) ?(?:verpackung|produkt|material)\w*, grüne (?:wahl|alternative)`,
     notBefore: anyOf`\s(?:anbau|land(?:bau|wirtschaft)|gleichgewicht)`,
     notNear: anyOf`eu ecolabel, eu umweltzeichen, blaue[mnr]? engel`,
   },
@@ -164,6 +165,7 @@ export const GERMAN_COMMERCIAL_PATTERNS: ClaimPattern[] = [
       '(?<=% ?)acryl': 'Polyacryl',
       '(?<=% ?)merino(?: ?wolle)?': 'Wolle',
       '(?<=% ?)rayon': 'Viskose',
+      '(?<=% ?)elastan': 'Elasthan',
       '(?<=% ?)cotton': 'Baumwolle',
     },
     { notNear: anyOf`glas\b, farben? auf, platte, lack, transparent` },

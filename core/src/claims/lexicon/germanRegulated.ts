@@ -6,7 +6,7 @@ const DISEASE = anyOf`
   dermatitis, dermatose, diabetes, durchfall\b, ekzem, eczema, fersensporn, fibromyalgie, \bgicht, gürtelrose, hallux valgus, hämorrhoiden,
   herpes, heuschnupfen, ischias, karpaltunnel, krampfadern, \bkrätze\b, migräne, mykose, neurodermitis, osteoporose, parodont(?:ose|itis),
   (?:nagel|fuß|haut|scheiden|leisten|kleien|vaginal) ?pilz, pilz(?:infektion|erkrankung), psoriasis, reizdarm, rheuma, rosa[cz]ea,
-  schlafstörung, schuppenflechte, skoliose, sodbrennen, tennisarm, tinnitus, \b(?:dorn|stiel)?warzen, hauterkrankung, hautkrankheit`;
+  schlafstörung, schuppenflechte, skoliose, sodbrennen, tennisarm, thrombose, tinnitus, \b(?:dorn|stiel)?warzen, hauterkrankung, hautkrankheit`;
 const SYMPTOM = anyOf`
   \w{0,20}(?:${DISEASE}|schmerz(?:en|es)?\b|entzünd|infektion|beschwerden|krankheit|erkrankung|symptom|juckreiz|jucken|ausschl(?:a|ä)g|schwellung|krämpfe|verspannung)\w{0,20},
   \w{0,12}wunden?, allergien?, angst(?:zustände\w*)?, blähungen, erkältung\w*, fieber, grippe, haarausfall, husten, koliken, krebs, muskelkater, prellungen, schnarchen, schnupfen, übelkeit`;
@@ -19,8 +19,9 @@ const MICROBE = anyOf`\w{0,12}bakterien\w*, keimen?, viren, pilzen?, mikroben, m
 const PEST_NAME = anyOf`
   motten, mücken, insekten, ungeziefer, schädling(?:en?|s), zecken, floh, flöhe, milben, ameisen, wespen, fliegen, spinnen, wanzen, schaben,
   kakerlaken, silberfisch(?:chen|e)?, larven, käfer, mäuse, ratten, marder, schnecken, maulwurf, moskitos?, unkraut, holzwurm`;
+const HARMFUL_ORGANISM = anyOf`${MICROBE}, \w{0,16}${PEST_NAME}(?:n|befall|larven|eier)?, (?:neu|wieder)?befalls?`;
 const BIOCIDE = anyOf`
-  anti ?(?:bakteriell|mikrobiell|viral|schimmel|${PEST_NAME}), desinfi?[ez], keim(?:tötend|hemmend|reduzierend|abtötend), bakterien(?:hemmend|tötend|abweisend),
+  anti ?(?:bakteriell|mikrobiell|viral|schimmel|${PEST_NAME}), desinfi?[ez], keim(?:frei|tötend|hemmend|reduzierend|abtötend), bakterien(?:hemmend|tötend|abweisend),
   (?:bakteri|viru|fungi|insekti|bio|akari|rodenti|algi|larvi|levuro)zid, bakteriostatisch, sterilisierend, repellent, fraßköder,
   (?:${PEST_NAME}|schimmel|algen|grünbelag) ?(?:schutz|abwehr|spray|gift|mittel|vernicht|bekämpf|killer|stopp?\b|schreck|vertreib|abweisend|entferner|hemmend|resistent|papier|kugeln|köder)`;
 const NEGATION = anyOf`
@@ -34,6 +35,7 @@ export const GERMAN_REGULATED_PATTERNS: ClaimPattern[] = [
   {
     ruleId: 'medicalClaim',
     phrase: TREATMENT,
+    isVerbFinal: true,
     partner: anyOf`${SYMPTOM}, (?:kopf)?l(?:äusen?|ausbefall)`,
     notNear: WARNING,
   },
@@ -59,7 +61,7 @@ export const GERMAN_REGULATED_PATTERNS: ClaimPattern[] = [
     ruleId: 'healthClaim',
     phrase: anyOf`
       detox\w*, entgift\w+, entschlack\w+, bekömmlich\w*, fett ?(?:verbrenn\w+|killer|burner), fat ?burner, appetit(?:zügler|hemm\w+), immun ?(?:boost\w*|stärk\w+|kur),
-      (?:stärk|boost)\w+ (?:\w+ )?(?:immunsystems?|abwehrkräfte), (?:immunsystem|abwehrkräfte) (?:zu )?stärk\w+, stoffwechsel ?(?:anregend\w*|booster|kur|an(?:zu)?(?:kurbeln|regen)),
+      hilft beim abnehmen, (?:stärk|boost|unterstütz)\w+ (?:\w+ )?(?:immunsystems?|abwehrkräfte), (?:immunsystem|abwehrkräfte) (?:zu )?stärk\w+, stoffwechsel ?(?:anregend\w*|booster|kur|an(?:zu)?(?:kurbeln|regen)),
       (?:regt|kurbelt) (?:den|die) (?:stoffwechsel|durchblutung|verdauung), (?:förder|verbesser)\w+ (?:die|der) (?:durchblutung|blutzirkulation|verdauung), \d+ ?(?:kg|kilo) (?:\w+ ){0,3}abnehmen`,
     notNear: anyOf`training, workout, digital detox`,
   },
@@ -79,8 +81,16 @@ export const GERMAN_REGULATED_PATTERNS: ClaimPattern[] = [
     ruleId: 'biocideClaim',
     phrase: anyOf`
       (?:ab)?(?:ge|zu)?töt\w+, vernicht\w+, beseitig\w+, eliminier\w+, bekämpf\w+, vertreib\w+, wehrt, ab(?:zu)?wehr\w*, fern(?:(?:zu)?halten|hält)?, hemm(?:t|en), verhinder[nt],
-      gegen, (?:schutz|schützt|schützen) (?:\w+ ){0,4}vor, loswerden, abschreck\w+, entfernt \d+\w*`,
-    partner: anyOf`${MICROBE}, \w{0,16}${PEST_NAME}(?:n|befall|larven|eier)?, (?:neu|wieder)?befalls?`,
+      loswerden, abschreck\w+, entfernt \d+\w*`,
+    partner: HARMFUL_ORGANISM,
+    isVerbFinal: true,
+    notAfter: NEGATION,
+    notNear: BARRIER,
+  },
+  {
+    ruleId: 'biocideClaim',
+    phrase: anyOf`gegen, (?:schutz|schützt|schützen) (?:\w+ ){0,4}vor`,
+    partner: HARMFUL_ORGANISM,
     notAfter: NEGATION,
     notNear: BARRIER,
   },

@@ -8,6 +8,8 @@ export interface ClaimPattern {
   isFragment?: boolean;
   /** A phrase that must be nearby in the same sentence. The claim covers both. */
   partner?: string;
+  /** Lets the partner come a few words earlier, as in "um Schmerzen schnell zu lindern". */
+  isVerbFinal?: boolean;
   /** A fragment that the text or the product's name must contain. */
   productContext?: string;
   /** Fragments that give the phrase another meaning: just before it, just after it, or in its sentence. */

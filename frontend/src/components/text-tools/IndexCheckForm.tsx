@@ -1,4 +1,4 @@
-import { MAX_TERM_LENGTH } from '@shelfgrade/core/alerts';
+import { MAX_TERM_LENGTH, termTargetSchema } from '@shelfgrade/core/alerts';
 import {
   indexCheckContract,
   MAX_INDEX_TERM_COUNT,
@@ -11,11 +11,15 @@ import { z } from 'zod';
 import { useDraft } from '../../hooks/common/useDraft';
 import { useCreateJob } from '../../hooks/jobs/useCreateJob';
 import { useProductField } from '../../hooks/product/useProductField';
+import { useRouteParameters } from '../../hooks/tools/useRouteParameters';
 import { AppText, TextField } from '../common';
 import { ProductField } from '../product/ProductField';
 import { TextToolForm } from './TextToolForm';
 
 const draftSchema = z.string();
+const parametersSchema = z.object({
+  term: termTargetSchema.shape.term.optional().catch(undefined),
+});
 
 function findTermsError(terms: string[], t: TFunction): string | undefined {
   if (terms.length === 0) {
@@ -37,6 +41,12 @@ export function IndexCheckForm(): ReactNode {
   const creation = useCreateJob(indexCheckContract);
   const terms = parseTermList(text);
   const termsError = findTermsError(terms, t);
+
+  useRouteParameters(parametersSchema, ({ term }) => {
+    if (term !== undefined && !terms.includes(term)) {
+      setText(`${term}\n${text}`.trimEnd());
+    }
+  });
 
   function submit(): void {
     setIsSubmitted(true);
