@@ -2,6 +2,7 @@ import { HOUR_MS } from '@shelfgrade/core/time';
 import { describe, expect, it, vi } from 'vitest';
 import {
   followConsentRedirect,
+  runOfferChecks,
   runSellerSync,
   seedSeller,
   submitConsentPage,
@@ -182,6 +183,7 @@ describe('unlinking', () => {
       isActive: true,
     });
     await seedSeller(user, { marketplaces: ['DE'], offerCount: 1 });
+    await runOfferChecks(user);
     await user.api.startSellerLink({ marketplace: 'DE', returnUrl: 'shelfgrade://seller-link' });
 
     expect(await user.api.unlinkSeller()).toEqual({ link: null, marketplaces: [] });

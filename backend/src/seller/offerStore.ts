@@ -7,6 +7,7 @@ import {
   type SkuSales,
 } from '@shelfgrade/core/seller';
 import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { UserContext } from '../dependencies';
 import { getSyncedCollection } from './linkStore';
@@ -27,6 +28,13 @@ const offerSummarySchema = z.object({
 });
 export type OfferSummary = z.infer<typeof offerSummarySchema>;
 
+/** By document version. Searching and paging read one version often, and parsing is most of their time. */
+const parsedOfferLists = new LRUCache<string, readonly Offer[], DocumentSnapshot>({
+  max: 50,
+  memoMethod: (_key, _staleOffers, { context: snapshot }) =>
+    offersSchema.parse(decompressJson(snapshot.get('content'))),
+});
+
 export function getOfferListReference(
   context: UserContext,
   marketplace: Marketplace,
@@ -34,8 +42,11 @@ export function getOfferListReference(
   return getSyncedCollection(context, 'offerLists').doc(marketplace);
 }
 
-export function parseOfferList(snapshot: DocumentSnapshot): Offer[] {
-  return snapshot.exists ? offersSchema.parse(decompressJson(snapshot.get('content'))) : [];
+export function parseOfferList(snapshot: DocumentSnapshot): readonly Offer[] {
+  const { ref, updateTime } = snapshot;
+  return updateTime
+    ? parsedOfferLists.memo(`${ref.path} ${updateTime.valueOf()}`, { context: snapshot })
+    : [];
 }
 
 /** Drops issues from the end, where the least urgent are, until the rest fit in a document. */
@@ -65,7 +76,7 @@ export async function listOfferSummaries(context: UserContext): Promise<OfferSum
   return docs.map((snapshot) => offerSummarySchema.parse(snapshot.get('summary')));
 }
 
-function addSales(offers: Offer[], skuSales: SkuSales[] | undefined): Offer[] {
+function addSales(offers: readonly Offer[], skuSales: SkuSales[] | undefined): readonly Offer[] {
   if (!skuSales) {
     return offers;
   }
