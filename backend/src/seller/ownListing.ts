@@ -1,5 +1,7 @@
 import type { AuditBasis } from '@shelfgrade/core/checks';
 import type { Marketplace } from '@shelfgrade/core/marketplaces';
+import type { ListingIssue } from '@shelfgrade/core/seller';
+import { getUser } from '../account/userStore';
 import { getAttributeTexts } from '../adapters/amazon/attributes';
 import { searchListingsItems } from '../adapters/amazon/listings';
 import type { OwnListing } from '../adapters/amazon/ownListing';
@@ -65,15 +67,17 @@ export function selectMainListing(
 export async function findOwnListing(
   context: UserContext,
   { asin, marketplace }: { asin: string; marketplace: Marketplace },
-): Promise<Submission | undefined> {
+): Promise<(Submission & { issues: ListingIssue[] }) | undefined> {
   const seller = await findSellerContext(context);
   if (!seller?.marketplaces.includes(marketplace)) {
     return undefined;
   }
+  const { settings } = await getUser(context);
   const { items } = await searchListingsItems(seller.amazon, seller.access, {
     marketplace,
     asins: [asin],
+    language: settings.locale,
   });
   const listing = selectMainListing(items, asin);
-  return listing && toSubmission(listing);
+  return listing && { ...toSubmission(listing), issues: listing.issues ?? [] };
 }

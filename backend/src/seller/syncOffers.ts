@@ -102,7 +102,11 @@ function listOpenIssues(listing: OwnListing, item: CatalogItem | undefined): Off
 }
 
 /** A check that finished after the sync began has read newer data, so its audit stays. */
-function mergeStoredAudits(offers: Offer[], storedOffers: Offer[], syncedAtMs: number): Offer[] {
+function mergeStoredAudits(
+  offers: Offer[],
+  storedOffers: readonly Offer[],
+  syncedAtMs: number,
+): Offer[] {
   const storedAudits = new Map(storedOffers.map(({ asin, audit }) => [asin, audit]));
   return offers.map((offer) => {
     const storedAudit = storedAudits.get(offer.asin);
