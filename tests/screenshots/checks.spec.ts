@@ -1,6 +1,7 @@
 import { listingCheckContract } from '@shelfgrade/core/checks';
 import { seedChecks } from '../../dev/seed/seedChecks';
 import { seedSeller } from '../../dev/seed/seedSeller';
+import { setSellerCondition } from '../../dev/seed/sellerControls';
 import { captureScreen } from '../support/captureScreen';
 import { expect, getVisibleText, openRoute, setFaults, signIn, test } from '../support/fixtures';
 
@@ -55,6 +56,14 @@ test('check tab and pasted text', async ({ page, user, context }) => {
   await captureScreen(page, 'check-result-pasted');
   await clickButton(page, /^Reviews/);
   await captureScreen(page, 'check-additions');
+  await clickButton(page, 'Close');
+
+  await clickButton(page, 'Fix this listing');
+  await clickButton(page, 'Fix all');
+  await clickButton(page, 'Use these changes');
+  await clickButton(page, 'Save to history');
+  await expect(getVisibleText(page, 'Score over time')).toBeVisible();
+  await captureScreen(page, 'check-result-improved');
 });
 
 test('check results', async ({ page, user }) => {
@@ -115,6 +124,8 @@ test("a linked seller's own offer", async ({ page, user }) => {
   await openRoute(page, '/offers');
   await openRoute(page, '/check?asin=B0CREAM001&marketplace=DE');
   await clickButton(page, /^Bullet points/);
+  const heading = page.getByRole('heading', { name: 'Bullet points' });
+  await expect.poll(async () => (await heading.boundingBox()).y).toBeLessThan(75);
   await captureScreen(page, 'check-result-category');
   await clickButton(page, 'Fix this listing');
   await clickButton(page, /^Fix: /);
@@ -124,6 +135,19 @@ test("a linked seller's own offer", async ({ page, user }) => {
   await clickButton(page, 'Back');
   await expect(page.getByRole('heading', { name: 'My offers' })).toBeVisible();
   await clickButton(page, 'Back');
+  await setSellerCondition(user, {
+    type: 'suppressed',
+    sku: 'NV-BOARD-40',
+    marketplace: 'UK',
+    isActive: true,
+  });
+  await openCheck(page, user, 'B0BOARD001');
+  await captureScreen(page, 'check-result-suppressed');
+  await clickButton(page, 'Remove from history');
+  await captureScreen(page, 'check-remove');
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(page.getByRole('tablist')).toBeVisible();
+
   await setFaults([{ service: 'amazon', mode: 'stall' }]);
   await openRoute(page, '/check?asin=B0BOARD001&marketplace=UK');
   await expect(page.getByRole('heading', { name: 'Listing check' })).toBeVisible();

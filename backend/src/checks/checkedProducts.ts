@@ -10,7 +10,7 @@ import { getUserCollection, runUserTransaction } from '../account/userStore';
 import type { UserContext } from '../dependencies';
 import { deleteJob, getJobCollection, parseJob } from '../jobs/jobStore';
 
-export type ProductCursor = Pick<CheckedProduct, 'checkedAtMs' | 'productKey'>;
+type ProductCursor = Pick<CheckedProduct, 'checkedAtMs' | 'productKey'>;
 
 function getProductCollection(context: UserContext): CollectionReference {
   return getUserCollection(context, 'checkedProducts');

@@ -275,6 +275,19 @@ describe("a linked seller's own offer", async () => {
     expect((await checkProduct(seller, offer)).output.changes.newFindings).toEqual([]);
   });
 
+  it("carries Amazon's reason while it is hidden", async () => {
+    await setSellerCondition(seller, {
+      type: 'suppressed',
+      sku: 'NV-BOARD-40',
+      marketplace: 'DE',
+      isActive: true,
+    });
+
+    const { output } = await checkProduct(seller, { ...offer, asin: 'B0BOARD001' });
+
+    expect(output.suppressionIssue).toMatchObject({ suppression: 'searchSuppressed' });
+  });
+
   it('keeps its backend search terms from other users', async () => {
     await checkProduct(seller, offer);
 

@@ -3,9 +3,7 @@ import {
   fillUnknownFields,
   updateAdditions,
   type AdditionsUpdate,
-  type AuditBasis,
-  type ContextPart,
-  type ListingAdditions,
+  type ListingCheck,
   type VariationList,
 } from '@shelfgrade/core/checks';
 import { AppError } from '@shelfgrade/core/errors';
@@ -26,11 +24,10 @@ import { requireCatalogItem } from './resolveProduct';
 const MAX_LISTED_VARIATION_COUNT = 3 * SEARCH_PAGE_SIZE;
 
 /** A product as it is audited. For an own offer, what the seller submitted takes precedence. */
-interface AuditedProduct extends AuditBasis {
-  sku?: string;
-  additions: ListingAdditions;
-  failedParts: ContextPart[];
-}
+type AuditedProduct = Pick<
+  ListingCheck,
+  'listing' | 'context' | 'sku' | 'suppressionIssue' | 'additions' | 'failedParts'
+>;
 
 /** Throws `sellerLinkRequired` when neither a seller link nor an operator token exists. */
 export async function requireCatalogAccess(context: UserContext): Promise<AmazonAccess> {
@@ -64,7 +61,13 @@ export async function refreshProduct(
   if (ownListing) {
     await storeOfferAudit(context, { ...basis, asin });
   }
-  return { ...basis, sku: ownListing?.sku, additions, failedParts: contextResult.failedParts };
+  return {
+    ...basis,
+    sku: ownListing?.sku,
+    suppressionIssue: ownListing?.issues.find(({ suppression }) => suppression),
+    additions,
+    failedParts: contextResult.failedParts,
+  };
 }
 
 /** Stores the basis that a check of `productId` would, with no job, history entry or points. */

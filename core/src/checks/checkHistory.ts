@@ -35,7 +35,7 @@ export const checkChangesSchema = z.object({
   fixedFindings: z.array(findingSummarySchema),
   newFindings: z.array(findingSummarySchema),
 });
-export type CheckChanges = z.infer<typeof checkChangesSchema>;
+type CheckChanges = z.infer<typeof checkChangesSchema>;
 
 /** A row of the history: a product with its latest check. */
 export const checkedProductSchema = z.object({

@@ -5,6 +5,7 @@ import type { JobContract } from '../jobs';
 import { listingSchema } from '../listing';
 import { asinSchema, marketplaceSchema } from '../marketplaces';
 import { productReferenceSchema } from '../product-id';
+import { listingIssueSchema } from '../seller';
 import { additionsUpdateSchema, auditBasisSchema, listingAdditionsSchema } from './auditBasis';
 import { checkChangesSchema, checkEntrySchema } from './checkHistory';
 
@@ -31,6 +32,8 @@ const listingCheckSchema = auditBasisSchema.extend({
   asin: asinSchema.optional(),
   /** Defined for the linked seller's own offer. */
   sku: z.string().optional(),
+  /** The issue for which Amazon hides that offer. */
+  suppressionIssue: listingIssueSchema.optional(),
   thumbnailUrl: z.string().optional(),
   additions: listingAdditionsSchema,
   /** The parts of `context` that Amazon failed to send for this check. */
@@ -72,7 +75,7 @@ const listingRewriteInputSchema = z.strictObject({
   listing: titledListingSchema,
   context: auditBasisSchema.shape.context,
 });
-export type ListingRewriteInput = z.infer<typeof listingRewriteInputSchema>;
+type ListingRewriteInput = z.infer<typeof listingRewriteInputSchema>;
 
 const listingRewriteSchema = listingRewriteInputSchema.extend({ rewrittenListing: listingSchema });
 export type ListingRewrite = z.infer<typeof listingRewriteSchema>;

@@ -7,7 +7,7 @@ const MAX_EXCERPT_COUNT = 3;
 const CONTEXT_LENGTH = 45;
 const MAX_QUOTE_LENGTH = 120;
 
-export interface QuoteExcerpt extends ListingEntry {
+interface QuoteExcerpt extends ListingEntry {
   /** The quoted words, as ranges of the excerpt's `text`. */
   ranges: TextRange[];
 }

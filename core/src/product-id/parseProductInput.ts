@@ -7,7 +7,7 @@ const STORE_HOST_PATTERN = /(?<![\w-])(amazon(?:\.[a-z]{2,3}){1,2})(?::\d{1,5})?
 const SHORT_LINK_PATTERN =
   /(?:^|\/\/|[^\w./@-])(?:www\.)?(amzn\.(?:eu|to|asia)|a\.co)(\/(?:d\/)?[a-z\d]{4,20})(?![a-z\d])/i;
 
-export type ProductInput =
+type ProductInput =
   | { kind: 'asin'; asin: string; marketplace?: Marketplace }
   | { kind: 'shortLink'; url: string }
   | { kind: 'invalid' };

@@ -15,7 +15,7 @@ const REVIEW_COUNT_PATTERN =
 const PAGE_CONTROL_PATTERN =
   /^[\d\s.,()%+€£$-]*$|›|^amazon['’]?s|^[\d.,\s]+(?:ratings?|\p{L}*bewertung|évaluation)|search this page|click to see|roll over image|für (?:eine )?größere ansicht|klicken? (?:sie )?hier|cliquez pour|passez la souris/iu;
 
-export interface PageHeader {
+interface PageHeader {
   fields: Pick<Listing, 'title' | 'brand' | 'rating' | 'reviewCount'>;
   /** The index of the first line after the byline. */
   endIndex: number;

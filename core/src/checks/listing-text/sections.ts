@@ -40,7 +40,7 @@ const PAGE_SECTION_PATTERN = new RegExp(
 );
 
 /** `unlabelled` holds the lines that belong to no label. Empty lines are kept. */
-export type Sections = Partial<Record<FieldName | 'unlabelled', string[]>>;
+type Sections = Partial<Record<FieldName | 'unlabelled', string[]>>;
 
 interface Label {
   name: FieldName;

@@ -9,13 +9,12 @@ const GRADES = { primary: 'good', warning: 'fair', error: 'poor' } as const;
 
 export function ScoreSummary({ check }: { check: ListingCheck }): ReactNode {
   const { t } = useTranslation();
-  const { asin, listing, result, changes } = check;
+  const { asin, listing, result, changes, suppressionIssue } = check;
   const scoreTone = getScoreTone(result.score);
-  // A high score must not call a listing good that has a serious finding.
-  const tone =
-    scoreTone === 'primary' && result.findings.some(({ severity }) => severity === 'high')
-      ? 'warning'
-      : scoreTone;
+  // A high score must not call a listing good that is hidden or has a serious finding.
+  const hasSeriousFault =
+    suppressionIssue !== undefined || result.findings.some(({ severity }) => severity === 'high');
+  const tone = scoreTone === 'primary' && hasSeriousFault ? 'warning' : scoreTone;
   return (
     <Card>
       <Row gap="lg">
