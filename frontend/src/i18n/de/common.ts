@@ -1,3 +1,4 @@
+import { JOB_KIND_NAMES } from '@shelfgrade/core/notifications';
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
@@ -67,21 +68,7 @@ export const common: typeof english = {
   },
   jobs: {
     mayLeave: 'Sie können diese Ansicht verlassen. Das Ergebnis wartet auf Sie.',
-    kinds: {
-      listingCheck: 'Listing-Prüfung',
-      listingRewrite: 'KI-Neufassung',
-      reviewAnalysis: 'Rezensionsanalyse',
-      reviewTopics: 'Rezensionsthemen',
-      buyerReply: 'Käufern antworten',
-      returnReducer: 'Retouren senken',
-      marketCheck: 'Marktcheck',
-      indexCheck: 'Index-Prüfung',
-      shoppingAiCheck: 'Shopping-KI-Prüfung',
-      textCheck: 'Textprüfung',
-      categoryCheck: 'Kategorieprüfung',
-      imageStudio: 'Bildstudio',
-      photoListing: 'Foto zu Listing',
-    },
+    kinds: JOB_KIND_NAMES.de,
   },
   errors: {
     unexpected: 'Bei uns ist etwas schiefgelaufen. Bitte versuchen Sie es erneut.',

@@ -1,3 +1,5 @@
+import { JOB_KIND_NAMES } from '@shelfgrade/core/notifications';
+
 export const common = {
   back: 'Back',
   cancel: 'Cancel',
@@ -64,21 +66,7 @@ export const common = {
   },
   jobs: {
     mayLeave: 'You can leave this screen. The result will be waiting for you.',
-    kinds: {
-      listingCheck: 'Listing check',
-      listingRewrite: 'AI rewrite',
-      reviewAnalysis: 'Review analysis',
-      reviewTopics: 'Review topics',
-      buyerReply: 'Reply to a buyer',
-      returnReducer: 'Return reducer',
-      marketCheck: 'Market check',
-      indexCheck: 'Index check',
-      shoppingAiCheck: 'Shopping-AI check',
-      textCheck: 'Text check',
-      categoryCheck: 'Category check',
-      imageStudio: 'Image studio',
-      photoListing: 'Photo to listing',
-    },
+    kinds: JOB_KIND_NAMES.en,
   },
   errors: {
     unexpected: 'Something went wrong on our side. Please try again.',

@@ -1,3 +1,4 @@
+import { JOB_KIND_NAMES } from '@shelfgrade/core/notifications';
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
@@ -67,21 +68,7 @@ export const common: typeof english = {
   },
   jobs: {
     mayLeave: 'Vous pouvez quitter cet écran. Le résultat vous attendra.',
-    kinds: {
-      listingCheck: 'Audit de fiche',
-      listingRewrite: 'Réécriture par IA',
-      reviewAnalysis: 'Analyse des avis',
-      reviewTopics: 'Thèmes des avis',
-      buyerReply: 'Répondre à un acheteur',
-      returnReducer: 'Réduire les retours',
-      marketCheck: 'Étude de marché',
-      indexCheck: 'Test d’indexation',
-      shoppingAiCheck: 'Test IA d’achat',
-      textCheck: 'Contrôle du texte',
-      categoryCheck: 'Contrôle de catégorie',
-      imageStudio: 'Studio photo',
-      photoListing: 'Photo en fiche',
-    },
+    kinds: JOB_KIND_NAMES.fr,
   },
   errors: {
     unexpected: 'Un problème est survenu de notre côté. Veuillez réessayer.',
