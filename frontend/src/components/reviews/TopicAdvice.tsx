@@ -1,10 +1,12 @@
-import { getProductKey } from '@shelfgrade/core/checks';
+import { listingCheckContract } from '@shelfgrade/core/checks';
 import type { ActionArea, NamedTopic, ReviewedProduct } from '@shelfgrade/core/review-results';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenListingEditor } from '../../hooks/checks/useOpenListingEditor';
+import { getCheckEditorRoute } from '../../hooks/checks/editorRoutes';
+import { useCreateJob } from '../../hooks/jobs/useCreateJob';
 import { useTopicText } from '../../hooks/reviews/useTopicText';
-import { Notice, type IconName } from '../common';
+import { ErrorNotice, Notice, type IconName } from '../common';
 
 const AREA_ICONS: Record<ActionArea, IconName> = {
   listing: 'document-text',
@@ -21,14 +23,17 @@ export function TopicAdvice({
   product: ReviewedProduct | undefined;
 }): ReactNode {
   const { t } = useTranslation();
-  const openListingEditor = useOpenListingEditor();
+  // A new check gives the editor the current listing, which may have changed since the analysis.
+  const check = useCreateJob(listingCheckContract, (job) => router.push(getCheckEditorRoute(job)));
   const { area, text } = useTopicText().getAction(topic);
   const { disputedPromise } = topic;
   const editAction = product && {
     label: t('reviews.editListing'),
+    isLoading: check.isPending,
     onPress: () =>
-      openListingEditor(product.listing, {
-        productKey: getProductKey(product.listing, product.asin),
+      check.mutate({
+        source: 'amazon',
+        product: { asin: product.asin, marketplace: product.marketplace },
       }),
   };
   return (
@@ -47,6 +52,7 @@ export function TopicAdvice({
         message={text}
         action={area === 'listing' && !disputedPromise ? editAction : undefined}
       />
+      <ErrorNotice error={check.error} />
     </>
   );
 }
