@@ -1,5 +1,5 @@
 import { seedAlerts } from '../../dev/seed/seedAlerts';
-import { seedAssistant } from '../../dev/seed/seedAssistant';
+import { askAssistant, seedAssistant } from '../../dev/seed/seedAssistant';
 import { seedReplies } from '../../dev/seed/seedReplies';
 import { seedReviews } from '../../dev/seed/seedReviews';
 import { runSellerSync, seedSeller } from '../../dev/seed/seedSeller';
@@ -85,13 +85,30 @@ test('the assistant of a linked seller', async ({ page, user }) => {
   await captureWithText(page, 'without VAT', 'unit-cost');
   await pressButton(page, 'Close');
   await selectSection(page, 'Reply drafts');
-  await captureWithText(page, 'From the conversation', 'drafts');
+  await captureWithText(page, 'Draft a reply', 'drafts');
   await selectSection(page, 'Changes');
   await captureWithText(page, 'Live', 'changes');
   await selectSection(page, 'Goals');
   await captureWithText(page, 'Grow in Germany', 'goals');
   await pressButton(page, 'Edit goal');
   await captureWithText(page, 'Measured by', 'goal-form');
+});
+
+test('the start of a long thread', async ({ page, user }) => {
+await askAssistant(user, 'Where do I start today?');
+for (let index = 0; index < 11; index += 1) {
+await askAssistant(user, 'How were sales this week?');
+}
+await openAssistant(page, user);
+await wakeAssistant(page);
+await captureWithText(page, 'Where to start', 'long-thread');
+
+await page.getByText('Where to start', { exact: true }).hover();
+await expect(async () => {
+await page.mouse.wheel(0, -1000);
+await expect(page.getByText('Where do I start today?')).toBeInViewport({ timeout: 500 });
+}).toPass({ timeout: 60_000 });
+await captureScreen(page, 'assistant-long-thread-start');
 });
 
 test('the charging orb', async ({ page, user }) => {
