@@ -33,6 +33,8 @@ async function waitForTurnEnd(
   { signal, onLoudness }: RecordingRequest,
 ): Promise<boolean> {
   const deadlineMs = Date.now() + MAX_VOICE_TURN_MS;
+  // Android suspends timers in the background, so an abort must not wait for one.
+  const abortEvent = new Promise((resolve) => signal.addEventListener('abort', resolve));
   const levelsDb: number[] = [];
   let activity = detectVoiceActivity(levelsDb);
   while (!activity.isFinished && !signal.aborted && Date.now() < deadlineMs) {
@@ -40,7 +42,10 @@ async function waitForTurnEnd(
     levelsDb.push(levelDb);
     onLoudness(getLoudnessRatio(levelDb));
     activity = detectVoiceActivity(levelsDb);
-    await new Promise((resolve) => setTimeout(resolve, LEVEL_SAMPLE_INTERVAL_MS));
+    await Promise.race([
+      abortEvent,
+      new Promise((resolve) => setTimeout(resolve, LEVEL_SAMPLE_INTERVAL_MS)),
+    ]);
   }
   return activity.hasSpeech;
 }
