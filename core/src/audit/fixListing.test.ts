@@ -96,6 +96,8 @@ describe('bullet fixes', () => {
       'The lid seals tightly. If you are not happy, we offer a full refund.',
       'The lid seals tightly',
     ],
+    ['UK', 'Cold all day, with free shipping', 'Cold all day'],
+    ['UK', 'Seals well. Try it for 30 days with our money back guarantee', 'Seals well'],
     ['UK', 'Closes with a Velcro strap', 'Closes with a hook-and-loop strap'],
     [
       'DE',

@@ -9,7 +9,7 @@ import {
   isStopWord,
   type TextSpan,
 } from '../text';
-import { findBrandMentions, findQuantities, isColourWord, isNamedSize } from '../titles';
+import { findBrandMentions, findQuantities, isColourWord } from '../titles';
 import { isFillerWord } from './fillerWords';
 import { findProhibitedWords } from './prohibitedWords';
 
@@ -31,14 +31,13 @@ function isSearchable(word: string, language: Language | undefined): boolean {
       word.length <= MAX_TERM_LENGTH &&
       /^\p{L}/u.test(word) &&
       !parts.every(isMeaningless) &&
-      !parts.some(isColourWord) &&
-      !isNamedSize(word))
+      !parts.some(isColourWord))
   );
 }
 
 /**
  * Returns the words of a competitor's `text` that another listing could use: no brand, banned
- * claim, prohibited word, size or colour.
+ * claim, prohibited word, quantity or colour.
  */
 export function findCandidateWords(
   text: string,

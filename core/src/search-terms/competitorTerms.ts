@@ -3,7 +3,7 @@ import { findClaims } from '../claims';
 import type { Listing } from '../listing';
 import { MARKETPLACE_DETAILS, type Language } from '../marketplaces';
 import { createTermMatcher, foldText, getWords } from '../text';
-import { getNounClass } from '../titles';
+import { getNounClass, isNamedSize } from '../titles';
 import { isShopperWord } from './shopperWords';
 import { collectTermUsages, type TermUsage } from './termUsages';
 
@@ -34,7 +34,8 @@ function rateTerm(
   const brandKeys = new Set(
     [...weights.keys()].map(({ brand, title }) => foldText(brand ?? getWords(title)[0] ?? '')),
   );
-  const isVocabulary = isSearchVocabulary(term, MARKETPLACE_DETAILS[listing.marketplace].language);
+  const { language } = MARKETPLACE_DETAILS[listing.marketplace];
+  const isVocabulary = isSearchVocabulary(term, language);
   const isShared = weights.size > 1;
   // An unknown, capitalised word that only one other brand uses is probably its product line.
   const isGeneric =
@@ -42,7 +43,15 @@ function rateTerm(
     isCommonWord ||
     brandKeys.size > 1 ||
     (isShared && brandKeys.has(foldText(listing.brand ?? '')));
-  const isEligible = isGeneric && (isInTitle || (isShared && isVocabulary));
+  // "Double" is a size, but "double wall" is not.
+  const isSize = term
+    .replace(/^double /, '')
+    .split(' ')
+    .some(isNamedSize);
+  const isEligible =
+    isGeneric &&
+    !isSize &&
+    (isInTitle || (isShared && isSearchVocabulary(term.split(' ').at(-1) ?? '', language)));
   const totalWeight = [...weights.values()].reduce((sum, weight) => sum + weight, 0);
   return {
     term,

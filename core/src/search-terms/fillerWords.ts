@@ -16,13 +16,13 @@ const FILLER_WORDS: Record<Language, string> = {
     verwenden verwendung anwendung machen hilft bietet sorgt enthält inkl inklusive produkt artikel marke pack packung stück größe farbe zoll
     zwei drei vier fünf geeignet bitte zeit tag jahr monat lang langlebig material lieferumfang kunde service frei anti pro plus max version
     modell serie klein mittel groß dank besonders zudem sowohl bereits mehr hoch hohe kompatibel passend liter gramm paar made for and with
-    schnell zuverlässig speziell formel wirkung einzigartig`,
+    schnell zuverlässig speziell formel wirkung einzigartig zieht hält passt lässt bleibt wirkt kommt`,
   fr: `
     premium qualité haute haut parfait idéal optimal bon bonne super ultra extra luxe professionnel amélioré original véritable facile facilement
     utiliser utilisation usage faire fait aide offre permet contient inclus produit article marque lot pack pièce taille couleur pouces deux trois
     quatre cinq convient adapté temps jour ans mois long longue durée durable matériau client service non anti pro max version modèle série petit moyen
     grand grâce également ainsi aussi bien être peut jusqu compatible litre gramme paire base type conçu après avant
-    formule origine puissant expert spécial unique`,
+    formule origine puissant expert spécial unique garde reste laisse`,
 };
 
 export const isFillerWord = createStemTest(FILLER_WORDS);

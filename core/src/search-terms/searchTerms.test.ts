@@ -125,6 +125,15 @@ describe('findMissingTerms', () => {
     expect(terms.map(({ term }) => term)).toEqual(['stainless steel']);
   });
 
+  it('suggests no half of a phrase', () => {
+    const terms = findTerms('UK', 'Norvik Bottle', [
+      ['Alpa', 'Bottle, Double Wall'],
+      ['Berg', 'Bottle with Double Wall'],
+    ]);
+
+    expect(terms.map(({ term }) => term)).toEqual(['double wall']);
+  });
+
   it('finds a term inside a German compound', () => {
     const terms = findTerms('DE', 'Norvik Edelstahlflasche', [
       ['Alpa', 'Flasche, Edelstahl, auslaufsicher'],

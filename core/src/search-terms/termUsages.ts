@@ -48,16 +48,18 @@ function mergeFixedPairs(usages: Map<string, TermUsage>): TermUsage[] {
   const terms = new Map([...usages].filter(([key]) => !key.includes(' ')));
   for (const [key, usage] of usages) {
     const wordKeys = key.split(' ');
+    const boundKeys = wordKeys.filter(
+      (wordKey) =>
+        usage.weights.size >= MIN_PAIR_RATIO * (terms.get(wordKey)?.weights.size ?? Infinity),
+    );
+    // A word from the bullets also keeps a commoner neighbour: "cage" alone hides "bottle cage".
     const isFixedPair =
       wordKeys.length === 2 &&
-      usage.isInTitle &&
       usage.weights.size > 1 &&
-      wordKeys.every(
-        (wordKey) =>
-          usage.weights.size >= MIN_PAIR_RATIO * (terms.get(wordKey)?.weights.size ?? Infinity),
-      );
+      boundKeys.length >= (usage.isInTitle ? 2 : 1) &&
+      boundKeys.every((wordKey) => usage.isInTitle || !terms.get(wordKey)?.isInTitle);
     if (isFixedPair) {
-      wordKeys.forEach((wordKey) => terms.delete(wordKey));
+      boundKeys.forEach((wordKey) => terms.delete(wordKey));
       terms.set(key, usage);
     }
   }

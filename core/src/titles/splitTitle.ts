@@ -162,8 +162,11 @@ export function splitTitle(title: string, options: TitleSplitOptions): TitleSpli
     const filled = fillTitle(choice, maxRepeatCount, options);
     return { title: filled.title, ...fillHighlights(filled.title, filled.otherPhrases, options) };
   };
-  // A word is repeated in the title only where that saves a phrase.
+  // A word is repeated in the title only where that saves a phrase or fills a bare title.
   const split = distributePhrases(0);
   const fullerSplit = distributePhrases(1);
-  return fullerSplit.omittedPhrases.length < split.omittedPhrases.length ? fullerSplit : split;
+  const isBare = countCharacters(split.title) < options.maxTitleLength / 2;
+  return isBare || fullerSplit.omittedPhrases.length < split.omittedPhrases.length
+    ? fullerSplit
+    : split;
 }

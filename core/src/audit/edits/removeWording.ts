@@ -23,6 +23,7 @@ const TRAILING_INTENSIFIER = new RegExp(`(?<=^| )(?:${INTENSIFIERS}) $`, 'i');
 const TRAILING_CONJUNCTION = new RegExp(` ?(?<=^| )${CONJUNCTION} $`, 'i');
 const LEADING_CONJUNCTION = new RegExp(`^(?: ${CONJUNCTION}|,) `, 'i');
 const COPULAS = createWordSet('is are be ist sind est sont');
+const ACCOMPANIMENT = /^ ?(?:with|plus|mit|inklusive|avec)(?: an?| our| unserer| notre)? $/i;
 const RELATIVE_CLAUSE = /^, (?:which|that|der|die|das|qui|que|dont) /i;
 const MAX_CLAUSE_LENGTH = 200;
 
@@ -88,6 +89,9 @@ function findRemovableRange(
       endIndex:
         endIndex + (startIndex === 0 ? (/^[\s,;:.!–—-]*/.exec(textAfter)?.[0].length ?? 0) : 0),
     };
+  }
+  if (endsClause && ACCOMPANIMENT.test(before)) {
+    return { startIndex: startIndex - before.length, endIndex };
   }
   const previousConjunction = TRAILING_CONJUNCTION.exec(before)?.[0];
   if (previousConjunction && endsClause) {

@@ -6,7 +6,8 @@ export const isServiceWord = createStemTest({
     customer service support team contact email message mail call visit website question issue problem reason please free feel hesitate help reply
     satisfied satisfaction unsatisfied happy unhappy delighted love like enjoy confident know believe trust promise guarantee warranty backed covered come
     offer provide give get receive send return refund replace replacement exchange policy money back full risk worry hassle buy purchase order shop click
-    button cart basket now today day month hour simply completely fully totally reach product item best price deal thank review feedback stand behind`,
+    button cart basket now today day month hour simply completely fully totally reach product item best price deal thank review feedback stand behind
+    try test trial`,
   de: `
     kunde kundenservice service support team kontakt kontaktieren mail nachricht anrufen besuchen webseite frage problem grund bitte gerne zögern helfen
     zufrieden zufriedenheit unzufrieden begeistert überzeugt vertrauen versprechen garantie garantieren bieten geben erhalten bekommen senden schicken

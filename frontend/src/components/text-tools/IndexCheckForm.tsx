@@ -11,14 +11,14 @@ import { z } from 'zod';
 import { useDraft } from '../../hooks/common/useDraft';
 import { useCreateJob } from '../../hooks/jobs/useCreateJob';
 import { useProductField } from '../../hooks/product/useProductField';
-import { useRouteParameters } from '../../hooks/tools/useRouteParameters';
+import { createParameterSchema, useRouteParameters } from '../../hooks/tools/useRouteParameters';
 import { AppText, TextField } from '../common';
 import { ProductField } from '../product/ProductField';
 import { TextToolForm } from './TextToolForm';
 
 const draftSchema = z.string();
 const parametersSchema = z.object({
-  term: termTargetSchema.shape.term.optional().catch(undefined),
+  term: createParameterSchema(termTargetSchema.shape.term),
 });
 
 function findTermsError(terms: string[], t: TFunction): string | undefined {
