@@ -10,6 +10,7 @@ import type { SellerAccess } from '../adapters/amazon/sellerAccess';
 import type { Dependencies, UserContext } from '../dependencies';
 import { handleSellerLinkLost } from '../watchdog/sellerHooks';
 import {
+  expireSyncedDocuments,
   findStoredLink,
   getLinkReference,
   getOwnerUid,
@@ -37,6 +38,7 @@ function markLinkLost(context: UserContext, rejectedToken: Buffer): Promise<void
     if (!link?.encryptedRefreshToken?.equals(rejectedToken)) {
       return;
     }
+    await expireSyncedDocuments(context, transaction);
     const isExpired = context.getNowMs() >= getConsentExpiryMs(link) - EXPIRY_TOLERANCE_MS;
     transaction.update(reference, {
       status: isExpired ? 'expired' : 'revoked',

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@shelfgrade/core/time';
+import { DAY_MS, HOUR_MS } from '@shelfgrade/core/time';
 import { describe, expect, it, vi } from 'vitest';
 import {
   followConsentRedirect,
@@ -17,7 +17,7 @@ import { getUserReference } from '../account/userStore';
 import { getOutbox } from '../notifications/outbox';
 import { sendDueNotifications } from '../notifications/sendNotifications';
 import { findCatalogAccess, getSellerContext, listLinkedSellerUids } from './access';
-import { findStoredLink } from './linkStore';
+import { findStoredLink, getSyncedCollection } from './linkStore';
 import { listMarketplaceSales } from './salesStore';
 import { syncSeller } from './sync';
 import { decryptToken, encryptToken } from './tokenEncryption';
@@ -39,6 +39,15 @@ async function createSeller() {
 async function listWatchEventKinds(user) {
   const { docs } = await getOutbox(user.context).get();
   return docs.map((snapshot) => snapshot.get('content.event.kind'));
+}
+
+function listExpiryTimes(user) {
+  return Promise.all(
+    ['dailySales', 'skuSales', 'offerLists', 'issueLists'].map(async (collectionId) => {
+      const snapshot = await getSyncedCollection(user.context, collectionId).doc('DE').get();
+      return snapshot.data().expiresAt?.toMillis();
+    }),
+  );
 }
 
 describe('the refresh token', () => {
@@ -102,6 +111,27 @@ describe('a lost link', () => {
       expect(await listLinkedSellerUids(backend.dependencies)).not.toContain(user.uid);
     },
   );
+
+  it('makes the synced data expire after 28 days', async () => {
+    const user = await createSeller();
+    const { access } = await getSellerContext(user.context);
+    backend.setNowMs(Date.parse('2027-03-01'));
+
+    await access.onInvalidGrant();
+
+    expect(await listExpiryTimes(user)).toEqual(Array(4).fill(Date.parse('2027-03-29')));
+  });
+
+  it('keeps the synced data once the seller links again', async () => {
+    const user = await createSeller();
+    const { access } = await getSellerContext(user.context);
+    await access.onInvalidGrant();
+    backend.setNowMs(Date.now() + 2 * DAY_MS);
+
+    await seedSeller(user);
+
+    expect(await listExpiryTimes(user)).toEqual(Array(4).fill(undefined));
+  });
 
   it('queues one notification however many requests fail', async () => {
     const user = await createSeller();

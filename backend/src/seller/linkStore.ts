@@ -1,5 +1,6 @@
 import { MARKETPLACES, type Marketplace } from '@shelfgrade/core/marketplaces';
 import { sellerLinkSchema } from '@shelfgrade/core/seller';
+import { DAY_MS } from '@shelfgrade/core/time';
 import type {
   CollectionReference,
   DocumentReference,
@@ -15,6 +16,9 @@ export const LINK_COLLECTION = 'sellerLinks';
 
 /** Each has one document per marketplace. */
 const SYNCED_COLLECTIONS = ['dailySales', 'skuSales', 'offerLists', 'issueLists'] as const;
+
+/** Amazon's policy allows 30 days after a revocation, and TTL deletion can lag by a day. */
+const LOST_LINK_RETENTION_MS = 28 * DAY_MS;
 
 const storedLinkSchema = sellerLinkSchema.extend({
   /** Equals the user's `sellerLinkId`. Renewing the consent of the same seller keeps it. */
@@ -63,5 +67,21 @@ export function deleteSyncedDocuments(
     for (const marketplace of marketplaces) {
       transaction.delete(getSyncedCollection(context, collectionId).doc(marketplace));
     }
+  }
+}
+
+/** Reads, then writes. A sync after a renewal replaces each document, which removes its expiry. */
+export async function expireSyncedDocuments(
+  context: UserContext,
+  transaction: Transaction,
+): Promise<void> {
+  const snapshots = await Promise.all(
+    SYNCED_COLLECTIONS.map((collectionId) =>
+      transaction.get(getSyncedCollection(context, collectionId).select()),
+    ),
+  );
+  const expiresAt = new Date(context.getNowMs() + LOST_LINK_RETENTION_MS);
+  for (const { ref } of snapshots.flatMap(({ docs }) => docs)) {
+    transaction.update(ref, { expiresAt });
   }
 }

@@ -16,7 +16,8 @@ const GET_COMPETITIVE_SUMMARY: AmazonOperation = {
 
 const moneySchema = z.object({ amount: z.number().optional() });
 const offerSchema = z.object({
-  condition: z.string(),
+  // Amazon's own sample omits this required field. Only new offers are requested.
+  condition: z.string().default('New'),
   listingPrice: moneySchema,
   shippingOptions: z.array(z.object({ price: moneySchema })).default([]),
 });
