@@ -28,6 +28,8 @@ test('an imported file shows the costliest complaint, its reviews and the promis
   await page.getByRole('button', { name: 'Edit listing' }).click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(/Leak-Proof/);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Listing check' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await page.getByRole('button', { name: 'Read these 8 reviews' }).click();
   await expect(getVisibleText(page, 'Soaked gym kit')).toBeVisible();
