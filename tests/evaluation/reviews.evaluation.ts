@@ -82,6 +82,10 @@ function evaluateTopics(dataName, rowsByProduct, getReviews) {
   });
 }
 
+function addTarget([exactRow, ...otherRows]) {
+  return [{ ...exactRow, target: 'at least 7 for each product' }, ...otherRows];
+}
+
 async function evaluateExports(dataDirectory) {
   const entries = readJsonLines(dataDirectory, 'exports/index.jsonl');
   const differences = [];
@@ -105,14 +109,17 @@ async function evaluateExports(dataDirectory) {
 }
 
 export default async function evaluateReviews(dataDirectory) {
-  const [exactRow, ...otherRows] = evaluateTopics(
-    'Hu and Liu',
-    groupItems(readJsonLines(dataDirectory, 'aspects_huliu.jsonl'), ({ productId }) => productId),
-    joinSentences,
+  const rowsByProduct = groupItems(
+    readJsonLines(dataDirectory, 'aspects_huliu.jsonl'),
+    ({ productId }) => productId,
   );
   return [
-    { ...exactRow, target: 'at least 7 for each product' },
-    ...otherRows,
+    ...addTarget(evaluateTopics('Hu and Liu', rowsByProduct, joinSentences)),
+    ...addTarget(
+      evaluateTopics('Hu and Liu, each sentence as a review', rowsByProduct, (rows) =>
+        rows.map(({ text }) => ({ text })),
+      ),
+    ),
     ...evaluateTopics(
       'Held-out products',
       groupItems(readJsonLines(dataDirectory, 'aspects_by_product.jsonl'), ({ asin }) => asin),

@@ -102,6 +102,28 @@ describe('topics', () => {
     ]);
   });
 
+  it('include a noun that always follows a modifier', () => {
+    expect(listLabels(['I love the leather strap.', 'The shoulder strap is poor.'], 'en')).toEqual([
+      'strap',
+    ]);
+  });
+
+  it.each([
+    ['The scent is odd.', 'scent'],
+    ['It smells odd.', 'smell'],
+    ['Der Duft ist seltsam.', 'smell'],
+  ])('label three reviews that say "%s" with the noun %s', (text, expectedLabel) => {
+    expect(listLabels([text, text, text], 'en')).toEqual([expectedLabel]);
+  });
+
+  it.each([
+    [['Works great.', 'Good price and size.', 'Nice colour and design.'], false],
+    [['It does not work.', 'Good price and size.', 'Nice colour and design.'], true],
+    [['Works great.', 'Very effective.', 'Good price.'], true],
+  ])('of %j include effectiveness: %s', (texts, isIncluded) => {
+    expect(listLabels(texts, 'en').includes('effectiveness')).toBe(isIncluded);
+  });
+
   it('count a review once however often it repeats a word', () => {
     expect(
       analyzeReviews([{ title: 'Leaks', text: 'It leaks and leaks.' }], 'en').topics[0]
@@ -207,6 +229,76 @@ describe('figures', () => {
     ].map((text) => ({ text, rating: 1 }));
 
     expect(getFigures(kettleReviews).complaints).toEqual([]);
+  });
+
+  it.each([
+    [
+      'en',
+      [
+        'Bad for the moths.',
+        'It hardly bothers the moths.',
+        'Awful with moths.',
+        'I still see the moths.',
+        'No match for the moths.',
+      ],
+    ],
+    [
+      'fr',
+      [
+        'Il faut ajouter du vinaigre, nul.',
+        'Déçu, je reprends du vinaigre.',
+        'Pire que si on met du vinaigre.',
+      ],
+    ],
+  ])('do not list what the product is used on or with as a complaint (%s)', (language, texts) => {
+    expect(
+      getFigures(
+        texts.map((text) => ({ text, rating: 1 })),
+        language,
+      ).complaints,
+    ).toEqual([]);
+  });
+
+  it('count a fault under its aspect, not under another name of the product', () => {
+    const { complaints } = getFigures([
+      { rating: 1, text: 'The torch broke.' },
+      { rating: 1, text: 'The torch is faulty.' },
+      { rating: 5, text: 'The torch is in the car.' },
+      { rating: 5, text: 'I carry the torch daily.' },
+    ]);
+
+    expect(complaints).toMatchObject([{ label: 'durability' }]);
+  });
+
+  it('list a part that only the complaints mention', () => {
+    const { complaints } = getFigures([
+      { rating: 1, text: 'The hinge broke.' },
+      { rating: 1, text: 'The hinge is faulty.' },
+      { rating: 5, text: 'Lovely.' },
+    ]);
+
+    expect(complaints).toMatchObject([{ label: 'hinge' }, { label: 'durability' }]);
+  });
+
+  it.each([
+    ['Very sharp! I cut my finger on the first day.', 'injury'],
+    ['Great for my son who cut his hand on the rim.', 'injury'],
+    ['It soothes my back. I ended up in hospital with burns.', 'injury'],
+    ['Lovely and soothing. It gave my daughter a rash.', 'allergy'],
+    ['The first one caught fire. Great service.', 'fire'],
+    ['My toddler choked on a bead. Five stars for the refund.', 'choking'],
+    ['Tolles Messer. Ich habe mich an der Kante verletzt.', 'injury'],
+    ['Super produit. Mon fils s’est blessé avec le couvercle.', 'injury'],
+  ])('report harm in the five-star review "%s"', (text, hazard) => {
+    expect(getFigures([{ rating: 5, text }]).safetyReports).toMatchObject([{ hazard }]);
+  });
+
+  it.each([
+    'The wound healed in two days.',
+    'Meine Brandwunde ist schnell verheilt.',
+    'Parfait pour les petites blessures.',
+  ])('report no harm in the five-star praise of a remedy "%s"', (text) => {
+    expect(getFigures([{ rating: 5, text }]).safetyReports).toEqual([]);
   });
 
   it.each([

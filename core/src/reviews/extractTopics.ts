@@ -1,9 +1,9 @@
 import type { Language } from '../marketplaces';
 import { getFullText, type Review } from '../review-import';
-import { ASPECT_NAMES, type AspectId } from '../review-results';
+import type { AspectId } from '../review-results';
 import type { TextRange } from '../text';
+import { findAspectTopics } from './findAspectTopics';
 import { findNouns } from './findNouns';
-import { groupItems } from './groupItems';
 import { parseTexts, type Clause } from './parseClauses';
 
 /** A range of `getFullText(reviews[reviewIndex])`. */
@@ -17,6 +17,10 @@ export interface Mention extends ReviewRange, Pick<Clause, 'isContrast' | 'isQua
   aspectId?: AspectId;
   /** The sentiment of the words around the phrase; 0 when they show none. */
   sentiment: number;
+  /** False for a noun that its clause is not about, such as "flies" in "great for flies". */
+  isClauseTopic: boolean;
+  /** True for a noun whose clause is also counted under an aspect, as in "the zip broke". */
+  sharesClauseWithAspect: boolean;
 }
 
 export interface Topic {
@@ -57,48 +61,22 @@ export function extractTopics(reviews: Review[], language: Language): TopicExtra
   const nounTopics = nouns.map(({ label, isProductName, uses }): Topic => ({
     label,
     isProductName,
-    mentions: uses.map(({ textIndex, startIndex, endIndex, clause }) => ({
+    mentions: uses.map(({ textIndex, startIndex, endIndex, clause, isClauseTopic }) => ({
       reviewIndex: textIndex,
       startIndex,
       endIndex,
       sentiment: clause.sentiment,
+      isClauseTopic,
+      sharesClauseWithAspect: clause.aspectPhrases.length > 0,
       isContrast: clause.isContrast,
       isQualified: clause.isQualified,
     })),
   }));
 
-  const nounUsesByClause = groupItems(
+  const aspectTopics = findAspectTopics(
+    parsedTexts,
     nouns.flatMap(({ uses }) => uses),
-    ({ clause }) => clause,
-  );
-  const aspectMentions = parsedTexts.flatMap(({ clauses }, reviewIndex) =>
-    clauses.flatMap((clause) =>
-      clause.aspectPhrases
-        // "quality" in "sound quality" belongs to that compound.
-        .filter(
-          (phrase) =>
-            !nounUsesByClause
-              .get(clause)
-              ?.some(
-                (use) => use.startIndex <= phrase.startIndex && phrase.endIndex <= use.endIndex,
-              ),
-        )
-        .map((phrase) => ({
-          ...phrase,
-          reviewIndex,
-          sentiment: phrase.sentiment || clause.sentiment,
-          isContrast: clause.isContrast,
-          isQualified: clause.isQualified,
-        })),
-    ),
-  );
-  const aspectTopics = [...groupItems(aspectMentions, ({ aspectId }) => aspectId)].map(
-    ([aspectId, mentions]): Topic => ({
-      label: ASPECT_NAMES[aspectId][language],
-      aspectId,
-      isProductName: false,
-      mentions,
-    }),
+    language,
   );
 
   return {

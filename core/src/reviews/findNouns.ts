@@ -5,9 +5,10 @@ import type { ParsedText, Token } from './parseClauses';
 
 // There is no dictionary of nouns: each threshold is a share of a word's uses in these reviews.
 
-const MIN_NOUN_USE_RATIO = 0.25;
+const MIN_NOUN_USE_RATIO = 0.2;
 /** A noun that is judged more rarely is a circumstance ("in my kitchen"), not a topic. */
 const MIN_JUDGED_USE_RATIO = 0.2;
+const MIN_CLAUSE_TOPIC_RATIO = 0.1;
 /** A word that is written as a name more often is a brand or a model. */
 const MAX_PROPER_NAME_RATIO = 0.5;
 /** Buyers say "this kettle" about the product, and "the lid" about its parts. */
@@ -27,7 +28,8 @@ interface Noun {
   uses: NounCandidate[];
 }
 
-type UseFlag = 'isNounUse' | 'isJudged' | 'isProperName' | 'followsDemonstrative';
+type UseFlag =
+  'isPhraseHead' | 'isClauseTopic' | 'isJudged' | 'isProperName' | 'followsDemonstrative';
 
 function countUses(uses: NounCandidate[], flag: UseFlag): number {
   return uses.filter((use) => use[flag]).length;
@@ -38,7 +40,7 @@ function isSpecificWord(token: Token): boolean {
 }
 
 function isNoun(uses: NounCandidate[]): boolean {
-  return countUses(uses, 'isNounUse') >= uses.length * MIN_NOUN_USE_RATIO;
+  return countUses(uses, 'isPhraseHead') >= uses.length * MIN_NOUN_USE_RATIO;
 }
 
 /** Returns the head stems by which buyers call the product. The commonest noun needs less proof. */
@@ -57,7 +59,9 @@ function findProductStems(uses: NounCandidate[]): string[] {
 
 function isTopic(uses: NounCandidate[], minJudgementCount: number): boolean {
   return (
-    uses.filter((use) => use.isJudged && use.isNounUse).length >= minJudgementCount &&
+    uses.some(({ isNounUse }) => isNounUse) &&
+    uses.filter((use) => use.isJudged && use.isPhraseHead).length >= minJudgementCount &&
+    countUses(uses, 'isClauseTopic') >= uses.length * MIN_CLAUSE_TOPIC_RATIO &&
     countUses(uses, 'isJudged') >= uses.length * MIN_JUDGED_USE_RATIO &&
     countUses(uses, 'isProperName') <= uses.length * MAX_PROPER_NAME_RATIO
   );

@@ -1,7 +1,13 @@
 import type { Language } from '../marketplaces';
 import { getStem, type TextRange } from '../text';
 import type { WordClass } from './lexicons/createLexicon';
-import { getTokenRange, type Clause, type ParsedText, type Token } from './parseClauses';
+import {
+  getTokenRange,
+  isDeterminer,
+  type Clause,
+  type ParsedText,
+  type Token,
+} from './parseClauses';
 
 const TOPIC_WORD_PATTERN = /^\p{L}[\p{L}\d]{1,39}$/u;
 /** Reviews drop the article: a word without a verb's ending, then a verb ("Akku hält", "Zip broke"). */
@@ -10,11 +16,14 @@ const BARE_SUBJECT_PATTERNS: Partial<Record<Language, RegExp>> = {
   de: /^\p{Lu}.*(?<!t|en|ch|ig|st|ls|ens) (?!nicht|gut|mit|ist|jetzt|leicht|schlecht|seit)\p{Ll}{2,}t$/u,
 };
 const MODEL_NUMBER_PATTERN = /^(?:\d{4}|[a-z]{1,4}\d{2,4}[a-z]?)$/;
+const LOWER_CASE_PATTERN = /^\p{Ll}/u;
 const CAPITALIZED_PATTERN = /^\p{Ll}?\p{Lu}\p{Ll}/u;
 /** "de" and "à" introduce infinitives as well as nouns. */
 const INFINITIVE_PATTERN = /(?:[aei]re?|dre|é)$/;
 /** The French articles are also object pronouns, as in "l'appliquer" and "je le range". */
 const PRONOUN_AND_INFINITIVE_PATTERN = /^(?:l|le|la|les) \p{L}{3,}[^i]er$/u;
+const PARTICIPLE_PATTERN = /...(?:ed|ing)$/;
+const CLAUSE_OPENERS = new Set<WordClass | undefined>(['conjunction', 'contrast', 'subordinator']);
 /** How many words before a noun may belong to its phrase. */
 const MAX_MODIFIER_COUNT = 4;
 
@@ -30,8 +39,12 @@ export interface NounCandidate extends TextRange {
   label: string;
   /** It follows an article, precedes "is", or is capitalised inside a German clause. */
   isNounUse: boolean;
-  /** It is the subject of its clause or the target of an opinion. */
+  /** It is a noun use, or the last word of an English noun phrase. */
+  isPhraseHead: boolean;
+  /** It is the subject of its clause, or shares a clause with an opinion. */
   isJudged: boolean;
+  /** Its clause is about it: "the lid is stiff" and "poor lid", but not "kills flies" or "my skin". */
+  isClauseTopic: boolean;
   isProperName: boolean;
   followsDemonstrative: boolean;
 }
@@ -44,10 +57,6 @@ function isContentWord(token: Token | undefined): boolean {
     !token.opinion?.sentiment &&
     TOPIC_WORD_PATTERN.test(token.folded)
   );
-}
-
-function isArticle(wordClass: WordClass | undefined): boolean {
-  return wordClass === 'nounIntroducer' || wordClass === 'demonstrative';
 }
 
 function hasLeadingModifiers(language: Language | undefined): boolean {
@@ -65,6 +74,9 @@ function isInNounPosition(
   if (!previous) {
     return next?.wordClass === 'copula' || next?.opinion?.aspectId !== undefined;
   }
+  if (language === 'en' && next?.wordClass === 'copula') {
+    return true;
+  }
   if (previous.wordClass === 'compoundLink') {
     return !INFINITIVE_PATTERN.test(tokens[firstIndex]?.text ?? '');
   }
@@ -79,7 +91,7 @@ function isInNounPosition(
     !previous.opinion?.aspectId &&
     !previous.wordClass;
   const isModifier = hasLeadingModifiers(language) && isContentWord(next);
-  return (followsAdjective || isArticle(previous.wordClass)) && !isModifier && !isVerb;
+  return (followsAdjective || isDeterminer(previous.wordClass)) && !isModifier && !isVerb;
 }
 
 function isJudged({ tokens, sentiment }: Clause, firstIndex: number, lastIndex: number): boolean {
@@ -87,19 +99,77 @@ function isJudged({ tokens, sentiment }: Clause, firstIndex: number, lastIndex: 
     .slice(Math.max(firstIndex - MAX_MODIFIER_COUNT, 0), firstIndex)
     .map(({ wordClass }) => wordClass)
     .filter((wordClass) => wordClass && wordClass !== 'filler');
-  const hasArticle = isArticle(precedingClasses.at(-1));
+  const hasArticle = isDeterminer(precedingClasses.at(-1));
   const governingClass = precedingClasses.at(hasArticle ? -2 : -1);
   if (governingClass === 'preposition') {
     return false;
   }
-  const startsClause =
-    !governingClass || governingClass === 'conjunction' || governingClass === 'contrast';
+  const startsClause = !governingClass || CLAUSE_OPENERS.has(governingClass);
   const next = tokens[lastIndex + 1];
   return (
     sentiment !== 0 ||
     next?.wordClass === 'copula' ||
     (hasArticle && startsClause && next !== undefined)
   );
+}
+
+/** Returns the index of the determiner that opens a noun's phrase, as "the" opens "the long strap". */
+function findDeterminerIndex(tokens: Token[], nounIndex: number): number | undefined {
+  for (
+    let index = nounIndex - 1;
+    index >= Math.max(nounIndex - MAX_MODIFIER_COUNT, 0);
+    index -= 1
+  ) {
+    const wordClass = tokens[index]?.wordClass;
+    if (wordClass && wordClass !== 'filler') {
+      return isDeterminer(wordClass) ? index : undefined;
+    }
+  }
+  return undefined;
+}
+
+/** True for "strap" in "the leather strap". An English verb can stand there too, so it is weak proof. */
+function endsNounPhrase({ tokens }: Clause, firstIndex: number, lastIndex: number): boolean {
+  const next = tokens[lastIndex + 1];
+  return (
+    findDeterminerIndex(tokens, firstIndex) !== undefined &&
+    !isContentWord(next) &&
+    !isDeterminer(next?.wordClass) &&
+    !PARTICIPLE_PATTERN.test(tokens[lastIndex]?.folded ?? '')
+  );
+}
+
+function isClauseTopic(
+  { tokens }: Clause,
+  firstIndex: number,
+  lastIndex: number,
+  language: Language | undefined,
+): boolean {
+  const determinerIndex = findDeterminerIndex(tokens, firstIndex);
+  const startIndex = determinerIndex ?? firstIndex;
+  const governor = tokens[startIndex - 1];
+  const next = tokens[lastIndex + 1];
+  if (
+    tokens[startIndex]?.wordClass === 'personalPossessive' ||
+    governor?.wordClass === 'preposition'
+  ) {
+    return false;
+  }
+  const isModifier = language === 'en' && determinerIndex === undefined && isContentWord(next);
+  const isSubject =
+    next?.wordClass === 'copula' ||
+    (next !== undefined && (!governor || CLAUSE_OPENERS.has(governor.wordClass)));
+  // German also puts the subject after its verb: "leider ist der Deckel locker".
+  const isInvertedSubject =
+    language === 'de' && determinerIndex !== undefined && governor?.wordClass === 'copula';
+  const adjoinsOpinion = [governor, tokens[firstIndex - 1], next].some(
+    (token) => token?.opinion?.sentiment,
+  );
+  const isGermanVerb =
+    language === 'de' &&
+    determinerIndex === undefined &&
+    LOWER_CASE_PATTERN.test(tokens[lastIndex]?.text ?? '');
+  return !isModifier && !isGermanVerb && (isSubject || isInvertedSubject || adjoinsOpinion);
 }
 
 /** A brand or model precedes a model number or, outside German and title case, is capitalised. */
@@ -116,7 +186,7 @@ function isProperName(
     (isCapitalized &&
       tokens
         .slice(Math.max(firstIndex - 2, 0), lastIndex + 3)
-        .some(({ text }) => /^\p{Ll}/u.test(text)))
+        .some(({ text }) => LOWER_CASE_PATTERN.test(text)))
   );
 }
 
@@ -148,6 +218,8 @@ function createCandidate(
     isGermanNoun ||
     isBareSubject ||
     (!isGermanPair && isInNounPosition(clause, firstIndex, lastIndex, language));
+  const isPhraseHead =
+    isNounUse || (language === 'en' && endsNounPhrase(clause, firstIndex, lastIndex));
   return {
     textIndex,
     clause,
@@ -158,7 +230,9 @@ function createCandidate(
     headStem: stems.at(hasLeadingModifiers(language) ? -1 : 0) ?? '',
     label: language === 'de' ? phrase : phrase.toLowerCase(),
     isNounUse,
+    isPhraseHead,
     isJudged: isBareSubject || isJudged(clause, firstIndex, lastIndex),
+    isClauseTopic: isBareSubject || isClauseTopic(clause, firstIndex, lastIndex, language),
     isProperName: isProperName(clause, firstIndex, lastIndex, language),
     followsDemonstrative: isNounUse && clause.tokens[firstIndex - 1]?.wordClass === 'demonstrative',
   };

@@ -26,6 +26,10 @@ export interface Token extends TextSpan {
 export interface AspectPhrase extends TextRange {
   aspectId: AspectId;
   sentiment: number;
+  /** True when its word also judges a product as a whole, as "works" does. */
+  isVerdict: boolean;
+  /** True when it names its aspect with a noun: "the scent", but not "it smells" or "smelly". */
+  isNoun: boolean;
 }
 
 export interface Clause {
@@ -92,11 +96,19 @@ function describesOtherNoun(
   );
 }
 
+export function isDeterminer(wordClass: WordClass | undefined): boolean {
+  return (
+    wordClass === 'nounIntroducer' ||
+    wordClass === 'personalPossessive' ||
+    wordClass === 'demonstrative'
+  );
+}
+
 function resolvePossessives(tokens: Token[]): void {
   tokens.forEach((token, index) => {
     if (token.wordClass === 'possessiveOrNoun') {
       const isNoun =
-        tokens[index - 1]?.wordClass === 'nounIntroducer' ||
+        isDeterminer(tokens[index - 1]?.wordClass) ||
         index === tokens.length - 1 ||
         tokens[index + 1]?.wordClass === 'copula';
       token.wordClass = isNoun ? undefined : 'nounIntroducer';
@@ -119,7 +131,16 @@ function parseClause(
     }
     clause.sentiment += sentiment;
     if (aspectId && !describesOtherNoun(tokens, match, lexicon)) {
-      clause.aspectPhrases.push({ aspectId, sentiment, ...getTokenRange(phraseTokens) });
+      clause.aspectPhrases.push({
+        aspectId,
+        sentiment,
+        isVerdict: lexicon.verdictWords.has(phraseTokens.at(-1)?.folded ?? ''),
+        isNoun:
+          match.value.sentiment === 0 &&
+          (isDeterminer(tokens[match.firstWordIndex - 1]?.wordClass) ||
+            tokens[match.lastWordIndex + 1]?.wordClass === 'copula'),
+        ...getTokenRange(phraseTokens),
+      });
     }
   }
   return clause;

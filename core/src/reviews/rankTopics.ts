@@ -14,6 +14,9 @@ const MAX_RANKED_TOPIC_COUNT = 8;
 const MIN_REVIEW_RATIO = 0.01;
 /** By how much a noun must be more common in reviews of one tone to be tied to that tone. */
 const MIN_TONE_RATIO_EXCESS = 0.15;
+/** A noun that fewer of its clauses are about is what the product is used on or with. */
+const MIN_CLAUSE_TOPIC_RATIO = 0.4;
+const MIN_CLAUSE_TOPIC_RATIO_WITH_TONE = 0.25;
 
 type TopicKind = 'complaint' | 'praise';
 
@@ -41,6 +44,10 @@ function judgeMention(
   return isOverruled ? 0 : sign;
 }
 
+function hasOwnOpinion({ sentiment, isClauseTopic, sharesClauseWithAspect }: Mention): boolean {
+  return sentiment !== 0 && isClauseTopic && !sharesClauseWithAspect;
+}
+
 function selectMentions(
   topic: Topic,
   sign: number,
@@ -49,14 +56,21 @@ function selectMentions(
 ): Mention[] {
   const getToneRatio = (signs: (number | undefined)[]): number =>
     signs.filter((toneSign) => toneSign === sign).length / signs.length;
-  // A noun that every review uses, such as "skin" for a cream, counts only beside an opinion.
+  // A noun that every review uses, such as a name of the product, counts only where it is judged.
   const isTiedToTone =
     topic.aspectId !== undefined ||
     getToneRatio(topic.mentions.map(({ reviewIndex }) => toneSigns[reviewIndex])) >=
       Math.min(getToneRatio(toneSigns) + MIN_TONE_RATIO_EXCESS, 1);
+  const minRatio = isTiedToTone ? MIN_CLAUSE_TOPIC_RATIO_WITH_TONE : MIN_CLAUSE_TOPIC_RATIO;
+  const isUse =
+    topic.mentions.filter(({ isClauseTopic }) => isClauseTopic).length <
+    topic.mentions.length * minRatio;
+  if (isUse && !topic.aspectId) {
+    return [];
+  }
   return topic.mentions.filter(
     (mention) =>
-      (isTiedToTone || mention.sentiment !== 0) &&
+      (isTiedToTone || hasOwnOpinion(mention)) &&
       judgeMention(
         mention,
         toneSigns[mention.reviewIndex] ?? 0,

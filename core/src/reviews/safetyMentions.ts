@@ -1,24 +1,13 @@
-import type { Language } from '../marketplaces';
 import { getFullText, type Review } from '../review-import';
 import type { HazardSummary } from '../review-results';
 import { findSafetyReports, type Hazard } from '../safety';
-import type { TextRange } from '../text';
 import { countReviews, type ReviewRange, type TopicExtraction } from './extractTopics';
 import { groupItems } from './groupItems';
-import { parseTexts } from './parseClauses';
-import { createQuote, selectQuotes } from './quotes';
+import { isTreatedCondition } from './isTreatedCondition';
+import { selectQuotes } from './quotes';
 
 interface SafetyMention extends ReviewRange {
   hazard: Hazard;
-}
-
-/** Five-star reviews name the wounds that a product heals. They report harm with a "but". */
-function isPraise(review: Review, range: TextRange, language: Language = 'en'): boolean {
-  if (review.rating !== 5) {
-    return false;
-  }
-  const [sentence] = parseTexts([createQuote(getFullText(review), range).text], language);
-  return !sentence?.clauses.some(({ isContrast }) => isContrast);
 }
 
 /** Finds reports of harm. With `topics`, a skin reaction in a negative review is one as well. */
@@ -28,7 +17,11 @@ export function findSafetyMentions(
 ): SafetyMention[] {
   const reports = reviews.flatMap((review, reviewIndex) =>
     findSafetyReports(getFullText(review), languages[reviewIndex])
-      .filter((report) => !isPraise(review, report, languages[reviewIndex]))
+      .filter(
+        (report) =>
+          review.rating !== 5 ||
+          !isTreatedCondition(getFullText(review), report, languages[reviewIndex]),
+      )
       .map((report) => ({ ...report, reviewIndex })),
   );
   const skinReactions = topics

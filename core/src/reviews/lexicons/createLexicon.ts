@@ -10,12 +10,14 @@ const WORD_CLASSES = [
   'subjectPronoun',
   'preposition',
   'nounIntroducer',
+  'personalPossessive',
   'possessiveOrNoun',
   'compoundLink',
   'demonstrative',
   'copula',
   'negator',
   'trailingNegator',
+  'subordinator',
   'conjunction',
   'contrast',
 ] as const;
@@ -25,8 +27,10 @@ const WORD_CLASSES = [
  * - `genericNoun`: a topic only as part of a compound, as "life" is in "battery life".
  * - `preposition`: introduces a circumstance, as in "in the kitchen".
  * - `nounIntroducer`: an article, a possessive or another word that a noun follows.
+ * - `personalPossessive`: introduces what belongs to the buyer, as in "my skin".
  * - `possessiveOrNoun`: "son" in "son prix" and "le son". The parser resolves it.
  * - `compoundLink`: a preposition that also joins two nouns, as in "durée de vie".
+ * - `subordinator`: precedes a subject without ending the clause, as "if" does.
  * - `trailingNegator`: a negator that may follow its verb, as in "wirkt nicht".
  */
 export type WordClass = (typeof WORD_CLASSES)[number];
@@ -43,6 +47,8 @@ interface LexiconSource {
   words: Partial<Record<WordClass, string>>;
   /** Words of `aspects` that lose that meaning beside another noun. */
   attributeNouns?: string;
+  /** Words of `aspects` that also approve of a product as a whole, as in "works great". */
+  verdictWords?: string;
   /** Comma-separated phrases, in the syntax of `createPhraseMatcher`. */
   positive: string;
   negative: string;
@@ -54,6 +60,7 @@ export interface Lexicon {
   language?: Language;
   wordClasses: Map<string, WordClass>;
   attributeNouns: ReadonlySet<string>;
+  verdictWords: ReadonlySet<string>;
   matchOpinions: PhraseMatcher<Opinion>;
 }
 
@@ -61,6 +68,7 @@ export function createLexicon({
   language,
   words,
   attributeNouns = '',
+  verdictWords = '',
   positive,
   negative,
   aspects,
@@ -79,6 +87,7 @@ export function createLexicon({
       ),
     ),
     attributeNouns: createWordSet(attributeNouns),
+    verdictWords: createWordSet(verdictWords),
     matchOpinions: createPhraseMatcher<Opinion>([
       ...aspectEntries,
       ...splitPhrases(positive).map((phrase) => [phrase, { sentiment: 1 }] as const),

@@ -24,17 +24,19 @@ export const GERMAN = createLexicon({
       anwendung anwendungen gebrauch benutzung verwendung nutzung einsatz versuch test stelle stellen seite haus hause wohnung nähe
       rest stück menge gefühl alternative lösung wahl hilfe glück hoffnung erwartungen leben hersteller firma vorsicht achtung update
       rückgabe rücksendung geschenk bisschen dauer teilen erstens zweitens schuld hype eigenschaften`,
-    nounIntroducer:
-      'der die das den dem des ein eine einen einem einer eines mein meine meinen meinem meiner mit',
+    nounIntroducer: 'der die das den dem des ein eine einen einem einer eines mit',
+    personalPossessive: 'mein meine meinen meinem meiner unser unsere unseren unserem unserer',
     preposition:
       'in im an am auf für fürs bei beim vom von zur zum ins aus nach vor gegen unter über als',
     demonstrative: 'diese dieser dieses diesen diesem',
     copula: 'ist sind war waren hat',
     negator: 'kein keine keinen keinem keiner keinerlei ohne weder',
     trailingNegator: 'nicht nichts nix nie kaum null',
+    subordinator: 'dass sodass wenn ob auch nur',
     conjunction: 'und weil da denn',
     contrast: 'aber jedoch allerdings leider obwohl schade manko nachteil minuspunkt abzug',
   },
+  verdictWords: 'funktioniert funktionierte funktionieren',
   positive: `gut, gute*, super, toll*, top, prima, klasse, perfekt*, hervorragend*, ausgezeichnet*, wunderbar*, angenehm*, schöne*, zufrieden*,
     begeistert, empfehl*, weiterempfehl*, kaufempfehlung, liebe, beste*, besser, genial*, ideal*, praktisch*, gefällt, spitze, weich*, sanft*,
     geschmeidig*, einwandfrei*, überzeugt, klappt, zuverlässig*, fantastisch*, großartig*, problemlos`,
