@@ -1,5 +1,6 @@
 const path = require('node:path');
 const permissionTexts = require('./assets/locales/en.json').ios;
+const withoutDevLauncher = require('./plugins/withoutDevLauncher');
 
 const BRAND_COLOR = '#2E7D32';
 const APPLICATION_ID = 'app.shelfgrade';
@@ -47,9 +48,11 @@ module.exports = ({ projectRoot }) => {
       },
       // DETECT_SCREEN_CAPTURE must stay: expo-screen-capture needs it to load on Android 14.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.READ_MEDIA_IMAGES',
         'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+        'android.permission.RECEIVE_BOOT_COMPLETED',
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },
@@ -76,6 +79,7 @@ module.exports = ({ projectRoot }) => {
       ['expo-local-authentication', { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
       ['expo-secure-store', { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
       'expo-apple-authentication',
+      withoutDevLauncher,
     ],
   };
 };

@@ -28,6 +28,25 @@ it('reverts a change that could not be saved and names the cause', async () => {
   expect(screen.getAllByText('Automatic')).not.toHaveLength(0);
 });
 
+it("applies the account's theme to the system's controls", async () => {
+  const { setSystemUiTheme } = await renderApp({ route: '/settings', settings: { theme: 'dark' } });
+
+  await screen.findByText('Dark');
+
+  expect(setSystemUiTheme).toHaveBeenLastCalledWith('dark');
+});
+
+it('hides an open dialog when a notification opens another screen', async () => {
+  const { push } = await renderApp({ route: '/settings' });
+  fireEvent.press(await screen.findByText('Delete account'));
+  expect(screen.getByLabelText('Delete for good')).toBeOnTheScreen();
+
+  act(() => push.listeners.onTap({ screen: 'alert', alertId: 'alert-1' }));
+  await advanceTime(1_000);
+
+  expect(screen.queryByLabelText('Delete for good', { includeHiddenElements: true })).toBeNull();
+});
+
 it('offers no purchase or restore when Billing has no plan', async () => {
   await renderApp({ route: '/settings' });
 

@@ -1,3 +1,4 @@
+import type { ThemePreference } from '@shelfgrade/core/account';
 import type { Authentication } from './authentication';
 import type { BarcodeCameraService } from './barcodeCamera';
 import type { Billing } from './billing';
@@ -23,6 +24,8 @@ export interface Services {
   voice: VoiceService;
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribeToConnectivity: (listener: (isOnline: boolean) => void) => () => void;
+  /** Applies the app's theme to the keyboard, the navigation bar and the system's sheets. */
+  setSystemUiTheme: (theme: ThemePreference) => void;
   /** Opens the system share sheet. */
   shareText: (text: string) => Promise<void>;
   /** Opens this app's page in the system settings. */

@@ -66,6 +66,7 @@ export function createFakeServices(user) {
     push: createFakePush(),
     voice: createFakeVoice(),
     subscribeToConnectivity: () => jest.fn(),
+    setSystemUiTheme: jest.fn(),
     shareText: jest.fn(),
     openSystemSettings: jest.fn(),
   };

@@ -72,6 +72,7 @@ export function createPreviewServices(): Services {
     push: previewPush,
     voice: previewVoice,
     subscribeToConnectivity,
+    setSystemUiTheme: () => undefined,
     shareText: async (text) => window.alert(`Share sheet:\n\n${text}`),
     openSystemSettings: async () => window.alert('System settings open here on a phone.'),
   };

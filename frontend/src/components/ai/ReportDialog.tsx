@@ -7,7 +7,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../context/ApiContext';
-import { AppText, Button, Dialog, ErrorNotice, TextField } from '../common';
+import { AppText, Button, Column, Dialog, ErrorNotice, TextField } from '../common';
 
 interface ReportDialogProps {
   target: ReportTarget;
@@ -40,7 +40,7 @@ export function ReportDialog({ target, onClose, onReported }: ReportDialogProps)
     />
   ));
   return (
-    <Dialog title={t('common.ai.report')} isOpen onClose={onClose} actions={reasonButtons}>
+    <Dialog title={t('common.ai.report')} isOpen onClose={onClose}>
       <AppText color="neutral">{t('common.ai.reportExplanation')}</AppText>
       <TextField
         label={t('common.ai.reportNote')}
@@ -49,6 +49,8 @@ export function ReportDialog({ target, onClose, onReported }: ReportDialogProps)
         maxLength={MAX_REPORT_NOTE_LENGTH}
       />
       <ErrorNotice error={report.error} />
+      {/* As fixed actions, the buttons would leave no room for the field above the keyboard. */}
+      <Column>{reasonButtons}</Column>
     </Dialog>
   );
 }

@@ -38,22 +38,23 @@ export function Button({
   const contentColor = variant === 'filled' ? 'onTone' : tone;
   const isLarge = size === 'large' && variant !== 'text';
   const compactTextVariant = variant === 'text' ? 'label' : 'chip';
+  const shapeStyle = [
+    variant !== 'text' && styles[size],
+    variant === 'filled' && { backgroundColor: colors[tone] },
+    variant === 'filled' && isLarge && tone === 'primary' && styles.raised,
+    variant === 'outlined' && { borderWidth: 1, borderColor: colors[tone] },
+  ];
   return (
     <Touchable
       onPress={onPress}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
       aria-label={accessibilityLabel ?? label}
-      style={[styles.target, fill && styles.fill]}
+      style={[styles.target, fill && styles.fill, isLarge && shapeStyle]}
     >
       <View
         style={[
-          styles.content,
-          variant !== 'text' && styles[size],
-          variant === 'filled' && { backgroundColor: colors[tone] },
-          variant === 'filled' && isLarge && tone === 'primary' && styles.raised,
-          variant === 'outlined' && { borderWidth: 1, borderColor: colors[tone] },
-        ]}
+styles.content, !isLarge && shapeStyle        ]}
       >
         {isLoading ? (
           <ActivityIndicator size={18} color={colors[contentColor]} />
@@ -83,7 +84,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1, alignSelf: 'stretch' },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   large: {
-    flexGrow: 1,
     minHeight: 50,
     borderRadius: radius.lg,
     paddingHorizontal: spacing.md,

@@ -1,6 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLockStore } from '../../store/lockStore';
 import { createStyles, durationMs, radius, spacing } from '../../theme';
 import { AppText } from './AppText';
+import { DialogScrollView } from './DialogScrollView';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 
@@ -22,7 +24,7 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** The app's only modal: a bottom sheet. It is not drawn while the app is locked. */
+/** The app's only modal: a bottom sheet. It is hidden while the lock or another screen covers its own. */
 export function Dialog({
   title,
   isOpen,
@@ -36,7 +38,9 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const animationMs = useReducedMotion() ? 1 : durationMs.normal;
   const isContentHidden = useLockStore((state) => state.isContentHidden);
-  if (isContentHidden) {
+  // A native modal would stay above a screen that a notification or link opens.
+  const isFocused = useIsFocused();
+  if (isContentHidden || !isFocused) {
     return null;
   }
   return (
@@ -53,6 +57,7 @@ export function Dialog({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         pointerEvents="box-none"
         style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
       >
@@ -74,9 +79,7 @@ export function Dialog({
           {hasOwnList ? (
             <View style={[styles.content, styles.fill]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <DialogScrollView><View style={styles.content}>{children}</View></DialogScrollView>
           )}
           {actions ? <Column style={styles.actions}>{actions}</Column> : null}
         </View>

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type Ref } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { Keyboard, RefreshControl, StyleSheet, View } from 'react-native';
 import { spacing, useColors } from '../../theme';
 import { Column } from '../common';
 import { ScreenFrame, useContentBottomPadding, type ScreenFrameProps } from './Screen';
@@ -51,6 +51,7 @@ export function ListScreen<Item>({
         ItemSeparatorComponent={RowSeparator}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingHorizontal: spacing.lg,

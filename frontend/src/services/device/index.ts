@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { openSettings } from 'expo-linking';
 import type { Auth } from 'firebase/auth';
-import { Platform, Share } from 'react-native';
+import { Appearance, Platform, Share } from 'react-native';
 import type { Services } from '..';
 import { createApiClient } from '../apiClient';
 import { createServerBilling } from '../billing';
@@ -37,6 +37,7 @@ export function createDeviceServices(configuration: Configuration, auth: Auth): 
     // isConnected is null while the state is unknown.
     subscribeToConnectivity: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    setSystemUiTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     shareText: async (message) => {
       await Share.share({ message });
     },
