@@ -97,6 +97,8 @@ export function ChatThread({
       <FlatList
         ref={listRef}
         inverted
+        // Android closes a message's report dialog when it detaches the clipped row.
+        removeClippedSubviews={false}
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
-import { MIN_TOUCH_SIZE, radius, useColors } from '../../../theme';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { MIN_TOUCH_SIZE, radius, spacing, typography, useColors } from '../../../theme';
 import { Row, useFieldStyles } from '../../common';
 import { RoundButton } from './RoundButton';
 
@@ -25,19 +25,21 @@ export function Composer({
   const { t } = useTranslation();
   const colors = useColors();
   const fieldStyles = useFieldStyles();
+  // With `numberOfLines={1}`, Android would keep that limit after the prop is removed.
+  const emptyHeight =
+    typography.bodyLarge.lineHeight * useWindowDimensions().fontScale + 2 * spacing.md;
   return (
     <Row align="flex-end">
       <Row fill style={[fieldStyles.box, styles.box]}>
         <TextInput
           multiline
-          numberOfLines={text === '' ? 1 : undefined}
           aria-label={t('assistant.chat.placeholder')}
           placeholder={t('assistant.chat.placeholder')}
           placeholderTextColor={colors.hint}
           cursorColor={colors.primary}
           value={text}
           onChangeText={onChangeText}
-          style={[fieldStyles.input, styles.input]}
+          style={[fieldStyles.input, styles.input, text === '' && { height: emptyHeight }]}
         />
       </Row>
       {text.trim() === '' ? (
