@@ -7,7 +7,6 @@ export const STAGES = [
   { id: 'profit', lessonIds: ['fees', 'advertising', 'reorder'] },
   { id: 'service', lessonIds: ['reviewAnalysis', 'buyerMessages', 'returns'] },
 ] as const;
-export type Stage = (typeof STAGES)[number];
 
 export const LESSON_IDS = STAGES.flatMap((stage) => stage.lessonIds);
 export const lessonIdSchema = z.enum(LESSON_IDS);

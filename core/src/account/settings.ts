@@ -29,7 +29,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const settingsSchema = z.strictObject({
   locale: languageSchema,

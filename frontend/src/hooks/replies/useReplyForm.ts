@@ -12,7 +12,7 @@ import {
   type ReplyRequest,
 } from '@shelfgrade/core/replies';
 import { MAX_TEXT_LENGTH } from '@shelfgrade/core/limits';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { z } from 'zod';
 import { useDraft } from '../common/useDraft';
 import { useLanguage } from '../common/useLanguage';
@@ -59,7 +59,8 @@ export function useReplyForm(): ReplyForm {
   const appLanguage = useLanguage();
   const [form = EMPTY_FORM, setForm] = useStoredReplyForm();
   const [tone = 'friendly', setTone] = useDraft('replyTone', replyToneSchema);
-  const analyzedMessage = useDeferredValue(form.message).slice(0, MAX_TEXT_LENGTH);
+  // Not deferred: a request made right after a paste must carry that message's intent.
+  const analyzedMessage = form.message.slice(0, MAX_TEXT_LENGTH);
   const detected = useMemo(() => {
     const language =
       form.language ?? guessLanguage(analyzedMessage, [appLanguage, ...REPLY_LANGUAGES]);
