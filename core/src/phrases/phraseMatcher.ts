@@ -19,6 +19,8 @@ export interface PhraseMatch extends TextRange {
 export interface PhraseMatcher<Name extends string> {
   parseSentences: (text: string) => Sentence[];
   findPhrases: (sentence: Sentence, name: Name) => PhraseMatch[];
+  /** True when `name` matches, whether or not it is negated. */
+  hasPhrase: (sentence: Sentence, name: Name) => boolean;
   /** Returns `sentence` with the matches of `name` hidden from further matching. */
   maskPhrases: (sentence: Sentence, name: Name) => Sentence;
 }
@@ -96,6 +98,8 @@ function createPhraseMatcher<Name extends string>(
       }
       return matches;
     },
+
+    hasPhrase: (sentence, name) => sentence.normalizedText.search(getExpression(name)) >= 0,
 
     maskPhrases: (sentence, name) => ({
       ...sentence,

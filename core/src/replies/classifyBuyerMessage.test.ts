@@ -28,6 +28,20 @@ it.each([
     "I don't want to cancel, where is my parcel?",
     'deliveryStatus',
   ],
+  [
+    'the subject of a failing link over a fault',
+    'The link for the returns label is broken.',
+    'returnOrRefund',
+  ],
+  ['a question over a hypothetical fault', 'Do they leak on their side?', 'productQuestion'],
+  ['one term over the question form', 'Can it be redirected?', 'deliveryStatus'],
+  ['a fault for a description in unknown words', 'The dial sits at zero.', 'damagedOrDefective'],
+  ['other for thanks for a remedy', 'Thank you for the quick refund.', 'other'],
+  [
+    'a return over a mere mention of skin',
+    'It feels greasy on my skin, refund please.',
+    'returnOrRefund',
+  ],
   ['other for an empty message', '', 'other'],
 ])('chooses %s', (_, text, expectedIntent) => {
   expect(classifyBuyerMessage(text, 'en')).toBe(expectedIntent);

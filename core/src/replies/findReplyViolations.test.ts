@@ -17,6 +17,10 @@ it('agrees with every model-labelled reply', () => {
 it.each([
   ['positiveReviewRequest', 'Sorry. Please give us five stars! Bye.', 'Please give us five stars!'],
   ['reviewChangeRequest', 'Sorry. Could you remove your review?', 'Could you remove your review?'],
+  ['reviewChangeRequest', 'We read your review. Could you remove it?', 'Could you remove it?'],
+  ['reviewChangeRequest', 'Please think about your rating.', 'Please think about your rating.'],
+  ['positiveReviewRequest', 'Pleased? Tell other buyers.', 'Tell other buyers.'],
+  ['marketing', 'We are on YouTube.', 'We are on YouTube.'],
   ['incentive', 'Leave a review and get a gift.', 'Leave a review and get a gift.'],
   ['marketing', 'Visit our store.', 'Visit our store.'],
   ['link', 'See https://example.com/help.', 'https://example.com/help'],
@@ -37,6 +41,9 @@ it.each([
 
 it.each([
   'We will review your case.',
+  'Your review mentioned a crack, so we are sending a free lid.',
+  'Your voucher was deducted.',
+  'The projector plays YouTube.',
   'Order 026-1234567-7654321 left on 04.01.2027 10:30.',
   'Start at https://www.amazon.co.uk/returns or ask Amazon.co.uk.',
 ])('permits "%s"', (text) => {

@@ -20,17 +20,39 @@ export interface ReplyViolation extends TextRange {
   ruleId: ReplyRuleId;
 }
 
+interface WordingRule {
+  ruleId: ReplyRuleId;
+  /** All of these occur in the sentence, outside any acknowledgement. */
+  phrases: PolicyPhrase[];
+  /** Occurs in the sentence or the one before it, as in "Happy with it? Leave a review." */
+  context?: PolicyPhrase;
+  /** Exempts the sentence from this rule. */
+  exception?: PolicyPhrase;
+}
+
 /**
- * A sentence breaks the first rule of which it contains every phrase. Sources: Amazon's Communication
- * Guidelines (G1701) and Customer Product Reviews Policies; UK and EU consumer law for `rightsDenial`.
+ * A sentence breaks the first rule that it matches. Sources: Amazon's Communication Guidelines
+ * (G1701) and Customer Product Reviews Policies; UK and EU consumer law for `rightsDenial`.
  */
-const WORDING_RULES: { ruleId: ReplyRuleId; phrases: PolicyPhrase[] }[] = [
+const WORDING_RULES: WordingRule[] = [
   { ruleId: 'reviewChangeRequest', phrases: ['review', 'change'] },
-  { ruleId: 'reviewChangeRequest', phrases: ['reviewChangeRequest'] },
+  { ruleId: 'reviewChangeRequest', phrases: ['remark', 'change', 'request'] },
+  { ruleId: 'reviewChangeRequest', phrases: ['pronounChange', 'request'], context: 'review' },
+  { ruleId: 'reviewChangeRequest', phrases: ['suppression'] },
   { ruleId: 'incentive', phrases: ['review', 'reward'] },
-  { ruleId: 'positiveReviewRequest', phrases: ['positiveReviewRequest'] },
-  { ruleId: 'positiveReviewRequest', phrases: ['review', 'positiveSteering'] },
+  { ruleId: 'positiveReviewRequest', phrases: ['topRating'] },
+  { ruleId: 'positiveReviewRequest', phrases: ['review', 'steering'] },
+  { ruleId: 'positiveReviewRequest', phrases: ['review'], context: 'satisfaction' },
+  {
+    ruleId: 'reviewChangeRequest',
+    phrases: ['existingReview', 'request'],
+    exception: 'neutralRequest',
+  },
   { ruleId: 'marketing', phrases: ['marketing'] },
+  { ruleId: 'marketing', phrases: ['discount'], exception: 'billing' },
+  { ruleId: 'marketing', phrases: ['assortment', 'invitation'] },
+  { ruleId: 'marketing', phrases: ['futurePurchase', 'reward'], exception: 'billing' },
+  { ruleId: 'marketing', phrases: ['platform', 'seller'] },
   { ruleId: 'contactDetails', phrases: ['externalContact'] },
   { ruleId: 'rightsDenial', phrases: ['rightsDenial'] },
 ];
@@ -54,15 +76,19 @@ function findWordingViolations(text: string, language: Language): ReplyViolation
   const sentences = matcher
     .parseSentences(text)
     .map((sentence) => matcher.maskPhrases(sentence, 'permitted'));
+
   return sentences.flatMap((sentence, index) => {
-    // A question sets the condition of what follows, as in "Happy with it? Leave a review."
-    const previousSentence = sentences[index - 1];
-    const scope = previousSentence?.isQuestion ? [previousSentence, sentence] : [sentence];
-    const hasPhrase = (name: PolicyPhrase): boolean =>
-      (name === 'positiveSteering' ? scope : [sentence]).some(
-        (part) => matcher.findPhrases(part, name).length > 0,
-      );
-    const rule = WORDING_RULES.find(({ phrases }) => phrases.every(hasPhrase));
+    const maskedSentence = matcher.maskPhrases(sentence, 'acknowledgement');
+    const contextSentences = sentences.slice(Math.max(index - 1, 0), index + 1);
+    const rule = WORDING_RULES.find(
+      ({ phrases, context, exception }) =>
+        phrases.every((name) => matcher.hasPhrase(maskedSentence, name)) &&
+        (!context ||
+          contextSentences.some((contextSentence) =>
+            matcher.hasPhrase(contextSentence, context),
+          )) &&
+        !(exception && matcher.hasPhrase(sentence, exception)),
+    );
     return rule ? createViolation(rule.ruleId, sentence) : [];
   });
 }

@@ -23,6 +23,11 @@ const INCIDENT_COMBINATIONS: SafetyPhrase[][][] = [
   [['electricalPart'], ['heatDamage', 'discharge']],
   [['discharge'], ['powerLoss', 'heatDamage']],
   [['fuel'], ['escape']],
+  [['glass'], ['scattering']],
+  [['conductor'], ['uncovered']],
+  [['alarm'], ['activation']],
+  [['machine'], ['uncontrolled']],
+  [['hotSubstance'], ['bodyPart', 'dependant', 'victim', 'nearMiss', 'failure']],
 ];
 
 /** True when a buyer's message names or describes an incident. It prefers a false alarm to a miss. */

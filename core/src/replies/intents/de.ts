@@ -1,3 +1,4 @@
+import { joinInAnyOrder } from '../../phrases';
 import type { IntentPatterns } from './intentPatterns';
 
 const SHIPMENT = '(bestellung|paket|pakets|päckchen|lieferung|sendung|ware|artikel)';
@@ -5,12 +6,16 @@ const RECEIVED =
   '(erhalten|bekommen|geliefert|geschickt|zugeschickt|gesendet|angekommen|gekommen|kam|kamen|gekriegt)';
 const COUNT = '(\\d+|ein|eine|einen|einer|eins|zwei|drei|vier|fünf|sechs|acht|zehn|die hälfte)';
 const DOCUMENT =
-  '(*rechnung|rechnungen|rechnungs*|quittung|*beleg|kaufnachweis|zahlungsnachweis|kassenbon|kassenzettel)';
+  '(*rechnung|rechnungen|rechnungs*|quittung|(?!zustell|einlieferung|versand)*beleg|kaufnachweis|zahlungsnachweis|kassenbon|kassenzettel|bon)';
 const REMEDY = '(*erstattung|rückgabe|rücksendung|retoure|stornierung|storno|geld zurück|umtausch)';
 const OPERATE =
   '(funktioniert|funktionieren|funktionierte|funzt|geht|gehen|läuft|lädt|ladet|startet|reagiert|reagieren|leuchtet|heizt|schließt|dreht|springt|verbindet|hält|kühlt|saugt|pumpt)';
 const ADVERB =
   '(leider|einfach|überhaupt|gar|schon|jetzt|nun|plötzlich|aber|auch|sich|er|sie|es|seit \\w+|nach \\w+ \\w+|von anfang an|immer noch|trotzdem|(der|die|das) \\w+)';
+const ORDER = '(bestellung|auftrag|kauf|versand)';
+const ABORT =
+  '(rückgängig|stoppen|löschen|abbrechen|zurückziehen|streichen|aufheben|anhalten|entfernen|herausnehmen|vergessen sie|verwerfen|absagen|kündigen)';
+const SERVICE = '(sendungs*|tracking*|*link|*code|*label|*schein|webseite|portal|pdf|anhang)';
 
 export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
   deliveryStatus: [
@@ -46,25 +51,27 @@ export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
     '(an den|zum) absender|wo (isses|ist (es|er|sie))( (denn|jetzt|nun))?$',
     `keine ~1 versand*|weder ~1 ${SHIPMENT}`,
   ],
+  deliveryStatusTerms: [
+    'dhl|hermes|dpd|gls|ups|*bote|*boten|fahrer|kurier|spedition|paketdienst*|versanddienst*|dienstleister|packstation|paketshop|paketzentrum',
+    'depot|filiale|zoll|nachbar*|briefkasten|haustür|ablageort|abholcode|unterschrift|geklingelt|umleit*|weiterleit*',
+    'verspät*|verzöger*|nachhaken|nachforsch*|beschleunig*|schneller|früher|express*|premiumversand|unterwegs|aufgetaucht',
+    'verschicken|verschickt|versendet|zugestellt|noch (immer )?nichts|sollte ~5 (kommen|da sein|ankommen)',
+    'unzustellbar|scan|gescannt|angenommen hat|entgegengenommen|verloren gegangen|war (nicht da|zu hause)',
+    'auf dem weg|verschoben|hinterlegt|abgelegt|abgestellt',
+  ],
   deliveryStatusHints: [
-    'dhl|hermes|dpd|gls|ups|post|*bote|zusteller|fahrer|packstation|paketshop|paketzentrum',
-    'filiale|nachbar*|briefkasten|lieferung|versand|paket|warte|verspät*|verzöger*',
-    'sollte ~5 (kommen|da sein|ankommen)|vor ~3 bestellt|noch (immer )?nichts',
-    'nicht (erhalten|bekommen)|haustür|tür|ablageort|unterschrift|zoll|montag',
-    'dienstag|mittwoch|donnerstag|freitag|samstag|seit ~2 (tagen|wochen?)|warten',
-    'angekündigt|zugesagt|voraussichtlich*|endlich|nachhaken|nachforsch*|urlaub|dringend|express',
-    'immer noch|päckchen|sendung|unterwegs|expressversand|premiumversand|versandkosten',
-    'paketdienst*|versanddienst*|spedition|verschickt|versendet|status|zugestellt',
-    'vor ~10 bestellt|beschleunig*|abgebucht|funkstille|in sicht|übermorgen',
+    'post|lieferung|versand|paket|päckchen|sendung|tür|adresse|status|warten?|nicht (erhalten|bekommen)|immer noch|in sicht',
+    'montag|dienstag|mittwoch|donnerstag|freitag|samstag|übermorgen|seit ~2 (tagen|wochen?)|bis (dato|heute)|vor ~10 bestellt',
+    'angekündigt|zugesagt|voraussichtlich*|endlich|urlaub|dringend|abgebucht|funkstille',
   ],
   damagedOrDefective: [
     'kaputt*|defekt*|beschädig*|*schaden|schäden|zerbrochen*|gebrochen*|abgebrochen*',
     'durchgebrochen|zersprungen*|gesprungen*|zersplittert*|scherben|gerissen*|eingerissen*',
-    'abgerissen*|ausgerissen|zerrissen*|riss|risse|sprung|delle|dellen|beule|verbeult*',
+    'abgerissen*|ausgerissen|zerrissen*|*riss|*risse|sprung|delle|dellen|beule|verbeult*',
     'eingedrückt*|zerdrückt*|zerquetscht|kratzer|zerkratzt*|verkratzt*|macken?|verbogen*|verzogen',
     'undicht*|leckt|tropft|ausgelaufen*|rostet|rost|verrostet*|schimmel*|verschimmelt*|abgelaufen',
     'fehlerhaft*|mangelhaft|mangel|mängel|*fehlermeldung|fehlercode|materialfehler|wackelkontakt',
-    'wackelt|klappert|flackert|klemmt|brummt|rauscht|quietscht|abgeplatzt*|aufgeplatzt|blättert',
+    'wackelt|kippelt|klappert|flackert|klemmt|brummt|rauscht|quietscht|abgeplatzt*|aufgeplatzt|blättert',
     'abgefallen|auseinandergefallen|ausgefallen(?<!(klein|groß|eng) ausgefallen)',
     'unbrauchbar|tot|hinüber|funktionslos',
     `${OPERATE} (${ADVERB} ){0,3}(nicht|nichts|kaum|nur (noch|kurz|manchmal))`,
@@ -108,18 +115,19 @@ export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
     'nur (links|rechts|auf (einer|der (linken|rechten)) seite)|(ein|aus)getrocknet',
     '(erwärmt|erhitzt|kocht|brüht|fördert) ~3 nicht',
   ],
+  damagedOrDefectiveTerms: [
+    'reparatur|reparier*|reklam*|gewährleistung|garantiefall|schrott|minderwertig*|sporadisch|locker|lose|summt|platt|schramme*',
+    'blasen|verblasst|eingelaufen|verliert|geplatzt|gelöst|unlesbar|bleibt (dunkel|kalt|warm|aus|stehen)',
+    '(bricht|geht|reißt|fällt|platzt) ~5 (ab|aus)|dreht durch|nach ~2 (tagen|wochen?|wäsche|benutzung)',
+    'getrennt|abgelöst|linien|schlieren|langsamer|*geräusch*|(fing|fängt) ~4 an|anfangs',
+  ],
   damagedOrDefectiveHints: [
-    'ersatz|reparatur|reklam*|gewährleistung|austausch|locker|flecken?',
-    'nach ~2 (tagen|wochen?|wäsche|benutzung)|motor|deckel|griff|henkel|scharnier',
-    'reißverschluss|gurt|knopf|taste|display|schalter|rad|dichtung|messer|pumpe|akku|verschluss',
-    'beschichtung|rahmen|naht|summt|auspacken|zustand|fotos? anbei|nass',
-    'bleibt (dunkel|kalt|aus|stehen)|platt|schramme*|blasen|verblasst|eingelaufen',
-    'verliert|hälfte der|geplatzt|gelöst|(tage|wochen?|monate?) alt|garantiefall',
-    'schrott|billig|verloren|sporadisch|(kam|ist) (völlig|total|komplett)|blinkt',
-    '(kürzer|länger) als (der|die|das) andere*',
+    'ersatz|austausch|flecken?|auspacken|zustand|fotos? anbei|nass|hälfte der|(tage|wochen?|monate?) alt|billig|verloren|blinkt',
+    'motor|griff|henkel|scharnier|reißverschluss|gurt|knopf|taste|display|schalter|rad|dichtung|messer|pumpe|akku|verschluss|beschichtung|rahmen|naht',
+    '(kam|ist) (völlig|total|komplett)|(kürzer|länger) als (der|die|das) andere*',
   ],
   wrongOrMissingItem: [
-    'falsche[nrsm]?(?! adresse)|verkehrte[nrs]?|falsch (geliefert|geschickt|verpackt)',
+    'falsche[nrsm]?(?! adresse| empfänger)|verkehrte[nrs]?|falsch (geliefert|geschickt|verpackt)',
     'falschlieferung|fehllieferung|fehlt|fehlen|fehlte|fehlten|fehlend*|gefehlt|unvollständig*',
     'nicht (vollständig|komplett)|vertauscht|verwechs*',
     '(karton|paket|umschlag|verpackung|packung|schachtel) ~2 leer',
@@ -127,7 +135,7 @@ export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
     `(nur|lediglich|bloß) ${COUNT} ~5 (${RECEIVED}|drin|dabei|enthalten|im (paket|karton))`,
     `(${RECEIVED}|waren?|sind|lag|lagen|enthielt) ~3 (nur|lediglich|bloß) ${COUNT}`,
     `nur ${COUNT} (von|statt)`,
-    '(bestellt|bezahlt|gekauft) ~8 (aber|jedoch|stattdessen|und) (?!~4 (nicht|nichts|kein*|nie) )~4 (erhalten|bekommen|geliefert|geschickt|gekriegt)',
+    '(bestellt|bezahlt|gekauft|geordert|gewählt|ausgewählt) ~8 (aber|jedoch|stattdessen|und) (?!~4 (nicht|nichts|kein*|nie) )~4 (erhalten|bekommen|geliefert|geschickt|gekriegt)',
     'bestellt ~5 (geliefert wurden?|bekommen habe|erhalten habe|gekommen (ist|sind)|angekommen (ist|sind)|es kam|im (paket|karton) (war|lag))',
     `(statt|anstatt|anstelle) ~7 ${RECEIVED}|${RECEIVED} ~5 (statt|anstatt|anstelle)`,
     `andere[nrs]? ~3 (${RECEIVED}|als (bestellt|abgebildet|beschrieben))`,
@@ -157,18 +165,24 @@ export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
     '(erwartet|bestellt) ~9 (gekommen|angekommen|geliefert) (ist|sind|wurde)',
     '(hälfte|teil|rest) (der|meiner) (bestellung|lieferung)',
   ],
+  wrongOrMissingItemTerms: [
+    'statt|anstelle|stattdessen|der rest|restliche*|nachsenden|nachschicken|richtige[nrs]?|lieferumfang|vergessen|vermisse*',
+    'bis auf|außer|vergeblich|weder|^keine?[nr]? (?!ahnung|problem|antwort|reaktion|sorge|eile)\\w+|wo (ist|sind) (der|die|das)',
+    `ich bestellt (habe|hatte)|von den ${COUNT}`,
+    'aber (keine?[nr]?|ohne)|ich wollte(?! (nur|mich|ihnen|fragen|wissen))|hatte ~4 (bestellt|geordert|gekauft)|das hier (ist|sind)',
+    `(müssten?|sollten) ${COUNT}|wie bestellt|nicht (beigepackt|beigefügt|eingepackt)|zugesandt`,
+    'gehört ~3 dazu|war keine[rs]?$',
+  ],
   wrongOrMissingItemHints: [
-    'falsch|statt|der rest|restliche*|nachliefer*|nachsenden|nachschicken|richtige[nrs]?',
-    'lieferumfang|vergessen|schwarz*|weiße[nrs]?|*blau|blaue[nrs]?|rot|rote[nrs]?|grün*|rosa|pink',
-    `grau*|silber*|gold*|beige|nur ${COUNT}|geschickt|er (pack|set)|sollten?`,
-    'abgebildet|abbildung|angebot|schrauben|inhalt',
+    `falsch|nur ${COUNT}|geschickt|er (pack|set)|sollten?|abgebildet|abbildung|angebot|schrauben|inhalt|schachtel|teile`,
+    'schwarz*|weiße[nrs]?|*blau|blaue[nrs]?|rot|rote[nrs]?|grün*|rosa|pink|grau*|silber*|gold*|beige',
   ],
   returnOrRefund: [
     '*erstatt*|rückgabe*|rücksend*|rückversand|rücknahme|rückzahlung|rücküberweisung|retour*',
     'zurück ?(geben|gebe|schicken|senden|nehmen|zahlen|überweisen|geschickt|gesendet|gesandt|gegeben|gebucht|zugeben|zuschicken|zusenden)',
     '(schicke|sende|gebe|geht|nehmen) ~5 zurück|geld ~3 (zurück|wieder)|mein geld',
     'umtausch*|umzutauschen|tauschen|widerruf*|gutschrift|gutgeschrieben',
-    '(gefällt|gefallen|passt|passen|steht) ~3 nicht',
+    '(gefällt|gefallen|passt|passen|steht (mir|ihm|ihr)) ~3 nicht',
     '(zu) (klein|groß|eng|weit|kurz|schmal|breit)|nicht behalten|anders überlegt',
     '(geld|betrag|kaufpreis) ~6 (konto|überweisen)|kein geld|keinen cent',
     '(paket|versand|rück)(schein|label|etikett|marke)|(wieder )?abholen lassen',
@@ -181,18 +195,19 @@ export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
     'nicht (mein|unser) (fall|geschmack|ding)|(doppelt|zweimal|zu viel) abgebucht',
     'rückbuchung|rückabwick*|nichts für (mich|uns)|nehmen sie (ihn|sie|es|das) wieder',
   ],
+  returnOrRefundTerms: [
+    'unbenutzt|ungeöffnet|ungetragen|nie (benutzt|getragen|geöffnet)|originalverpack*|ovp|wieder (ein|ver)(ge)?packt|behalten',
+    'anprobiert|(mag|sitzt|sitzen) ~2 nicht|nicht (mein|das richtige)|wieder los|welche adresse|holen sie ~2 ab|porto',
+    'einbehalten|abgezogen|schulden|(meine|die) \\d+ currency|konto|(wieder|zurück) bei ihnen|ihrem lager',
+    'ihnen ~2 zu (schicken|senden)|sie haben ~6 (wieder|zurück)$|(zahlung|betrag) zurück|überzeugt ~1 nicht|wechsel auf',
+    'noch (versiegelt|eingeschweißt)',
+  ],
   returnOrRefundHints: [
-    '*label|*etikett|unbenutzt|ungeöffnet|ungetragen|originalverpack*',
-    'zurück ?(geschickt|gesendet|gesandt)|meine (retoure|rücksendung)|geld|zur post',
-    'abgegeben|bei ihnen|ihrem lager|konto|behalten|etiketten',
-    'nicht (mein|das richtige|zufrieden)|vorgestellt|welche adresse|porto|knapp',
-    'versiegelt|eingeschweißt|nie (benutzt|getragen|geöffnet)|ovp|wie gehe ich vor',
+    '*label|*etikett|etiketten|geld|(zur|bei der) post|abgegeben|nicht zufrieden|vorgestellt|knapp|versiegelt|eingeschweißt|*gebühr|wie gehe ich vor',
   ],
   cancellation: [
     'storn*|annullier*|cancel*|abbestellen',
-    '(bestellung|auftrag|kauf|versand) ~5 (rückgängig|stoppen|löschen|abbrechen|zurückziehen|streichen|aufheben|anhalten)',
-    '(stoppen|löschen|streichen|ziehe) ~3 (bestellung|auftrag|versand)',
-    'nicht (mehr |erst )?(versenden|verschicken|abschicken|losschicken|rausschicken|ausliefern)',
+    'nicht (mehr |erst )?(versenden|verschicken|abschicken|losschicken|rausschicken|ausliefern|zusenden|zuschicken|bearbeiten)|bitte nicht (liefern|schicken|senden)',
     '(schicken|senden|versenden|verschicken|liefern) sie ~4 nicht',
     '(versehentlich|aus versehen|ausversehen|irrtümlich|doppelt|zweimal|ohne ~1 (erlaubnis|wissen)) ~5 (bestellt|gekauft|aufgegeben|ausgelöst|geklickt)(?! ~12 (zurück*|retour*|umtausch*))',
     'doppelbestellung|fehlbestellung|bestellung ~2 (versehen|irrtum)',
@@ -203,20 +218,24 @@ export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
     '(brauchen|müssen) ~5 nicht (mehr )?(zu )?(schicken|senden|liefern|versenden|verschicken)',
     '(von der|von meiner) bestellung ~2 zurück*|trete von (der|meiner) bestellung',
     '(bestellung|auftrag) ~1 nicht (aus|ausführen|bearbeiten)',
+    joinInAnyOrder(ORDER, ABORT, 5),
+    `(nehmen|ziehen?) ~4 ${ORDER} ~2 (raus|heraus|zurück)|abspringen|nicht ausführen`,
   ],
-  cancellationHints: [
-    '(brauche|benötige|möchte|will) ~4 nicht mehr|zurücktreten|trete ~5 zurück',
-    'woanders|vor dem versand',
+  cancellationTerms: [
+    '(brauche|benötige|möchte|will) ~4 (nicht mehr|doch nicht)|zurücktreten|trete ~5 zurück|woanders|vor dem versand',
+    'nicht mehr (benötigt|nötig|gebraucht)|voreilig|(zweimal|doppelt) (gedrückt|getippt)|rausnehmen',
   ],
+  cancellationHints: ['(gerade|eben|soeben) ~2 bestellt|versehen|günstiger'],
   invoice: [
     `${DOCUMENT}|mwst|mehrwertsteuer|umsatzsteuer*|ust|vorsteuer*|steuernummer`,
     '(dokument|nachweis|unterlagen|pdf|etwas) ~7 (buchhaltung|steuer*|finanzamt|arbeitgeber)',
     '(buchhaltung|steuerberater*|finanzamt|steuererklärung) ~6 (braucht|benötigt|verlangt|dokument|nachweis|unterlagen)',
   ],
-  invoiceHints: [
-    'firmen*|buchhaltung|steuer*|netto|ausgewiesen*|unterlagen|dokument|gewerb*|gmbh|absetzen',
-    'spesen|brutto|aufstellung',
+  invoiceTerms: [
+    'firmen*|buchhaltung|steuer*|netto|brutto|ausgewiesen*|unterlagen|dokument|gewerb*|absetzen|spesen|reisekosten|aufstellung',
+    '*nachweis|bescheinigung|schriftliche bestätigung|ausstellen|ausgestellt|zugferd',
   ],
+  invoiceHints: ['gmbh|kopie|pdf|versicherung|arbeitgeber|gezahlte*'],
   productQuestion: [
     '(ist|sind) (es|das|der|die|diese[rs]?|er|sie) ~6 (geeignet|kompatibel|*fest|*geeignet|*tauglich|wasserdicht|*frei|vegan|waschbar|*verstellbar|abnehmbar|dimmbar|erhältlich|verfügbar|lieferbar|enthalten|dabei|aus (echtem|\\w+ oder))',
     '(passt|passen|funktioniert|geht|läuft|eignet sich) (es|das|der|die|diese[rs]?|er|sie) ~3 (auch|für|mit|zu|zum|zur|auf|in|an|ohne)',
@@ -235,17 +254,19 @@ export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
     '(wenn|falls) ich ~3 (kaufe|bestelle)|wieder (rein|herein|da|vorrätig)',
     'unbedenklich',
     '(interessieren|wissen|wüsste gerne?|fragen|sagen) (ob|wie|welche*|aus welchem) (?!~2 (bestellung|paket|lieferung|erstattung|ware|geld))\\w+',
-    '^(schaltet|hält|hat|wird|lässt|geht|läuft|braucht|benötigt|verträgt|färbt|fällt|fallen) (der|die|das|sich) (?!bestellung|paket|lieferung|erstattung|ware|geld|betrag|nicht)\\w+',
+    '^(?!ist|kommt|fehlt|seit|laut|mit|statt|jetzt|nicht)(\\w+t|wird|fallen) (der|die|das|sich) (?!bestellung|paket|lieferung|erstattung|ware|geld|betrag|nicht)\\w+',
     '^(verkaufen|führen|bieten) sie',
     '^(passen|gehen|sind) die (?!waren|artikel|pakete|schuhe nicht)\\w+ (in|auf|für|zu|auch)',
   ],
+  productQuestionTerms: [
+    'kompatibel|geeignet|maße|abmessung*|material|inhaltsstoffe|zutaten|spülmaschine*|backofen|induktion*|ersatzteil*|nachfüll*',
+    '*länge|*breite|*höhe|*tiefe|*stärke|durchmesser|fassungsvermögen|gewicht|watt|volt|draußen|im freien|herkunft|woher',
+    '(wissen|sagen) ob|interessier*|empfehlen|raten sie|was (bedeutet|heißt|wiegt)|(kann|muss|darf|soll|braucht) man',
+    'nennen sie mir|abstand|einzeln|separat|gleichzeitig',
+  ],
   productQuestionHints: [
-    'kompatibel|geeignet|maße|abmessung*|material|inhaltsstoffe|spülmaschine*|*anleitung|garantie',
-    'größe|gewicht|frage|wissen ob|sagen ob|kann man|gibt es|ist (das|der|die|es)',
-    'länge|*länge|breite|höhe|durchmesser|fassungsvermögen|watt|volt|cm|liter|*allergi*|alter',
-    'draußen|backofen|induktion*|ersatzteil*|nachfüll*|empfehlen|wie',
-    'was (ist|bedeutet|wiegt)|welche*|kann (das|der|die)|(muss|darf|soll|braucht) man',
-    'genug|reich(t|en)',
+    '*anleitung|garantie|*größe|frage|beschreibung|gibt es|cm|liter|*allergi*|alter|welche*|genug|reich(t|en)|wie',
+    '^(ist|kann) (das|der|die|es)',
   ],
   other: [
     'bedanken|danke sagen|(sehr|super|total|rundum) zufrieden|begeistert',
@@ -258,19 +279,33 @@ export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
     '(unsere|meine[nm]?) (agentur|dienstleistung*|kanal|blog)|seo|praktikum',
     'stellenangebot*|meine[r]? ~1 daten|dsgvo|ignorieren sie',
     '(inzwischen|doch noch|mittlerweile) (angekommen|da|aufgetaucht)',
-    '(danke|dank) für (die|ihre|den) (schnelle*|hilfe|tolle*)',
     '(schreiben|kontaktieren) sie ~3 nicht mehr',
     '(funktioniert|passt|läuft) (jetzt )?(einwandfrei|perfekt|super|prima|bestens|tadellos)',
     'da jemand|wir sind ~2 (*hersteller|*lieferant|*agentur|*unternehmen|verein)',
     'preisliste|spende*|(hätten|haben) sie interesse|sponsor*',
     'problem ~4 (gelöst|behoben|geklärt)|bescheid geben',
+    '(gut|heil|wohlbehalten|unversehrt) angekommen|falscher empfänger',
   ],
-  otherHints: ['bewertung|rezension|sterne|perfekt|klasse|weiter so'],
+  otherTerms: [
+    'ihre[rs]? (firma|unternehmen|marke)|die marke|ladengeschäft|öffnungszeiten|erreichbar|vorgesetzte*|geschäftsführ*',
+    'umfrage|interview|presse|unfreundlich|kundenservice|gespeichert|datenschutz',
+    '*konditionen|*rabatt',
+  ],
+  otherHints: [
+    'bewertung|rezension|sterne|perfekt|klasse|spitze|weiter so',
+    '(danke|dank) für|gerne? wieder|schöne?|sorry|entschuldigung',
+  ],
   complaint: [
     'jedes mal|ständig|dauernd|egal (was|wie)|nicht mehr|nur noch|probiert|versucht',
     'ersten (mal|gebrauch|benutzung|wäsche)|problem|trotz|obwohl',
     'ersten? (nacht|tag|woche|einsatz|versuch)|die ganze zeit|immer wieder|plötzlich',
-    'auf einmal|kaum|nicht richtig|nicht$',
+    'auf einmal|kaum|nicht|nichts',
+  ],
+  description: [
+    '(?<=^|,|aber |leider \\w+ )(der|die|das|mein|meine|unser|unsere|es|er|im|am|aus|nach) \\w+ \\w+',
+  ],
+  inquiry: [
+    '^(hallo )?(was (heißt|bedeutet)|(?!ist|seit|jetzt|laut|mit|statt|nicht)\\w+t (der|die|das|es|er))',
   ],
   irrelevant: [
     `(möchte|will|brauche|benötige|wünsche|verlange) ~3 keine? (${REMEDY}|${DOCUMENT})`,
@@ -284,7 +319,6 @@ export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
     'falsche[ns]? \\w+ (bestellt|gewählt|ausgewählt|gekauft|angegeben)',
     '(alte[rs]?|bisherige[rs]?) ~3 (kaputt|defekt)|fehlt ~3 spur',
     '(geld|*erstattung|gutschrift) fehlt',
-    '(sendungsverfolgung|sendungsnummer|tracking*) ~3 (funktioniert|tut sich|geht|passiert) ~3 nichts?',
     'geht (so|das|gar) nicht$|seit ~3 tut sich ~1 nichts',
     '(laut )?sendungsverfolgung(?= ~4 (retoure|rücksendung))',
     '(?<=(die|meine) (*erstattung|gutschrift) )(sollte|ist|kam|hätte) ~6 (da sein|angekommen|eingegangen|da|an)',
@@ -293,5 +327,7 @@ export const GERMAN_INTENT_PATTERNS: IntentPatterns = {
     '(?<=absender )zurück*|(?<=*erstattung )sollte ~5 da sein',
     '(?<=erstattet )bezahlt (habe|hatte) ich',
     'entspricht (?=nicht \\w+ (vorstellungen|erwartungen))',
+    `(funktioniert|tut sich|geht|passiert|lässt sich|öffnet)(?<=${SERVICE} ~4 \\w+) ~3 nichts?`,
+    `(danke|dank) für (die|den|ihre) ~1 (*erstattung|ersatz|rechnung)|fehlt(?<=^~4 ${SHIPMENT} fehlt)(?= (bis heute|immer noch|noch immer|weiterhin))`,
   ],
 };

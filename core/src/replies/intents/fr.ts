@@ -4,10 +4,15 @@ const SHIPMENT = '(commande|colis|paquet|livraison|envoi|article|achat|produit)'
 const RECEIVED = '(reçue?s?|reçois|livrée?s?|envoyée?s?|arrivée?s?|expédiée?s?)';
 const COUNT = '(\\d+|un|une|deux|trois|quatre|cinq|six|huit|dix|la moitié)';
 const DOCUMENT =
-  '(factures?|facturation|justificatif*|preuve (d achat|de paiement)|ticket de caisse|(un|le|mon|de) reçu)';
+  '(factur*|justificatif*|preuve (d achat|de paiement)|ticket de caisse|(un|le|mon|de) reçu)';
 const REMEDY = '(rembours*|retour|retourner|renvoyer|annul*|échange*)';
 const OPERATE =
   '(fonctionn*|march*|allum*|charg*|recharg*|démarr*|chauff*|ferm*|ouvr*|tourn*|répond|répondent|connect*|tient|tiennent|aspir*|éclair*|gonfl*|colle|éteint|réagit)';
+const ABORT =
+  '(stoppe[rz]|supprime[rz]?|bloque[rz]|arrête[rz]|retire[rz]?|enleve[rz]|renoncer?|oubliez|abandonner?|interrompre|résilier?)';
+const SERVICE = '(suivi|lien|code|étiquette|bordereau|site|pdf|pièce jointe)';
+const TRADE =
+  '(grossistes?|en gros|remises?|réductions?|partenariat|tarifs?|revendeur*|distribut*|magasin physique)';
 
 export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
   deliveryStatus: [
@@ -42,15 +47,17 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     '(il|elle|c) est où|(aucun|pas de|aucune) ~2 (expédition|envoi)',
     `est (il|elle) partie?|ni (l|le|ma|mon|la) ${SHIPMENT}`,
   ],
+  deliveryStatusTerms: [
+    'colissimo|chronopost|mondial relay|colis privé|relais|dpd|dhl|ups|gls|transporteur|livreur|facteur|coursier',
+    'dépôt|centre de tri|douane|casier|locker|consigne|voisins?|gardien|boîte aux lettres|signature|a sonné|interphone',
+    'acheminement|retard|relancer|accélér*|express|plus (tôt|vite|rapidement)|faire suivre|rediriger|devait (arriver|être)',
+    'distribu(é|able)|scan|scanné|réceptionné|repasser(?! (le|la|les|à))|perdue?$|expédiée? le|j étais (sortie?|chez moi)',
+    'en chemin|repoussée?|reportée?|lieu sûr',
+  ],
   deliveryStatusHints: [
-    'colissimo|chronopost|la poste|mondial relay|point relais|dpd|dhl|ups|gls|transporteur',
-    'livreur|facteur|voisins?|boîte aux lettres|livraison|expédition|colis|attends|retard',
-    'devait (arriver|être)|commandé il y a|prévue?|porte|gardien|relais|consigne',
-    'signature|douane|lundi|mardi|mercredi|jeudi|vendredi|samedi',
-    '(ça fait|cela fait|depuis|voilà) ~2 (jours|semaines?|mois)|attend*|attente',
-    'annoncée?|promis|enfin|relancer|enquête|vacances|urgent|express|toujours pas|paquet',
-    'acheminement|retrait|casier|locker|statut|livrée?|commandé ~8 il y a|accélér*',
-    'prélevée?|débitée?|silence|après demain',
+    'la poste|livraison|expédition|colis|paquet|marchandise|porte|adresse|retrait|statut|livrée?|attend*|attente|toujours pas',
+    'lundi|mardi|mercredi|jeudi|vendredi|samedi|après demain|(ça fait|cela fait|depuis|voilà) ~2 (jours|semaines?|mois)|commandé ~8 il y a',
+    'prévue?|annoncée?|promis|enfin|enquête|vacances|urgent|prélevée?|débitée?|silence',
   ],
   damagedOrDefective: [
     'cassée?s?|casser|brisée?s?|abîmée?s?|abîmer|endommag*|défect*|défaut*|défaill*|dysfonction*',
@@ -93,17 +100,16 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     '(bruit|son) (affreux|horrible|infernal|épouvantable|insupportable)',
     '(que|qu) (du|d un) côté|(tous|toutes|complètement) (secs?|sèches?)|desséchée?s?',
   ],
+  damagedOrDefectiveTerms: [
+    'répar*|sav|mauvaise qualité|camelote|sous garantie|par intermittence|trempée?|à plat|éraflure*|bulles|déteint|rétréci|perd|a perdu',
+    'éclaté|détachée?|saute|illisibles?|n importe quoi|dans le vide|rest(e|ent) (éteinte?s?|froide?s?|tièdes?|bloquée?s?|immobiles?)',
+    '(après|au bout (de|d)) ~2 (jours?|semaines?|utilisations?|lavages?)|aucune réaction(?! de)',
+    'séparée?|craquel*|lignes|traînées|ralentit|bruit|commencé à|au début',
+  ],
   damagedOrDefectiveHints: [
-    'remplac*|répar*|sav|mauvaise qualité',
-    '(après|au bout (de|d)) ~2 (jours?|semaines?|utilisations?|lavages?)|moteur',
-    'couvercle|poignée|anse|charnière|fermeture|sangle|bouton|touche|écran|interrupteur|roue',
-    'joint|lames?|pompe|batterie|fermoir|revêtement|cadre|couture|déballage|ouvrant|état',
-    'photos? (ci )?jointes?|mouillée?|trempée?|reste (éteinte?|froide?|bloquée?)',
-    'à plat|éraflure*|bulles|déteint|rétréci|perd|moitié de|éclaté|détachée?',
-    `(il|elle) (n )?a (que |à peine )?${COUNT} (jours|semaines?|mois)|sous garantie`,
-    'camelote|a perdu|par intermittence',
-    'arrivée? (complètement|totalement|toute?|avec)',
-    'plus (courte?|longue?) que (l|les) autres?|aucune réaction(?! de)',
+    'remplac*|déballage|ouvrant|état|photos? (ci )?jointes?|mouillée?|moitié de|arrivée? (complètement|totalement|toute?|avec)',
+    'moteur|poignée|anse|charnière|fermeture|sangle|bouton|touche|écran|interrupteur|roue|joint|lames?|pompe|batterie|fermoir|revêtement|cadre|couture|peinture',
+    `(il|elle) (n )?a (que |à peine )?${COUNT} (jours|semaines?|mois)|plus (courte?|longue?) que (l|les) autres?`,
   ],
   wrongOrMissingItem: [
     'mauvaise?s? (articles?|produits?|taille|couleur|modèle|pointure|référence|version|coloris|commande|colis|parfum|format|livre|pièce|quantité)',
@@ -118,7 +124,7 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     'commandé ~4 (?<!pas |rien |jamais |non |encore |bien )reçu (?!le \\d)\\w+',
     `${RECEIVED} ~7 (au lieu|à la place|alors que j (avais|ai) (commandé|choisi))`,
     `${RECEIVED} ~2 (autre|différente?)`,
-    'pas (ce|celui|celle|l article|le produit|le modèle|la couleur|la taille) ~3 (commandée?|choisie?|demandée?)',
+    'pas (ce|celui|celle|l article|le produit|le modèle|la couleur|la taille) ~3 (command*|choisie?|demand*|achet*)',
     `quelqu un d autre|jamais commandé|${RECEIVED} sans`,
     'il n y (a|avait) (pas|aucune?|ni) ~4 dans (le carton|la boîte(?! aux)|le colis|le paquet|l emballage)',
     'pas (fournie?s?|incluse?s?|dans (le carton|la boîte(?! aux)|le colis|le paquet))',
@@ -143,11 +149,15 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     'contrefaçon|ancien(ne)? (modèle|version)|(celui|celle) que j ai ~1 est',
     '(moitié|partie|reste) de (ma|la) commande',
   ],
+  wrongOrMissingItemTerms: [
+    `au lieu|à la place|le reste|lot de|sauf|hormis|excepté|oubliée?s?|oubli|et non|avez envoyé|(que|seulement) ${COUNT}(?! cm| mm)|${COUNT} seulement`,
+    '^(pas de|ni|aucune?) (?!souci|problème|réponse|nouvelle|scan)\\w+|où (est|sont) (le|la|les|l)|j ai (pris|choisi|demandé)',
+    'mais (pas|sans) (le|la|les|l)|je voulais(?! (juste|vous|savoir))|j avais acheté|(celui|celle) ci (fait|est)|un seul|une seule|pas jointe?s?',
+    'contenait|(doit|devrait) y avoir|en ai pas eu',
+  ],
   wrongOrMissingItemHints: [
-    'erreur|au lieu|à la place|le reste|(le bon|la bonne)|lot de|l annonce|noire?s?',
-    'blanc*|bleue?s?|rouges?|verte?s?|roses?|grise?s?|argenté*|dorée?|beige',
-    `(que|seulement) ${COUNT}|avez envoyé|devrait|censée?|sur la photo|descriptif|vis`,
-    'contenu|ai reçu (un|une|des|du)|ai acheté (un|une)',
+    'erreur|le bon|la bonne|l annonce|devrait|censée?|sur la photo|descriptif|vis|pièces|contenu|dans la boîte|ai reçu (un|une|des|du)',
+    'noire?s?|blanc*|bleue?s?|rouges?|verte?s?|roses?|grise?s?|argenté*|dorée?|beige',
   ],
   returnOrRefund: [
     'rembours*|retour|retours|retourn*|renvoyer|renvoyée?s?|renvoie|renvoi|réexpédi*',
@@ -161,22 +171,24 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     '(venir|faire) ~1 (récupérer|chercher|enlever)',
     '(taille|pointure) (au dessus|en dessous)|à quelle adresse|un centime|reprenez',
     'repreniez|reprise',
-    'trop (foncée?|claire?|lourde?|longue|dure?|mou|molle|bruyante?|fine?|épaisse?|encombrante?)',
+    'trop (foncée?|claire?|lourde?|longs|longues?|dure?|mou|molle|bruyante?|fine?|épaisse?|encombrante?)',
     'm y (fais|habitue) pas',
     'pas (ce que j (espérais|attendais|imaginais)|à mes attentes)',
     '(débitée?|prélevée?) (deux|2) fois|trop perçu',
   ],
+  returnOrRefundTerms: [
+    'jamais (portée?s?|utilisée?s?|servi|ouverte?)|emballage d origine|sous blister|remballée?|garder|ai (renvoyé|retourné)',
+    'pas (à mon goût|convaincue?)|(aime|va) ~1 pas|m en (défaire|séparer|débarrasser)|un peu juste|votre entrepôt',
+    'retenue?|déduit|me devez|(mes|les) \\d+ currency|virement|argent|banque|frais de port',
+    'vous (l|le|la|les) envoyer|vous l avez (récupéré|reçu)|reverser|restitu*|me déçoit|(le|la|les) changer (pour|contre)',
+    'la somme|enlèvement|pas pour (moi|nous)|encore scellée?',
+  ],
   returnOrRefundHints: [
-    'étiquette|bon de|jamais (portée?s?|utilisée?s?|servi)|emballage d origine',
-    'ai (renvoyé|retourné)|mon (retour|remboursement)|argent|posté|déposé|chez vous',
-    'votre entrepôt|banque|garder|étiquettes|pas (à mon goût|satisfaite?|convaincue?)',
-    'va ~1 pas|frais de port|un peu juste|scellée?|sous blister|jamais ouverte?',
-    'comment (je procède|procéder)|marche à suivre',
+    'étiquettes?|bon de|posté|déposé|chez vous|pas satisfaite?|scellée?|essayée?|frais|comment (je procède|procéder)|marche à suivre',
   ],
   cancellation: [
     'annul*',
-    '(stopper|stoppez|supprimer|supprimez|bloquer|bloquez|arrêter|arrêtez|retirer|renonce à|renoncer à) ~2 (commande|envoi|expédition|achat)',
-    'ne pas ~2 (expédier|envoyer|livrer)|(expédiez|envoyez|livrez) (pas|rien)',
+    'ne pas ~2 (expédier|envoyer|livrer)|(expédiez|envoyez|livrez|traitez|préparez|validez|postez) (pas|rien)',
     '(command*|acheté|achat|validé|cliqué) ~6 (par (erreur|mégarde|accident|inadvertance)|deux fois|2 fois|en double|sans (faire exprès|mon accord|ma permission|le vouloir))(?! ~12 (retour*|renvoyer|échang*))',
     'doublon|double commande|(deux|2) commandes',
     '(si|s) ~4 pas (encore|déjà) (partie?|expédiée?|envoyée?)',
@@ -185,19 +197,24 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     'pas donner suite',
     '(inutile|pas la peine|plus la peine) (de|d) ~2 (envoyer|expédier|livrer)',
     'ne pas (traiter|valider|préparer)|laiss* tomber ~1 commande',
+    `${ABORT} ~5 (commande|envoi|expédition|achat)|désist*`,
   ],
-  cancellationHints: [
-    'plus besoin|(veux|souhaite) plus|moins cher ailleurs',
-    'avant (l )?(expédition|envoi)',
+  cancellationTerms: [
+    `plus besoin|(veux|souhaite) plus|moins cher|ailleurs|avant (l )?(expédition|envoi)|${ABORT} (la|le)$`,
+    'plus (nécessaire|utile)|trop vite|l (arrêter|stopper)$',
   ],
+  cancellationHints: ['viens de (commander|passer)|il y a ~1 (minutes|heure)|me suis trompée?'],
   invoice: [
     `${DOCUMENT}|tva|siret|hors taxes?|notes? de frais`,
     '(document|papier|pdf|attestation) ~8 (compta*|impôts|employeur|société|entreprise)',
     '(comptable|comptabilité|compta) ~4 (besoin|demande|réclame|exige|document)',
   ],
+  invoiceTerms: [
+    '(ma|mon|notre) (société|entreprise|association)|compta*|ht|ttc|duplicata|document|auto entrepreneur|déduire|déclaration|impôts',
+    'trace écrite|attestation|preuve|établir|au nom de|acquittée?|chorus',
+  ],
   invoiceHints: [
-    'société|entreprise|compta*|ht|ttc|duplicata|document|papier|professionnel|sarl|sas',
-    'auto entrepreneur|déduire|détail|déclaration|trace écrite',
+    'papier|professionnel|sarl|sas|détail|copie|pdf|assur(eur|ance)|employeur|montant payé',
   ],
   productQuestion: [
     '(est (il|elle|ce)|sont (ils|elles)|est ce (que|qu) ~4 (est|sont)|si ~4 est) ~2 (compatibles?|adaptée?s?|étanches?|lavables?|réglables?|disponibles?|fournie?s?|incluse?s?|garantie?|vegan|bio|sans|en|imperméables?|rechargeables?|amovibles?|possible de (l|le|la) (utiliser|laver|mettre))',
@@ -208,7 +225,7 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     '(quelle?s?|quels?) ~3 (dimensions?|taille|matière|matériau|poids|composition|puissance|capacité|contenance|longueur|largeur|hauteur|différence|autonomie|type|âge|diamètre|ingrédients|piles)',
     'combien (de|mesure|pèse)',
     'comment ~3 (utilis*|nettoy*|nettoie|lave*|install*|monte*|régle*|connect*|appair*|réinitialis*|change*|fonctionne|détartr*|entret*)',
-    '(avez|vendez|proposez|faites) vous|(de nouveau|bientôt) (disponible|en stock)',
+    `(avez|vendez|proposez|faites) vous(?! ~4 ${TRADE}| \\w+[eu] (des?|mon|ma|le|la) )|(de nouveau|bientôt) (disponible|en stock)`,
     'avant (de|d) ~1 (commander|acheter)|où ~4 fabriqu*',
     '(trouve|comprends|sais|vois) pas comment|est (il|elle) efficace|une astuce',
     'un conseil|si (je|j) ~1 (achète|commande|prends)|réapprovision*|réassort|bientôt',
@@ -217,38 +234,50 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     '(?<!(colis|commande|livraison|remboursement|se) )\\w+e t (il|elle)',
     '^(ce|cet|cette|ces) \\w+ (va|vont|passe|passent|convient|conviennent|rentre|rentrent) (dans|sur|pour|au|à)',
   ],
+  productQuestionTerms: [
+    'compatible|dimensions?|matière|composition|ingrédients|lave vaisselle|micro ondes|four|induction|pièces? détachées?|recharges',
+    'longueur|largeur|hauteur|profondeur|épaisseur|diamètre|contenance|poids|watts?|volts?|extérieur|dehors|provenance',
+    '(savoir|dire) (si|s)|m indiquer|me préciser|conseill*|que (signifie|veut dire)|peut (il|elle|on)|faut il|doit on',
+    'écart|espacement|séparément|bruyante?|une version|si on',
+  ],
   productQuestionHints: [
-    'compatible|dimensions?|matière|composition|lave vaisselle|micro ondes|notice|mode d emploi',
-    'garantie|taille|poids|stock|question|renseignement|savoir (si|s)|dire (si|s)',
-    'est ce|y a t il|est (il|elle)|longueur|largeur|hauteur|diamètre|contenance',
-    'watts?|volts?|cm|litres?|allergi*|âge|extérieur|four|induction|pièces? détachées?|recharges',
-    'conseill*|comment|combien|quel*|peut (il|elle)|faut il|doit on|assez',
+    'notice|mode d emploi|garantie|taille|stock|question|renseignement|cm|litres?|allergi*|âge|assez|acheter',
+    'est ce|y a t il|est (il|elle)|comment|combien|quel*',
   ],
   other: [
     '(voulais|tenais à|tiens à|pour) ~2 (remercier|dire merci)',
     '(très|super) (satisfaite?|contente?)|ravie?',
     '(excellent|super|très bon) (service|produit|vendeur)',
-    'tout est (parfait|rentré|ok)|grossiste|en gros|remise|réduction|partenariat',
-    'collaboration|influenceu*|(arrêtez|cessez) de m|ignorer mon',
-    'autre (vendeur|boutique)|tarifs? (pro*|dégressifs?)|revendeur*|distribut*|adore',
+    `tout est (parfait|rentré|ok)|${TRADE}`,
+    'collaboration|influenceu*|(arrêtez|cessez) de m|(écrivez|contactez) plus|désinscri*|ignorer mon',
+    'autre (vendeur|boutique)|adore',
     'enchantée?|continuez|(joyeux|joyeuses|bonnes?) (noël|fêtes|année)|échantillons?',
     'tester vos|(notre|mon|ma|nos) (agence|services|chaîne|blog)|seo|stage',
     'emploi(?<!mode d emploi)|mes données|rgpd|pas tenir compte|tenez pas compte',
     'finalement (arrivée?|reçue?|retrouvée?)',
-    'merci ~1 pour (votre|la|l) (rapidité|réactivité|aide|envoi|livraison)',
     '(fonctionne|marche|convient) (parfaitement|très bien|à merveille|impeccablement)',
     'a (t il )?quelqu un',
     'nous sommes ~2 (fabricant|fournisseur|agence|société|association)|nos tarifs',
     'un don|seriez vous intéressée?s?|sponsor*|problème ~3 (réglé|résolu)',
   ],
-  otherHints: ['avis|commentaire|évaluation|étoiles|parfaite?|bravo'],
+  otherTerms: [
+    '(votre|une) (entreprise|société|marque)|la marque|magasin physique|horaires|responsable|siège social',
+    'sondage|questionnaire|interview|journaliste|impoli|service client',
+    'conditions spéciales|tarifs?',
+  ],
+  otherHints: [
+    'avis|commentaire|évaluation|étoiles|parfaite?|bravo',
+    'merci ~1 pour|belle|pardon|désolée?',
+  ],
   complaint: [
     'chaque fois|sans (cesse|arrêt)|j ai beau|déjà|essayé',
     'première? (utilisation|usage|lavage)|problème|souci|même (avec|après)|malgré',
     'première? (nuit|jour|semaine|sortie|essai)|tout le temps|en permanence|d un coup',
     'soudain*|à peine|correctement|(il|elle|ça) (ne|n) ~1 (plus)',
-    '(ne|n) \\w+ (pas|plus)$',
+    '(?<!je )(ne|n) ~1 \\w+ (pas|plus|rien)|rien ne',
   ],
+  description: ['(?<=^|,|mais )(le|la|les|l|mon|ma|mes|il|elle|ça|on dirait) \\w+ \\w+'],
+  inquiry: ['^(bonjour )?(est ce (que|qu)(?! vous| je| c est normal)|que (signifie|veut dire))'],
   irrelevant: [
     `(veux|souhaite|demande|cherche|désire|compte|voudrais) ~1 pas ((de|d|un|une|à|le|la|l|être|me faire) ){0,2}(${REMEDY}|${DOCUMENT})( ni ~2 ${REMEDY})?`,
     `(pas besoin|inutile|plutôt (que|qu)|au lieu) ((de|d|un|une|me) ){1,2}(${REMEDY}|${DOCUMENT})`,
@@ -258,11 +287,14 @@ export const FRENCH_INTENT_PATTERNS: IntentPatterns = {
     '(votre|un) retour (rapide|de votre part)|votre retour|par retour|retour en stock',
     '(commandé|choisi|pris|sélectionné) (le|la) mauvaise? \\w+',
     '(ancien|ancienne|précédente?) ~3 (cassée?|panne)|(étais|été|suis) absente?',
-    'par défaut|à défaut|(suivi|lien) ne (fonctionne|marche) pas|m absente',
+    'par défaut|à défaut|m absente',
     '(?<=remboursement n )(est|a) ~1 (pas|jamais) ~1 (arrivé|parvenu|reçu)',
     'remplacement (?=est (bien )?arrivé)|est bien (le bon|la bonne)',
     '(?<=(bientôt|il|elle|est|sera) )de retour',
     '(retourné|renvoyé|reparti|retour) (?=à l expéditeur)',
     'correspond* (?=pas à mes (attentes|besoins))|aucune (?=trace écrite)',
+    `(fonctionne|marche|ouvre|charge) (pas|plus)(?<=${SERVICE} ~7 \\w+)`,
+    'merci ~1 pour (le|la|votre|ce) (remboursement|remplacement|facture)',
+    'incomplet(?<=remboursement est incomplet)',
   ],
 };

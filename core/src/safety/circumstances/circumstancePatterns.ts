@@ -4,7 +4,7 @@ import type { PhrasePatterns } from '../../phrases';
 export type Circumstance =
   /** Includes the words that also name a part of a product, such as "leg". */
   | 'bodyPart'
-  /** Something acts on a person's body or senses. */
+  /** Something acts on a person's body or senses. Excludes "my skin", which is usual for cosmetics. */
   | 'affectedPerson'
   /** A child or a pet. */
   | 'dependant'
@@ -17,7 +17,7 @@ export type Circumstance =
   | 'illness'
   /** "After wearing", "since taking". */
   | 'exposure'
-  /** Something hot, sharp, caustic or flying. */
+  /** Something sharp, caustic or flying. */
   | 'harmfulAgent'
   /** Breaking, folding or coming loose. */
   | 'failure'
@@ -40,9 +40,23 @@ export type Circumstance =
   | 'inUse'
   | 'electricalPart'
   | 'heatDamage'
+  /** A live part or its insulation. */
+  | 'conductor'
+  | 'uncovered'
+  /** A detector of smoke or gas. */
+  | 'alarm'
+  | 'activation'
+  /** A product that cuts, heats or drives. */
+  | 'machine'
+  /** Starting unprompted, or not stopping. */
+  | 'uncontrolled'
+  | 'hotSubstance'
+  | 'glass'
+  | 'scattering'
   | 'discharge'
   | 'powerLoss'
   | 'eating'
+  /** Includes spoilage. */
   | 'foreignObject';
 
 export type CircumstancePatterns = PhrasePatterns<Circumstance>;

@@ -2,18 +2,25 @@ import { BODY_PART, DEPENDANT, PERSON } from '../patterns/de';
 import type { CircumstancePatterns } from './circumstancePatterns';
 
 export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
-  bodyPart: [`${BODY_PART}|ohrlöcher|ohrloch|augenlid*|lider|achseln|dekolleté|steißbein|magen`],
+  bodyPart: [
+    `${BODY_PART}|ohrlöcher|ohrloch|augenlid*|lider|achseln|dekolleté|steißbein|magen|backe|lunge|schleimhaut`,
+    'po|popo|windelbereich',
+  ],
   affectedPerson: [
-    '(mir|ihm|ihr|sich|meine[nmr]?|mein|seine[nmr]?|ihre[nmr]?|am|im|ins|an der|an den|auf der|in den|in die) ~3 (*finger|fingern|fingerkuppe|daumen|lippen?|zunge|zahnfleisch|gaumen|rachen|augen?|stirn|kopfhaut|haut|zahn|wangen?|kinn|oberschenkel|schienbein|knöchel|zeh|zehen|rippen?|pfote|gesicht|gehör)',
+    '(mir|ihm|ihr|sich|meine[nmr]?|mein|seine[nmr]?|ihre[nmr]?|am|im|ins|an der|an den|auf der|in den|in die) ~3 (*finger|fingern|fingerkuppe|daumen|lippen?|zunge|zahnfleisch|gaumen|rachen|augen?|stirn|zahn|wangen?|kinn|oberschenkel|schienbein|knöchel|zeh|zehen|rippen?|pfote|gehör)',
     '(schlecht|schlechter|kaum noch|nichts mehr) höre(?<=(links|rechts|seitdem|ohr) ~2 höre)',
     '(sehe|sieht) ~2 (verschwommen|doppelt)(?<!sieht man \\w+)',
     '(mich|ihn) ~2 (abgeworfen|umgehauen|umgerissen|gestochen|gebissen|gezwickt|eingeklemmt|geschleudert)',
     '(mich|sich) (lang ?gemacht|hingelegt|überschlagen|gestoßen)|ratscher',
     '(mir|sich) ~5 zugezogen',
     '(sohn|tochter|kind|baby|kleine|kleiner|*jährige*|enkel*) ~6 (gebissen|reingebissen|abgeleckt|davon (gegessen|getrunken))',
-    `nicht kindersicher|(mir|ihm|ihr) ~4 aus (dem|der) ${BODY_PART}`,
+    `nicht kindersicher|(?<!bei )(mir|ihm) ~3 (den|die|das|dem|der|ins|ans|aufs) ${BODY_PART}`,
+    '(mir|ihm|meine[nmr]?|seine[nmr]?) ~1 (mandeln?|kehle|speiseröhre|atemwege|bronchien|lunge|leber|nieren?|darm|wirbelsäule|schädel|kiefer|trommelfell|netzhaut|leiste|gesäß|sehne|nerv|fingernagel|zehennagel)',
+    '(magen|darm|herz|atem|kreislauf|verdauungs|leber|nieren|schluck)(problem*|beschwerden|störung*|schaden|verstimmung)',
   ],
-  dependant: [`${DEPENDANT}|zwerg|neugeborene*|zwillinge`],
+  dependant: [
+    `${DEPENDANT}|zwerg|neugeborene*|zwillinge|haustier|kaninchen|hamster|meerschweinchen|*sittich|papagei|pferd|pony`,
+  ],
   victim: [
     `(und|während|als|auf|über|neben) (meine?[nm]?|unsere?[nm]?|das|der|die|den) ~1 (${DEPENDANT}|frau|mann|mutter|vater|oma|opa)(?! ~5 (traurig|enttäuscht|untröstlich|sauer|möchte|will|wollte es|braucht|liebt*|mag|auspack*|ausgepackt|aufbau*|ausprobier*|erste[ns]?|geburtstag|fragt*|sagt*|meint*|bemerkt*|gekauft|bestellt|wartet|freut*|gefreut))`,
   ],
@@ -27,8 +34,9 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(ganz|total|richtig|noch|wurde|wurden|war|waren|ist|sind|und) (rot|blau|dick|heiß)',
     '*schmerz*|weh|pocht|kribbel*|gekribbelt|prickel*|taub|nässen|nässt|eiter*|verkrustet|kruste*',
     'infiziert|aufgequollen|verquollen|beule|pickel*|blasen?|flecken|striemen|abdrücke|schält',
-    'schuppt|wund|brenn*|sticht|tränen|tränten|verschwommen|pfeifen|spannt|schnitt|schnitte',
+    'schuppt|wund|brenn*|sticht|tränen|tränten|verschwommen|pfeifen|pfeift|piept|fiept|dröhnt|spannt|schnitt|schnitte',
     'schramme*|zerkratzt|aufgekratzt|büschel*|reagiert auf|schlimm aus|grün und blau|verfärbt',
+    'verschlechter*|verschlimmer*|akne|rötlich|irritiert|allergie',
   ],
   illness: [
     '(mir|ihm|ihr|uns) ~3 (übel|schlecht|schwarz vor augen|flau)|krank|unwohl',
@@ -52,6 +60,9 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'rote[n]? (striemen|abdrücke)|verbrand|bereitschafts(dienst|praxis)',
     'notfall(praxis|ambulanz)|*klinik|spital|intensivstation|sanitäter*',
     'rettung gerufen|in die praxis|116 ?117',
+    'taumel*|speichel(t|te|n)|hechel*|schüttelfrost|desorientiert|lallt*|teilnahmslos|gelbsucht|kollab*|kollaps',
+    'nicht (mehr )?(wach|aufwecken|zu wecken)',
+    '(ge)?japs*|(ge)?keuch*|hyperventil*|atmete? ~1 (schwer|schlecht|flach)',
   ],
   exposure: [
     '(nach|seit|seitdem|nachdem|sobald|beim|jedes mal) ~6 (anwend*|auftrag*|aufgetragen|tragen|getragen|trage|benutz*|gebrauch|verwend*|einnahme|genommen|nehme|verzehr|essen|gegessen|gefressen|trinken|getrunken|anfass*|berühr*|sprühen|eincremen|kapsel*|tablette*|leckerli*|*futter)',
@@ -60,12 +71,13 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(minuten|stunden?) (nachdem|später)',
   ],
   harmfulAgent: [
-    '(heiße[rsnm]?|kochende[rsnm]?) (*wasser|öl|fett|tee|kaffee|suppe|milch|wachs|kleber|flüssigkeit|inhalt|getränk|brühe)',
     'dampf|säure|*scharf|scharfe[nr]?|scharfkantig*|spitze[nr]|*splitter|*scherbe*',
     '(nadel|nagel|klammer|feder|draht|schraube) ~4 (ragt*|steckte*|stand|bohrte|gebohrt)',
     'flog|flogen|*geflogen|*geschnellt|schnellte|zugeschnappt|geschleudert|geknallt|traf',
     'getroffen|erwischt|landete|flüssigkeit|chemikalie*|ätzend*|lauge|klinge',
     'batterien? ~3 ausgelaufen|(gespritzt|getropft|geschwappt|gelaufen)',
+    'gepeitscht|peitschte|geprallt|prallte|geschlagen',
+    'gebohrt|eingedrungen|aufgespießt|tief in',
   ],
   failure: [
     'brach|brachen|*gebrochen|riss|*gerissen|*geplatzt|platzte|zersprungen|zersprang|nachgegeben',
@@ -74,6 +86,7 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'ging ~3 (auf|ab)|öffnete sich|von (selbst|allein*) geöffnet|krachte|*gekracht',
     'blockiert*|von der (wand|decke)|zerlegt|zerborsten|zerfetzt|verbogen|abgeschert',
     'umgefallen|gekentert',
+    'kam ~4 (runter|herunter)|(runter|herunter)(gekommen|gefallen)|abgestürzt|eingesackt|abgerutscht',
   ],
   fall: [
     `${PERSON} (ist|bin|wäre|sind) ~6 (*gefallen|gelandet|*gerutscht|geknallt|aufgeschlagen)`,
@@ -81,11 +94,12 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(bin|wäre|fiel|landete|lag) ich ~4 (*gefallen|boden|rücken)|sturz',
     'auf die straße (gerannt|gelaufen)|(knapp|direkt|zentimeter) neben',
     '(durch|in) meinen? (hose|handschuh|schuh|ärmel)|durchschlagen|quer durch',
-    'durch (die|den|das) ganzen? (küche|raum|zimmer)|überall (glas|splitter)',
+    'durch (die|den|das) ganzen? (küche|raum|zimmer)',
     '(stand|saß|lag|spielte) ~1 daneben|nicht auszudenken',
     '(zum glück|gott sei dank) ~6 (zu ?hause|raum|zimmer|wach|nähe|rechtzeitig|schutzbrille)',
     '(mich|uns) ~2 (getroffen|erwischt|verfehlt)|kopfüber|über den lenker',
     'hindurchgefallen|durchgefallen|durchgerutscht',
+    `wo ~1 ${PERSON} ~3 (sitz*|saß*|schlaf*|schlief*|stand*|lieg*|lag*|spiel*)`,
   ],
   entrapment: [
     'steckte* ~8 fest|stecken geblieben|eingeklemmt|verkeilt|verheddert|verfangen',
@@ -105,15 +119,12 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(flog|schoss) ~2 (ab|weg|durch|heraus|raus|hoch)',
     '(an die decke|durch die luft|quer durch) ~3 (geschossen|geflogen|geschleudert|geknallt)',
     '(lief|rannte) ~2 auf die straße|auf die straße (gerannt|gelaufen)',
-    '(sieht|sehe) ~2 (kupfer|drähte|adern|litzen)',
-    '(kupfer|drähte|adern) ~3 (sehen|sichtbar|raus|heraus)',
-    'isolierung ~4 (offen|gerissen|aufgeplatzt|gebrochen|ab)',
     'strom (auf dem|am) gehäuse',
     'wasser ~5 (in|auf) (die steckdose|den stecker|die elektrik|den sockel)',
     'in der steckdose (stecken|hängen)|elektrisiert',
     '(einen|eine|eins) (gezogen|gepfeffert|verpasst) bekommen',
     '(nadel|stecknadel|rasierklinge|nagel|nägel|tackerklammer|scherbe) ~4 (steckte*|gefunden|ragt*|herausragt|eingenäht|steht raus)',
-    '(steckte|ragt|ragte|fand) ~3 (nadel|stecknadel|nagel|draht|klinge|scherbe)',
+    '(steckte|ragt|ragte|fand|(war|lag) eine?) ~3 (nadel|stecknadel|nagel|draht|klinge|scherbe)',
     '(messer|rasiermesser)scharfe?n? (kanten?|rand|ecken?)',
     '(sehr|extrem|total) scharfe?n? (kanten?|ecken?)',
     '(kanten?|rand|ecken?) ~3 (messerscharf|rasiermesserscharf|(sehr|extrem) scharf)',
@@ -128,6 +139,7 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(spüre|spürt|spürte|merke|merkt|fühle) ~3 (strom|spannung)',
     'strom ~2 (gespürt|abbekommen)|(ein|durch|an)gebrannt*|verbrannt*|abgefackelt',
     'aus sicherheitsgründen|kribbelt',
+    '*gesengt|sengte|lichterloh|loder*|sich durch ~3 gefressen|*geätzt',
   ],
   fuel: [
     'gas|gas(flasche|kartusche|schlauch|kocher|grill)|propan|butan|benzin|kraftstoff',
@@ -152,7 +164,7 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
   ],
   loadBearing: [
     '*leiter|*hocker|*stuhl|stuhlbein|*sitz|*bett|*schaukel|hängematte|*gurt|babytrage|trage',
-    'kinderwagen|buggy|fahrrad|roller|pedal|lenker|bremse|sattel*|helm|seil|karabiner',
+    'kinderwagen|buggy|fahrrad|roller|pedal|lenker|bremse|sattel*|helm|*seil|*stufe|*sprosse|karabiner',
     'klimmzugstange|haltegriff|*schutzgitter|treppengitter|wagenheber|gehstock|rollator|trampolin',
     'dachbox|*träger',
   ],
@@ -163,6 +175,7 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'während|unter (meinem|seinem|ihrem) gewicht|bei der benutzung',
     'beim (training|reifenwechsel|benutzen|aufstehen|spielen)',
     '(saß|stand|lag|hing) ~2 (drauf|darauf|drin|darin|drunter|darunter)',
+    '(ab|auf)(ge)?stützte?|(an)?(ge)?lehnte?',
   ],
   electricalPart: [
     '*stecker|steckdose*|eingesteckt|einstecken|kontakte*|ladegerät|laden|aufladen|netzteil',
@@ -170,7 +183,7 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'heiz(lüfter|decke|kissen|gerät)|gerät|usb|motor|lampe|föhn|fön|toaster',
   ],
   heatDamage: [
-    '(braun|weich) (geworden|und|verfärbt)',
+    '(braun|weich) (geworden|und|verfärbt|angelaufen)',
     '(schwarze|braune)[nr]? (fleck*|stelle*|spuren)|ruß*|verrußt|verformt',
     'blasen geworfen|glüh(t|te|en|end)|(wird|wurde|war|ist) ~3 heiß|beißend*',
     '(roch|riecht|stinkt|stank) ~2 (komisch|seltsam|merkwürdig|nach (plastik|elektronik|strom))',
@@ -180,6 +193,27 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'zu stinken|erhitzt|heißgelaufen|geplatzt|aufgeplatzt|hochgegangen|verschmolzen',
     'zusammengeschmolzen',
   ],
+  conductor: ['kupfer|drähte|adern|litzen?|isolierung|ummantelung|stromführend*|(netz|strom)kabel'],
+  uncovered: [
+    'blank*|offen|frei|freilieg*|sichtbar|sieht|sehen?|raus|heraus|*gerissen|aufgeplatzt|gebrochen|durchgescheuert|abgelöst|ab$',
+  ],
+  alarm: ['(rauch|feuer|brand|gas|co|kohlenmonoxid) ?(warn)?(melder|warner|alarm)'],
+  activation: [
+    'los|losgegangen|ausgelöst|löste|angeschlagen|schlug|angesprungen|geschrillt|geweckt',
+  ],
+  machine: [
+    '*säge|flex|*schleifer|bohrmaschine|*mäher|heckenschere|*mixer|häcksler|laufband|*roller|scooter|e ?bike|hoverboard',
+    'heiz(lüfter|decke|strahler|gerät)|bügeleisen|glätteisen|*kochplatte|*fritteuse|wasserkocher|*ofen',
+  ],
+  uncontrolled: [
+    '(von (selbst|allein*)|selbstständig|unkontrolliert|plötzlich) ~2 (beschleunig*|an|ein|los|angegangen|angelaufen|eingeschaltet|losgefahren|gestartet)',
+    'beschleunigte? ~1 (von|plötzlich)|(läuft|lief|dreht|heizte?) ~3 weiter|nicht (mehr )?(stoppen|ausschalten|abschalten|anhalten)',
+  ],
+  hotSubstance: [
+    '(heiß|kochend|siedend|brennend|glühend)e[rsnm]? (*wasser|öl|fett|tee|kaffee|suppe|milch|wachs|kleber|plastik|flüssigkeit|inhalt|getränk|brühe|kohlen?)|glut',
+  ],
+  glass: ['glas|*scherben|*splitter|bruchstücke'],
+  scattering: ['überall|flog*|geflogen|regnete|verteilt*|verstreut|zerplatzt'],
   discharge: [
     'geblitzt|blitzte|(ein|einen|einem) ~1 (blitz|knall|lichtbogen)|gepufft|puff|peng',
     'knallte',
@@ -199,5 +233,6 @@ export const GERMAN_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(glas|metall|plastik|draht)(stück*|teil*|spän*)|*splitter|*scherbe*',
     '(ein|einen|eine) (stein|nagel|schraube|klammer|nadel)|maden',
     'etwas (hartes|scharfes|spitzes)|fremdkörper',
+    'schimmel*|verschimmelt*|ranzig|verdorben*|verunreinig*|larven|würmer|käfer|mäusekot',
   ],
 };

@@ -6,9 +6,10 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     OWN_BODY_PART,
     '(in|on|across|to) the (eye|face|head|hand|leg|arm|foot|shin|mouth)',
     `both ${BODY_PART}|(my|his|her) (nails?|lungs?)|skin|scalp|fingers|eyes|lips`,
+    '(his|her) (bottom|bum)',
   ],
   affectedPerson: [
-    '(my|his|her|\\w+s(?<=(son|daughter|baby|child|wife|husband|toddler|old)s)) ~1 (fingers?|fingertips?|thumbs?|knuckles?|lips?|tongue|gums?|throat|eyes?|eyelids?|forehead|scalp|skin|tooth|cheeks?|chin|thighs?|shins?|ankles?|toes?|ribs?|paws?|face|hearing|eyesight|vision|breathing)',
+    '(my|his|her|\\w+s(?<=(son|daughter|baby|child|wife|husband|toddler|old)s)) ~1 (fingers?|fingertips?|thumbs?|knuckles?|lips?|tongue|gums?|throat|eyes?|eyelids?|forehead|tooth|cheeks?|chin|thighs?|shins?|ankles?|toes?|ribs?|paws?|hearing|eyesight|vision|breathing)',
     '(can not|barely|hardly) (hear|see) (properly (on|out|since|now)|out of (my|one|that))',
     '(blurry|blurred|double) vision',
     '(threw|flung|knocked|bit|pinched|whipped|trapped|catapulted|stung|winded) (me|him|her)',
@@ -16,8 +17,13 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(son|daughter|child|baby|toddler|old|yo|grandson|granddaughter|little one) ~4 (bit (one|into|off)|ate (one|some|a|the (?!lot))|drank (some|the)|licked|got (hold of|into) (the|them|it))',
     'not child ?(proof|safe|resistant)',
     `(pick*|pull*|dig*|dug|remov*|tweez*) ~6 (out of|from) ${OWN_BODY_PART}`,
+    '(my|his|her) ~1 (tonsils?|windpipe|airways?|lungs?|liver|kidneys?|bowels?|gut|bladder|spine|skull|jaw|eardrums?|retina|sinuses|nostrils?|groin|buttocks?|armpits?|artery|vein|nerve|fingernail|toenail)',
+    '(stomach|tummy|heart|skin|chest|digestive|bowel|liver|kidney) (problems?|trouble|issues?|damage|upset) ~3 (since|after|from)',
+    '(got|had|gave \\w+) a ~1 (belt|jolt|kick|buzz) (off|from) (the|it)',
   ],
-  dependant: [`${DEPENDANT}|he|she|his|her|newborn|infant|twins`],
+  dependant: [
+    `${DEPENDANT}|he|she|his|her|newborn|infant|twins|pets?|rabbit|hamster|guinea pig|budgie|parrot|horse|pony`,
+  ],
   victim: [
     `(and|while|whilst|when|as|with|onto|over|at) (my|our|the) ~2 (${DEPENDANT}|wife|husband|partner|mum|mother|dad|father)(?! ~3 (upset|sad|gutted|heartbroken|disappointed|devastated|unhappy|wants?|needs?|loves?|loved|likes?|opened|unwrapped|unpacked|tried|first|used|can not|birthday|party|asked|asking|said|says|thinks|noticed|bought|ordered|assembled|built|(put|putting) it together))`,
   ],
@@ -35,6 +41,7 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'broke out|patches|marks?|mark|peel*|flak*|raw|burn*|sting*|watering|blurr*|ringing|tight and',
     '(cut|split|sliced) open|a cut|nick|scratch*|graze*|falling out|clumps|tender',
     'reacted|buzz|bruis*|black and blue|state|mess|discolou?r*|dented',
+    'worse|worsened|acne|reddened|irritated|allergy',
   ],
   illness: [
     '(been|being|was|were|felt|feel|feeling|got|is|am) (very |really |so |quite |all |both )?(sick(?! of| and)|ill|unwell|poorly(?! \\w+(ed|de|lt))|faint|queasy|drowsy|lethargic|light ?headed|floppy)',
@@ -59,6 +66,9 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(at|to) (the|a) ~3 (clinic|surgery|infirmary|health centre|chemist|optician)',
     '(paediatrician|pediatrician|optometrist|allergist|medics?)|minor injuries',
     'out of hours (gp|service)|intensive care',
+    'dribbl*|salivat*|stagger*|trembl*|shiver*|groggy|listless|disorient*|slurr*|delirious|woozy|panting|jaundice*',
+    `not (wake|rouse) (him|her|(my|our) ${PERSON})|${DEPENDANT} ~2 (limp|collapsed|unsteady|not (eat|stand|wake))`,
+    'gasp*|hyperventilat*|(laboured|shallow|rapid) breathing',
   ],
   exposure: [
     '(after|since|whenever|every time|each time|as soon as|minutes of|hours? of|from) ~4 (us(e|ed|ing)|wear*|wore|appl*|tak(e|ing)|took|eat*|ate|drink*|drank|having|had (one|these|it)|put*|tr(y|ied|ying)|touch*|sleeping on|spray*|breath*|started|dose|tablet|capsule)',
@@ -68,7 +78,6 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(minutes|hours?) (after|later)',
   ],
   harmfulAgent: [
-    '(hot|boiling) (water|oil|fat|tea|coffee|soup|milk|wax|glue|liquid|drink|contents|food)',
     'steam|acid|scalding|sharp|razor|jagged|shards?|splinters?',
     '(broken|flying|bits? of|pieces? of) (glass|metal)',
     '(needle|pin|staple|nail|spring|wire|screw) ~2 (sticking|poking|left in|went|stuck)',
@@ -77,6 +86,7 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'blade|spike|batter* ~2 leak*|leaking batter*',
     '(got|went|splashed|spilled|sprayed|dripped|poured) (all )?(on|onto|over|in|into) (my|his|her)',
     '(hit|struck|caught|got) (me|him|her)',
+    'lodged|embedded|impaled|dug into|went (straight )?(into|through)',
   ],
   failure: [
     'broke|broken|snapped|sheared|parted|split|burst|cracked|shattered|collaps*',
@@ -85,6 +95,7 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(came|come|comes|coming|fell|pulled|popped|worked) (off|out|apart|loose|undone|away|down|open)',
     'crash*|opened (by itself|on its own)|released|seized|locked up|disintegrat*',
     'crumbled|sprang|bent|flipped|overturned|capsized|falls over|fell over',
+    '(dropped|ripped|sheared|slid) (off|out|down)|caved|crumpled|ruptured',
   ],
   fall: [
     `${PERSON} ~2 (fell|fall|landed|tumbled|went (flying|over|down|through)|(slid|slipped|rolled|tipped) (out|off)|hit the|ended up on|came crashing)`,
@@ -95,11 +106,12 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     `(right )?where ~2 ${DEPENDANT}`,
     `(showered|sprayed|covered|missed|missing|towards|past) (me|us|(my|our) ~1 ${PERSON})`,
     '(through|into) (my|his|her) (trouser*|jeans|glove|shoe|boot|sleeve|visor)',
-    'across the (room|kitchen|garden|garage)|(glass|shards) (everywhere|flying)',
+    'across the (room|kitchen|garden|garage)',
     'near miss|close call|dread to think|what could have happened',
     '(lucky|luckily|thank god|thank goodness) ~6 (home|room|awake|nearby|wearing|near|in time)',
     '(went|fell) (straight|right) (through|over|down|out)|face first|head first',
     'over the handlebars|(i|he|she) came off',
+    `where ~1 ${PERSON} ~4 (sit|sitting|sat|sleep*|slept|stand*|stood|lying|play*)`,
   ],
   entrapment: [
     'wedged|trapped|tangled|pinned',
@@ -117,12 +129,11 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'what if (it|i|he|she) had|(nobody|no one) ~2 (hurt|injured) (this time|yet)',
   ],
   unsafeCondition: [
-    '(blew|blown|shot|fired|launched|flew|flown|rocketed) (clean |right |straight )?(off|across|apart|past|at|towards)',
+    '(blew|blown|shot|fired|launched|flew|flown|rocketed) (clean |right |straight )?(off|up|out|across|apart|past|at|towards)',
     'hit the ceiling',
     '(ran|bolted|escaped|got out) ~2 (into|onto|across) ~2 (road|traffic|street)|melt',
     'shocks|shocked (me|him|her)|zap|zaps|zapped|tingle',
-    '(see|seeing|showing|exposing) the ~1 (copper|wires|wiring)',
-    '(copper|wires) ~2 visible|(casing|case|metal) is live',
+    '(casing|case|metal) is live',
     'water ~4 (into|onto|over) the ~1 (plug|socket|electrics|base)',
     '(pin|prong)s? ~6 in the (socket|wall)|boil* dry',
     '(needle|razor blade|nail|staple|shard|piece of glass|pin)s? ~2 (left|hidden|inside|sticking|poking|protruding|sewn)',
@@ -141,6 +152,7 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'holes? ~2 burned|burnt|burned',
     '(could|might|nearly|almost) ~3 (burn|burned|burnt) ~2 (house|flat|home)|not safe',
     'is ?not safe|safety (reasons|grounds)',
+    'singe|singeing|seared|blaze|inferno|fire (brigade|service)|(eaten|ate|eats) through',
   ],
   fuel: ['gas|propane|butane|petrol|fuel|ethanol|paraffin|stove|burner|regulator|canister'],
   escape: ['hiss*|leak*|smell*|escap*|seep*'],
@@ -172,6 +184,7 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'mid (ride|climb|swing|air)|(while|whilst) (i|we|he|she|in use|using|being used)',
     'under (me|my weight|him|her)|with ~2 (on|in) it',
     'was (sitting|standing|swinging|riding|lying)',
+    `(as|when|while) ~2 ${PERSON} (lean*|sat|stood|stepped|climbed|got on)`,
   ],
   electricalPart: [
     'plug|plugs|plugged|socket|pins|charger|charging|adapter|adaptor|cable|cord|flex|wires?',
@@ -189,6 +202,27 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'heat(s|ed|ing) up (so|very|a lot|badly)|burst|ruptured|vented|split open|fused',
     'welded',
   ],
+  conductor: [
+    'copper|wires|wiring|conductors?|insulation|sheath*|live (parts?|terminals?|pins?)|(mains|power) (lead|cord|cable)|flex',
+  ],
+  uncovered: [
+    'bare|expos*|visible|showing|on show|can see|worn|frayed|stripped|split|(sticking|poking|hanging) out',
+  ],
+  alarm: ['(smoke|fire|co|gas|monoxide|heat) (alarms?|detectors?|monitors?)|woke* ~3 alarm'],
+  activation: ['(went|going|goes|gone|set|sets|setting) ~3 off|trigger*|sound(ed|ing)|activated'],
+  machine: [
+    '(the|this|your|circular) saw|chainsaw|jigsaw|grinder|drill|*mower|trimmer|blender|blades?|shredder|treadmill|scooter|e ?bike|hoverboard',
+    'heater|iron|hob|fryer|straighteners|kettle|oven|electric blanket',
+  ],
+  uncontrolled: [
+    '(start*|accelerat*|sped up|speeds up|(came|comes|switch*|turn*) on) ~2 (own|itself|suddenly|without warning)|itself on',
+    '(keeps?|kept|carrie[sd] on) (running|spinning|going|heating)|not (stop|(switch|turn|shut|cut) off)',
+  ],
+  hotSubstance: [
+    '(hot|boiling|scalding|burning|molten) (water|oil|fat|tea|coffee|soup|milk|wax|glue|plastic|liquid|drink|contents|food|coals)|embers',
+  ],
+  glass: ['glass|shards|splinters|fragments|shrapnel'],
+  scattering: ['everywhere|flying|flew|rained|showered|sprayed|scattered|burst'],
   discharge: ['a ~1 (flash|pop|bang|crack and|puff of)|went (pop|bang)|popped and|flashed and'],
   powerLoss: [
     '(lights|power|electrics|electricity|sockets) ~2 (went|cut|tripped|blew)',
@@ -204,5 +238,6 @@ export const ENGLISH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(pieces?|bits?|shards?|fragments?|slivers?|lumps?|flakes?) of ~1 (glass|metal|plastic|wire|stone|bone|coating)',
     'a (stone|nail|screw|staple|needle|pin)|metal (shavings|filings)|maggots?',
     'something (hard|sharp)',
+    'mould*|mold|moldy|rancid|rotten|contaminat*|larvae|worms|droppings',
   ],
 };

@@ -5,9 +5,10 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
   bodyPart: [
     `(?!(pied|tête|dos|bras|corps) (du|de la|de l) )${BODY_PART}|aisselles|coccyx`,
     'estomac|tibia',
+    'fesses|mollets?',
   ],
   affectedPerson: [
-    '(me suis|s est|m a|m ont|lui a|mon|ma|mes|son|sa|ses|au|aux|dans (le|la|l|les)|sur (le|la|les)) ~4 (doigts?|pouce|lèvres?|langue|gencives?|palais|gorge|œil|yeux|paupières?|front|cuir chevelu|peau|dent|joues?(?<=(la|ma|sa|les) joues?)|menton|cuisses?|tibia|orteils?|visage|ouïe)',
+    '(me suis|s est|m a|m ont|lui a|mon|ma|mes|son|sa|ses|au|aux|dans (le|la|l|les)|sur (le|la|les)) ~4 (doigts?|pouce|lèvres?|langue|gencives?|palais|gorge|œil|yeux|paupières?|front|dent|joues?(?<=(la|ma|sa|les) joues?)|menton|cuisses?|tibia|orteils?|ouïe)',
     '(entends|entend) (mal|moins|plus rien) (à|de l|d une|depuis)',
     '(vois|voit) (trouble|flou|double)',
     '(m|l) a (envoyée?|jetée?|projetée?|fait tomber|mordue?|pincée?|assommée?) (au sol|par terre|à terre|en arrière|contre)',
@@ -16,8 +17,13 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(fils|fille|enfant|bébé|petite?) ~6 (mordu|croqué|léché|en a (mangé|bu))',
     `(retir*|enlev*|extraire|sorti*) ~6 de (mon|ma|son|sa) ${BODY_PART}`,
     `${RELATIVE} (est|était|est devenue?) (toute? )?rouge(?! de)`,
+    '(mon|ma|mes|son|sa|ses) (amygdales?|trachée|œsophage|bronches|poumons?|foie|reins?|intestins?|colonne|crâne|mâchoire|tympans?|rétine|narines?|fesses|aisselles?|artère|nerf)',
+    '(troubles?|problèmes?) (digestifs?|cardiaques?|respiratoires?|intestinaux|gastriques?)|(secousse|picotement) électrique',
+    `(m a|m ont|m est|lui a|lui est) ~5 (le|la|les|l|des) (${BODY_PART}|ongles?)|(me|lui) \\w+ (la|le|les) (gorge|poitrine|ventre|poumons)`,
   ],
-  dependant: [`${DEPENDANT}|nouveau né|jumeaux|bout de chou`],
+  dependant: [
+    `${DEPENDANT}|nouveau né|jumeaux|bout de chou|lapin|hamster|cochon d inde|perruche|perroquet|cheval|poney`,
+  ],
   victim: [
     `(et|pendant que|alors que|quand|lorsque|sur|vers|près de) (mon|ma|notre|le) ${RELATIVE}(?! ~5 (triste|déçue?|inconsolable|veut|voulait|voudrait|besoin|ador*|aime*|ouvert|déballé|monté|essayé|première|anniversaire|demande|dit|pense|remarqué|acheté|commandé|attend))`,
   ],
@@ -33,8 +39,9 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'écarlate|rougi|douleur*|douloureu*|(fait|ai|a|eu|très|encore|font) mal|lance',
     'fourmill*|picot*|engourdi*|suint*|croûtes?|pus|infect*|bouffie?s?|gonfl*|bosse',
     'boutons(?! (de|du|ne|sont) )|plaques|ampoules?|marques|traces rouges|pèle|pelé',
-    'à vif|brûl*|piqu*|larmoi*|pleurent|floue?|siffl*|coupure*|égratign*|griffure*|poignées de',
+    'à vif|brûl*|piqu*|larmoi*|pleurent|floue?|siffl*|bourdonn*|coupure*|égratign*|griffure*|poignées de',
     'réagi|toute? bleue?|(un|des|gros) bleus?|sale état',
+    'empiré|aggravé|acné|allergie',
   ],
   illness: [
     'malades?|patraque|barbouillée?|amorphe|abattue?',
@@ -55,6 +62,9 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'sos médecins|(à|en) (la )?clinique|maison médicale|(pharmacie|médecin) de garde',
     'pédiatre|ophtalmo*|allergologue|dermato|infirmi(er|ère)|réanimation',
     'secours(?<=les secours)',
+    'saliv(e|ait|er)|halèt*|frisson*|désorientée?|somnol*|léthargi*|apathique|jaunisse|syncope|étourdi*',
+    '(impossible de|pas à|pas pu) ~1 réveiller',
+    'respir* (mal|difficilement|à peine)|souffle (court|coupé)',
   ],
   exposure: [
     '(après|depuis|dès|chaque fois|suite à) ~5 (utilis*|usage|appli*|port(e|é|ée|ées|és|er)|prise?s?|prends|mang*|bu|bois|mise?s?|essay*|touche*|vaporis*|respir*|gélules?|comprimés?|friandises|croquettes|cure)',
@@ -63,13 +73,14 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(minutes|heures?) (après|plus tard)',
   ],
   harmfulAgent: [
-    '(eau|huile|thé|café|soupe|lait|cire|colle|liquide|contenu|boisson) (chaude?|bouillante?|brûlante?)',
     'vapeur|acide|tranchante?s?|coupante?s?|rasoir|pointue?s?|éclats?|écharde*',
     '(morceaux?|bouts?) de (verre|métal)',
     '(aiguille|clou|agrafe|ressort|vis|épingle) ~3 (dépass*|plantée?|oubliée?|enfoncée?)',
     'volé|projetée?s?|éjectée?|giclé|claqué|percuté|heurté|atterri|liquide|produit chimique',
     'corrosif|en fusion|lame|piles? ~2 (coulé|fui)|éclaboussée?|renversée? sur',
     'coulé sur|(m|l|lui) a (touché|frappé|atteint|tapé)',
+    'cinglé|fouetté|rebondi',
+    'plantée? dans|enfoncée? dans|rentrée? dans|empalée?',
   ],
   failure: [
     'cassée?s?|brisée?|rompue?|pétée?|cédé|lâché|craqué|éclaté|fendue?|effondrée?|écroulée?',
@@ -82,10 +93,11 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'chute|(couru|partie?|filé) sur la route',
     `(centimètres|cm|juste à côté) (de|du) ~1 (${RELATIVE}|tête|berceau)`,
     '(traversé|transpercé) (mon|ma) (pantalon|gant|chaussure|manche|jean)',
-    '(à travers|autre bout de) la (pièce|cuisine)|(verre|éclats) partout',
+    '(à travers|autre bout de) la (pièce|cuisine)',
     '(était|jouait|dormait) juste à côté|ose (même )?pas imaginer|de justesse|frôlé',
     '(heureusement|par chance) ~6 (maison|pièce|réveillée?|côté|à temps|lunettes|là)',
     'passée? (à travers|au travers|par dessus)|tête la première',
+    'où ~4 (assise?s?|dort|dorm*|jou(e|ait|ent|aient)|couchée?s?|allongée?s?)',
   ],
   entrapment: [
     '(coincée?s?|prise?s?|bloquée?s?) (entre|sous|derrière)|emmêlée?|entortillée?',
@@ -105,9 +117,6 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(volé|sauté|partie?) ~2 (au plafond|à travers|comme une)',
     '(couru|partie?|filé|sauvée?|échappée?) (sur|dans|vers) la (route|rue)',
     '(chargeur|prise|plastique|câble|adaptateur|il|elle|ça) fond',
-    '(voit|vois) ~1 (cuivre|fils)',
-    '(cuivre|fils électriques) ~2 (visibles?|sortent|apparaît)',
-    'gaine ~4 (ouverte|fendue|coupée|déchirée)',
     'eau ~5 (dans|sur) (la prise|le socle|la multiprise)|restée? ~1 dans la prise',
     '(coup de|pris le|prend le) (jus|courant)|coups de jus',
     '(aiguille|épingle|lame de rasoir|clou|agrafe|tesson)s? ~2 (dans|oubliée?|cachée?|dépass*|à l intérieur)',
@@ -121,6 +130,7 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'dent ~1 (cassée|ébréchée|fêlée)|tête sous l eau|bu la tasse',
     '(sens|sent|senti|ressens|ressenti) ~2 (courant|électricité|jus)|brûlée?s?',
     '(pas|plus) (sûr|sûre|sécurisée?) pour|raisons? de sécurité|(le|du|un) sinistre',
+    'consumée?s?|brasier|a (rongé|attaqué) (mes|mon|ma)',
   ],
   fuel: ['gaz|propane|butane|essence|carburant|éthanol|réchaud|brûleur|détendeur|bonbonne'],
   escape: ['siffl*|fuit|fuite|sent|sentait|odeur|échappe'],
@@ -151,6 +161,7 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     'en (descente|roulant|pédalant|montant|m asseyant)|pendant (que|l)',
     'sous (moi|mon poids|son poids)|en pleine? (utilisation|séance|exercice)',
     'était (assise? )?(dessus|dedans|dessous)',
+    '(s est|me suis|en s|en m) (appuy*|assise?|asseyant|adoss*)',
   ],
   electricalPart: [
     '(la|une|ma) prise|multiprise|fiche|broches|branch*|chargeur|en charge|recharge',
@@ -164,11 +175,32 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(devient|devenue?|est|était) ~2 (chaude?|bouillante?)|âcre|drôle d odeur',
     'odeur (bizarre|étrange|suspecte|de plastique chaud)|siffl*|doublé de volume',
     '(sent|sente|sentait) le (plastique|caoutchouc)|grésill*|crépit*|incandescente?',
-    'chauffé|(toute?|complètement) noire?|commencé à sentir|chauffe|éclaté|pété',
+    '(toute?|complètement) noire?|commencé à sentir|chauffe(?! plus)|éclaté|pété',
     'soudée?s?|par la chaleur',
   ],
+  conductor: [
+    'cuivre|(les|des) fils|fils électriques|gaine|isolant|conducteurs|sous tension|(cordon|câble) (d alimentation|secteur)',
+  ],
+  uncovered: [
+    'à nu|dénud*|visibles?|appar*|voit|vois|sortent|dépass*|ouverte?|fendue?|coupée?|déchirée?|usée?|à l air',
+  ],
+  alarm: ['(alarme|détecteur|avertisseur) (de |d )?(incendie|fumée|gaz|co|monoxyde)'],
+  activation: ['sonné|sonner|déclench*|retenti|réveill*'],
+  machine: [
+    'scie|tronçonneuse|meuleuse|disqueuse|perceuse|tondeuse|taille haie|mixeur|broyeur|tapis de course|trottinette|vélo électrique|hoverboard',
+    'radiateur|chauffage|fer|lisseur|plaque|friteuse|bouilloire|four',
+  ],
+  uncontrolled: [
+    '(démarr*|accélér*|allum*|en (marche|route)|emball*) ~1 (toute? seule?|d un coup|sans prévenir|brusquement)',
+    'continu* (de|à) (tourner|chauffer|rouler)|impossible de l (arrêter|éteindre)|ne s (arrête|éteint) (pas|plus)',
+  ],
+  hotSubstance: [
+    '(eau|huile|graisse|thé|café|soupe|lait|cire|colle|liquide|contenu|boisson) (chaude?|bouillante?|brûlante?)|braises',
+  ],
+  glass: ['verre|éclats|tessons|débris'],
+  scattering: ['partout|volé|plein (le|la|les)|éparpillée?s?|projetée?s?|éclaté'],
   discharge: [
-    'un ~1 (éclair|flash|clac|claquement|boum|pop|arc)|fait (boum|pop|paf|pschitt)',
+    '(un|gros) ~1 (éclair|flash|clac|claquement|boum|pop|arc)|fait (boum|pop|paf|pschitt)',
     '(gros|grand|un) (boum|bang|pet|bruit sec)',
   ],
   powerLoss: [
@@ -185,5 +217,6 @@ export const FRENCH_CIRCUMSTANCE_PATTERNS: CircumstancePatterns = {
     '(morceaux?|bouts?|éclats?|fragments?|débris|copeaux) (de|d) (verre|métal|plastique|fil|fer|os)',
     '(un|une) (caillou|clou|vis|agrafe|aiguille)|asticots?',
     'quelque chose de (dur|coupant)|corps étranger',
+    'moisi*|rance|avariée?s?|pourrie?s?|contamin*|larves|crottes',
   ],
 };

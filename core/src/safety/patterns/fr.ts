@@ -96,7 +96,7 @@ export const FRENCH_SAFETY_PATTERNS: SafetyPatterns = {
     '(après|depuis|dès) ~4 (utilis*|appli*|port*|prise|minutes)',
   ],
   harmless: [
-    '(détecteurs?|alarmes?) (de |d )?(fumée|incendie|monoxyde)(?! ~3 déclench*)',
+    '(détecteurs?|alarmes?) (de |d )?(fumée|incendie|monoxyde)(?! ~3 (déclench*|sonn*|retenti))',
     '(verres?|gris|saumon|paprika|noir|goût) fumée?s?|fumée de cigarette',
     '(chocolats?|bougies?|savons?|bonbons|baume|beurre|glaçons|crème) ~4 (fondue?s?|fondre)',
     'arrivée?s? ~1 fondue?s?|(à|pour|une|la) fondue|faire fondre',
