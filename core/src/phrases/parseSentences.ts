@@ -39,7 +39,9 @@ function parseSentence(
     });
     normalizedText += normalizeToken(token.slice(0, MAX_WORD_LENGTH));
   }
-  return { ...range, normalizedText, words, isQuestion: text.includes('?') };
+  // In V8, a slice of a two-byte string stays two-byte, for which each expression compiles again.
+  const oneByteText = normalizedText.split('').join('');
+  return { ...range, normalizedText: oneByteText, words, isQuestion: text.includes('?') };
 }
 
 export function parseSentences(

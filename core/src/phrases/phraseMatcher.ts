@@ -35,13 +35,18 @@ const QUESTION_PATTERNS: Record<Language, RegExp> = {
   fr: /^est ce\b|\b(?:est|sont|peut|\w+ t) (?:il|elle)s?\b/,
 };
 
+/** For a subject of 1,000 characters, V8 compiles to machine code without building bytecode first. */
+const WARM_UP_TEXT = ' '.repeat(1000);
+
 function compilePatterns(patterns: string[], language: Language): RegExp {
   const source = foldSpelling(patterns.join('|'), language)
     .replace(/\((?!\?)/g, '(?:')
     .replace(/\*/g, '[a-z]*')
     .replace(/~(\d+) /g, '(?:[^\\s,]+ ){0,$1}?')
     .replace(/ /g, '[ ,]');
-  return new RegExp(`\\b(?:${source})\\b`, 'g');
+  const expression = new RegExp(`\\b(?:${source})\\b`, 'g');
+  WARM_UP_TEXT.search(expression);
+  return expression;
 }
 
 function createPhraseMatcher<Name extends string>(

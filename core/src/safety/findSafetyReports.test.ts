@@ -4,6 +4,8 @@ import { findSafetyReports } from '.';
 it.each([
   ['Nice colour, but I cut my finger on the rim.', 'injury', 'cut my finger'],
   ['Ich habe davon Ausschlag bekommen.', 'allergy', 'Ausschlag'],
+  ['Es hat auf der Haut gebrannt.', 'allergy', 'gebrannt'],
+  ['Das Netzteil hat gebrannt.', 'fire', 'gebrannt'],
   ['Le chargeur a pris feu.', 'fire', 'pris feu'],
   ['My son choked on it.', 'choking', 'choked'],
 ])('reports "%s" as %s', (text, hazard, expectedQuote) => {

@@ -9,6 +9,9 @@ const WOUNDED =
   '(geschnitten|aufgeschnitten|aufgeschlitzt|gestochen|verbrannt|verbrennt|verbrenne|eingeklemmt|geklemmt|gequetscht|aufgeschürft|geritzt|aufgeritzt|geprellt|verstaucht|weh ?getan)';
 const SYMPTOM =
   '(ausschlag|ausschläge*|hautausschl*|pusteln|quaddeln|nesselsucht|juckreiz|juckt|jucken|juckte*|juckend*|gejuckt|schwellung*|geschwollen*|angeschwollen*|zugeschwollen*|schwoll*|schwillt|rötung*|hautrötung*|gerötet*|reizung*|hautreizung*|hautirritation*|entzündung*|entzündet*|bläschen|ekzem*)';
+/** Means "stung" near a word of `SKIN_CONTEXT`, and otherwise "was on fire". */
+const BURNED = '(gebrannt|brannte|zu brennen)';
+const SKIN_CONTEXT = '(haut|kopfhaut|gesicht|augen?|creme|salbe|auftragen)';
 const ELECTRICAL_PART = '(akku*|batterie*|powerbank|netzteil|ladegerät|stecker|steckdose|*kabel)';
 
 export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
@@ -67,11 +70,13 @@ export const GERMAN_SAFETY_PATTERNS: SafetyPatterns = {
     '(keine|kaum|schlecht|schwer) (noch )?luft (mehr )?(bekommen|gekriegt)',
     '(bekam|bekomme|bekommt|kriegt|kriege) ~4 (keine|kaum|schlecht|schwer) (noch )?luft',
     '(kaum|nicht|schwer) (mehr |noch )?atmen',
+    `${BURNED}((?<=${SKIN_CONTEXT} ~8 ${BURNED})|(?= ~6 ${SKIN_CONTEXT}\\b))`,
   ],
   fire: [
     'feuer|feuerwehr|flammen|stichflamme|brand|(wohnungs|kabel|schwel|zimmer)brand',
-    'brand(geruch|fleck*|loch|spur*|gefahr|gefährlich|schaden)|gebrannt|abgebrannt',
-    'brannte|zu brennen|rauch|raucht|rauchte|rauchen|geraucht|rauchentwicklung|rauchwolke|qualm*',
+    'brand(geruch|fleck*|loch|spur*|gefahr|gefährlich|schaden)|abgebrannt',
+    `${BURNED}(?<!${SKIN_CONTEXT} ~8 ${BURNED})(?! ~6 ${SKIN_CONTEXT}\\b)`,
+    'rauch|raucht|rauchte|rauchen|geraucht|rauchentwicklung|rauchwolke|qualm*',
     'gequalmt|funken|funkt|funkte|gefunkt|funkenflug|geschmolzen*|angeschmolzen*|schmilzt|schmolz',
     'schmelzen|verschmort*|geschmort|durchgeschmort|angeschmort*|schmort*|schmorgeruch|verkohlt*',
     'angesengt|versengt|sengfleck*|sengspur*|entzündete sich',
