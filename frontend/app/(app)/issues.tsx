@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, EmptyState, Row } from '../../src/components/common';
 import { ListScreen } from '../../src/components/layout';
-import { getPagingProps } from '../../src/components/seller/getPagingProps';
+import { getPagingProps } from '../../src/components/layout/getPagingProps';
 import { IssueCard } from '../../src/components/seller/IssueCard';
 import { MarketplaceFilter } from '../../src/components/seller/MarketplaceFilter';
 import { SellerListStatus } from '../../src/components/seller/SellerListStatus';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Row } from '../../src/components/common';
 import { ListScreen } from '../../src/components/layout';
 import { EmptyProductList } from '../../src/components/seller/EmptyProductList';
-import { getPagingProps } from '../../src/components/seller/getPagingProps';
+import { getPagingProps } from '../../src/components/layout/getPagingProps';
 import { ProductCard, ProvisionalMark } from '../../src/components/seller/ProductCard';
 import { FindingFilter, ProductSearch } from '../../src/components/seller/ProductFilters';
 import { useMarketplaceParameter } from '../../src/hooks/seller/useMarketplaceParameter';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, EmptyState, QueryView } from '../../src/components/common';
 import { ListScreen } from '../../src/components/layout';
-import { getPagingProps } from '../../src/components/seller/getPagingProps';
+import { getPagingProps } from '../../src/components/layout/getPagingProps';
 import { ToolResultRow } from '../../src/components/tools/ToolResultRow';
 import { useNowMs } from '../../src/hooks/common/useNowMs';
 import { useToolResults } from '../../src/hooks/tools/useToolResults';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { PALETTES, type Palette } from './palette';
 
-export type { ColorName, Palette, Tone } from './palette';
+export type { ColorName, Tone } from './palette';
 export * from './tokens';
 
 export function useColors(): Palette {

@@ -7,7 +7,7 @@ import { createFakeVoice } from './voice';
 
 export const TEST_USER = { uid: 'user-a', email: 'a@example.com', hasPlatformSignIn: false };
 
-export function createFakeAuthentication(initialUser) {
+function createFakeAuthentication(initialUser) {
   let notifyListener;
   const signInAs = async (email) =>
     notifyListener({ uid: email.split('@')[0], email, hasPlatformSignIn: false });

@@ -4,7 +4,7 @@ import { CheckForm } from '../../../src/components/checks/CheckForm';
 import { CheckedProductRow, PendingCheckRow } from '../../../src/components/checks/HistoryRows';
 import { EmptyState, QueryView, SectionHeader } from '../../../src/components/common';
 import { ListScreen } from '../../../src/components/layout';
-import { getPagingProps } from '../../../src/components/seller/getPagingProps';
+import { getPagingProps } from '../../../src/components/layout/getPagingProps';
 import { useCheckHistory } from '../../../src/hooks/checks/useCheckHistory';
 
 export default function CheckRoute(): ReactNode {

@@ -10,8 +10,9 @@ import {
   SwipeableAlertCard,
 } from '../../../src/components/alerts/SwipeableAlertCard';
 import { IconButton, QueryView } from '../../../src/components/common';
+import { WORDMARK } from '../../../src/components/common/BrandMark';
 import { ListScreen } from '../../../src/components/layout';
-import { getPagingProps } from '../../../src/components/seller/getPagingProps';
+import { getPagingProps } from '../../../src/components/layout/getPagingProps';
 import { HomeDashboard } from '../../../src/components/seller/HomeDashboard';
 import { useExitingAlerts } from '../../../src/hooks/alerts/useExitingAlerts';
 import { useFilteredAlerts } from '../../../src/hooks/alerts/useFilteredAlerts';
@@ -33,7 +34,7 @@ export default function HomeRoute(): ReactNode {
   return (
     <ListScreen
       isTab
-      title="shelfgrade"
+      title={WORDMARK}
       titleColor="primary"
       headerActions={
         <IconButton

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { HandledAlertCard } from '../../../src/components/alerts/HandledAlertCard';
 import { EmptyState, QueryView } from '../../../src/components/common';
 import { ListScreen } from '../../../src/components/layout';
-import { getPagingProps } from '../../../src/components/seller/getPagingProps';
+import { getPagingProps } from '../../../src/components/layout/getPagingProps';
 import { useAlerts } from '../../../src/hooks/alerts/useAlerts';
 import { goBack } from '../../../src/utils/goBack';
 

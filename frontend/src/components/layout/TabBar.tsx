@@ -8,7 +8,7 @@ import { createStyles, shadow, spacing } from '../../theme';
 import { AppText, Icon, Touchable } from '../common';
 
 /** Without the bottom inset. */
-export const TAB_BAR_HEIGHT = 60;
+const TAB_BAR_HEIGHT = 60;
 
 const TABS = [
   { name: 'index', icon: 'home' },

@@ -15,7 +15,7 @@ import { useTopicText } from '../../hooks/reviews/useTopicText';
 import { spacing } from '../../theme';
 import { Button, ChipGroup, EmptyState, QueryView, Row } from '../common';
 import { ListScreen } from '../layout';
-import { getPagingProps } from '../seller/getPagingProps';
+import { getPagingProps } from '../layout/getPagingProps';
 import { ReviewCard } from './ReviewCard';
 
 const ALL_STARS = '0';

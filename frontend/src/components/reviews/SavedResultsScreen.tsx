@@ -5,7 +5,7 @@ import { useNowMs } from '../../hooks/common/useNowMs';
 import { useToolResults } from '../../hooks/tools/useToolResults';
 import { EmptyState, QueryView, RowGroup, SectionHeader } from '../common';
 import { ListScreen } from '../layout';
-import { getPagingProps } from '../seller/getPagingProps';
+import { getPagingProps } from '../layout/getPagingProps';
 import { ToolResultRow } from '../tools/ToolResultRow';
 
 const SAVED_KINDS: JobKind[] = ['reviewAnalysis', 'reviewTopics'];

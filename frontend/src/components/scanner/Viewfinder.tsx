@@ -1,3 +1,4 @@
+import { BlurView } from 'expo-blur';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,9 @@ import { useServices } from '../../context/ServicesContext';
 import { useLockStore } from '../../store/lockStore';
 import { createStyles, radius, spacing } from '../../theme';
 import { AppText, IconButton, Notice } from '../common';
+
+/** Android draws the tint without blur, so full intensity keeps white text legible over any image. */
+const OVERLAY_BLUR = { tint: 'dark', intensity: 100 } as const;
 
 interface ViewfinderProps {
   /** False while the permission prompt is open. */
@@ -44,19 +48,19 @@ export function Viewfinder({
         <CameraPreview isTorchOn={isTorchOn} onScan={onScan} onError={() => setHasFailed(true)} />
       )}
       <View style={styles.frame} />
-      <View style={[styles.overlay, styles.instruction]}>
+      <BlurView {...OVERLAY_BLUR} style={[styles.overlay, styles.instruction]}>
         <AppText variant="chip" color="onBrand" align="center">
           {t('market.scanner.instruction')}
         </AppText>
-      </View>
-      <View style={[styles.overlay, styles.torch]}>
+      </BlurView>
+      <BlurView {...OVERLAY_BLUR} style={[styles.overlay, styles.torch]}>
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
           color="onBrand"
           label={t(isTorchOn ? 'market.scanner.torchOff' : 'market.scanner.torchOn')}
           onPress={onToggleTorch}
         />
-      </View>
+      </BlurView>
     </View>
   );
 }
@@ -78,7 +82,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.onBrand,
     pointerEvents: 'none',
   },
-  overlay: { position: 'absolute', borderRadius: radius.sheet, backgroundColor: colors.brandEnd },
+  overlay: { position: 'absolute', borderRadius: radius.sheet, overflow: 'hidden' },
   instruction: {
     bottom: spacing.lg,
     maxWidth: '90%',

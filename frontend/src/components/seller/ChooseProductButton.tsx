@@ -7,7 +7,7 @@ import { useProductList } from '../../hooks/seller/useProductList';
 import { useSellerMarketplaces } from '../../hooks/seller/useSellerLink';
 import { Button, Dialog } from '../common';
 import { EmptyProductList } from './EmptyProductList';
-import { getPagingProps } from './getPagingProps';
+import { getPagingProps } from '../layout/getPagingProps';
 import { ProductCard } from './ProductCard';
 import { ProductSearch } from './ProductFilters';
 
