@@ -17,6 +17,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'tests/acceptance' },
     { name: 'screenshots', testDir: 'tests/screenshots', timeout: 400_000 },
+    { name: 'timings', testDir: 'tests/timings', timeout: 600_000 },
   ],
   use: {
     baseURL: urls.app,
