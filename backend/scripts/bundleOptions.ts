@@ -11,6 +11,8 @@ export const EXTERNAL_PACKAGES = [
   'openai',
   'read-excel-file',
   'sharp',
+  // openai/helpers/zod imports it as an optional peer dependency, which npm does not install.
+  'zod',
 ];
 
 export function getBundleOptions(entryPath: string, outputPath: string): BuildOptions {
