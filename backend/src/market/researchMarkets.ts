@@ -27,10 +27,9 @@ async function searchMarket(
   { marketplace, searchTerm }: MarketQuery,
 ): Promise<MarketSearch> {
   try {
-    // Amazon reads a comma as the separator of several keywords.
     const page = await searchCatalogItems(amazon, access, {
       marketplace,
-      keywords: searchTerm.replaceAll(',', ' '),
+      keywords: searchTerm,
     });
     return { marketplace, searchTerm, items: selectComparables(page.items) };
   } catch (error) {

@@ -149,3 +149,11 @@ describe('toCatalogItem', () => {
     });
   });
 });
+
+it('sends a term with a decimal comma as one keyword', async () => {
+  await searchCatalogItems(amazon, access, { marketplace: 'DE', keywords: 'flasche 1,5 l' });
+
+  expect(new URL(backend.standIn.requests.at(-1).url).searchParams.get('keywords')).toBe(
+    'flasche 1 5 l',
+  );
+});

@@ -71,9 +71,10 @@ export async function searchCatalogItems(
   search: CatalogSearch,
 ): Promise<CatalogPage> {
   const { marketplace, pageToken, includedData = ALL_INCLUDED_DATA } = search;
+  // Amazon reads a comma, as in "1,5 l", as the separator of several keywords.
   const criteria =
     'keywords' in search
-      ? { keywords: search.keywords }
+      ? { keywords: search.keywords.replaceAll(',', ' ') }
       : { identifiers: search.identifiers, identifiersType: search.identifiersType };
   const response = await amazon.callOperation(access, {
     operation: SEARCH_CATALOG_ITEMS,
