@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { setUpTestBackend } from '../../../dev/testing/setUpTestBackend';
+import { getUserCollection } from '../account/userStore';
 import { getUsageReference } from '../api/quotas';
+import { TEXT_TRIGGER_COLLECTION } from './jobStore';
 
 const backend = await setUpTestBackend();
 const NOON_MS = Date.parse('2027-01-07T12:00Z');
@@ -81,6 +83,15 @@ it('refuses an input that does not fit a document', async () => {
   await expect(
     api.createJob(createRequest({ bullets: Array(30).fill('€'.repeat(20_000)) })),
   ).rejects.toThrow('inputTooLarge');
+});
+
+it('keeps the input out of the document that triggers the worker', async () => {
+  const { api, context } = await backend.createUser();
+
+  await api.createJob(createRequest());
+
+  const { docs } = await getUserCollection(context, TEXT_TRIGGER_COLLECTION).get();
+  expect(docs.map((snapshot) => Object.keys(snapshot.data()))).toEqual([['expiresAt']]);
 });
 
 it('pages through jobs that were created in the same millisecond', async () => {

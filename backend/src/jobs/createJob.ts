@@ -6,7 +6,13 @@ import { runUserTransaction } from '../account/userStore';
 import { getUsageReference, parseDailyUsage } from '../api/quotas';
 import type { UserContext } from '../dependencies';
 import type { JobHandler } from './defineJobHandler';
-import { getInputReference, getJobCollection, parseJob, serializePayload } from './jobStore';
+import {
+  getInputReference,
+  getJobCollection,
+  getTriggerReference,
+  parseJob,
+  serializePayload,
+} from './jobStore';
 
 const MAX_SUBJECT_LENGTH = 120;
 
@@ -61,6 +67,9 @@ export function createJob(
     transaction.set(usageReference, { ...usage, count: usage.count + 1 });
     transaction.create(jobReference, { ...job, expiresAt });
     transaction.create(getInputReference(context, job), { json, expiresAt });
+    transaction.create(getTriggerReference(context, job), {
+      expiresAt: new Date(nowMs + JOB_TIMEOUT_MS),
+    });
     return job;
   });
 }

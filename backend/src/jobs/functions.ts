@@ -1,7 +1,7 @@
 import { JOB_TIMEOUT_MS } from '@shelfgrade/core/jobs';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import type { FunctionEnvironment } from '../functionEnvironment';
-import { IMAGE_INPUT_COLLECTION, TEXT_INPUT_COLLECTION } from './jobStore';
+import { IMAGE_TRIGGER_COLLECTION, TEXT_TRIGGER_COLLECTION } from './jobStore';
 import { runJob } from './runJob';
 
 export function createJobFunctions({
@@ -14,9 +14,10 @@ export function createJobFunctions({
   return {
     runTextJob: onDocumentCreated(
       {
-        document: `users/{uid}/${TEXT_INPUT_COLLECTION}/{jobId}`,
+        document: `users/{uid}/${TEXT_TRIGGER_COLLECTION}/{jobId}`,
         timeoutSeconds,
-        memory: '1GiB',
+        // One analysis of a 5 MB review file takes about 500 MB.
+        memory: '2GiB',
         concurrency: 8,
         maxInstances: 20,
       },
@@ -24,7 +25,7 @@ export function createJobFunctions({
     ),
     runImageJob: onDocumentCreated(
       {
-        document: `users/{uid}/${IMAGE_INPUT_COLLECTION}/{jobId}`,
+        document: `users/{uid}/${IMAGE_TRIGGER_COLLECTION}/{jobId}`,
         timeoutSeconds,
         memory: '2GiB',
         concurrency: 1,

@@ -22,19 +22,26 @@ import type { UserContext } from '../dependencies';
 const MAX_PAYLOAD_BYTES = 1_000_000;
 const IMAGE_JOB_KINDS: JobKind[] = ['imageStudio', 'photoListing'];
 
-/** Each worker is triggered by its own input collection. */
-export const TEXT_INPUT_COLLECTION = 'textJobInputs';
-export const IMAGE_INPUT_COLLECTION = 'imageJobInputs';
+/**
+ * Each worker is triggered by its own collection of small documents. An input cannot be the trigger:
+ * the event holds the document, and Eventarc delivers none above 512 KB.
+ */
+export const TEXT_TRIGGER_COLLECTION = 'textJobTriggers';
+export const IMAGE_TRIGGER_COLLECTION = 'imageJobTriggers';
 
 export function getJobCollection(context: UserContext): CollectionReference {
   return getUserCollection(context, 'jobs');
 }
 
-export function getInputReference(context: UserContext, job: Job): DocumentReference {
+export function getTriggerReference(context: UserContext, job: Job): DocumentReference {
   const collectionId = IMAGE_JOB_KINDS.includes(job.kind)
-    ? IMAGE_INPUT_COLLECTION
-    : TEXT_INPUT_COLLECTION;
+    ? IMAGE_TRIGGER_COLLECTION
+    : TEXT_TRIGGER_COLLECTION;
   return getUserCollection(context, collectionId).doc(job.id);
+}
+
+export function getInputReference(context: UserContext, job: Job): DocumentReference {
+  return getUserCollection(context, 'jobInputs').doc(job.id);
 }
 
 export function getOutputReference(context: UserContext, jobId: string): DocumentReference {
@@ -117,6 +124,7 @@ export async function listJobs(
 
 export function deleteJob(context: UserContext, transaction: Transaction, job: Job): void {
   transaction.delete(getJobCollection(context).doc(job.id));
+  transaction.delete(getTriggerReference(context, job));
   transaction.delete(getInputReference(context, job));
   transaction.delete(getOutputReference(context, job.id));
   deleteJobAlert(context, transaction, job.id);
