@@ -1,11 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import * as logger from 'firebase-functions/logger';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { AI_OUTPUTS } from '../../../../dev/mock-server/ai/aiOutputs';
 import { setUpTestBackend } from '../../../../dev/testing/setUpTestBackend';
 import { createAiClient } from './aiClient';
 import { parseChatReply } from './chat';
+
+vi.mock('firebase-functions/logger');
 
 const { standIn, dependencies } = await setUpTestBackend();
 const AI_UNAVAILABLE = { failure: { code: 'aiUnavailable' } };
@@ -28,14 +31,24 @@ const chatRequest = {
 };
 const recording = Buffer.from('transcript:%20Wo%20fange%20ich%20an%3F%20');
 
-function createClientWithShortTimeout(baseUrl) {
+function createClient(baseUrl, timeoutMs = 100) {
   return createAiClient({
     baseUrl,
     apiKey: 'key',
     textModel: 'text',
     transcriptionModel: 'speech',
-    timeoutMs: 100,
+    timeoutMs,
   });
+}
+
+/** Returns the URL of a server that gives every request the same response. */
+async function serveResponse(status, headers, body) {
+  const server = createServer((_request, response) =>
+    response.writeHead(status, headers).end(JSON.stringify(body)),
+  );
+  onTestFinished(() => void server.close());
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return `http://127.0.0.1:${server.address().port}`;
 }
 
 it('sends data and images, and returns the structured output', async () => {
@@ -83,15 +96,35 @@ it("ends a stalled chat when the caller's signal aborts", async () => {
 });
 
 it('does not wait for a Retry-After that exceeds timeoutMs', async () => {
-  const server = createServer((_request, response) =>
-    response.writeHead(429, { 'retry-after': '3600' }).end(),
-  );
-  onTestFinished(() => void server.close());
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const client = createClientWithShortTimeout(`http://127.0.0.1:${server.address().port}`);
+  const client = createClient(await serveResponse(429, { 'retry-after': '3600' }));
 
   await expect(client.completeChat(chatRequest)).rejects.toMatchObject(AI_UNAVAILABLE);
 });
+
+it.each([
+  [
+    400,
+    { error: { message: 'Invalid input: Flasche', code: 'invalid_value', param: 'messages' } },
+    'status 400, code invalid_value, param messages',
+  ],
+  [
+    200,
+    { choices: [{ message: { content: 'Frau Weber, Ihre Flasche' } }] },
+    'the output is not JSON',
+  ],
+])(
+  "logs none of the users' text in a response with status %i",
+  async (status, body, expectedCause) => {
+    const client = createClient(
+      await serveResponse(status, { 'content-type': 'application/json' }, body),
+      30_000,
+    );
+
+    await expect(client.generateObject(objectRequest)).rejects.toMatchObject(AI_UNAVAILABLE);
+
+    expect(logger.error).toHaveBeenLastCalledWith(`AI task echo failed: ${expectedCause}`);
+  },
+);
 
 it('returns the trimmed transcript of a recording', async () => {
   expect(await dependencies.ai.transcribeAudio(recording, 'de')).toBe('Wo fange ich an?');
@@ -122,7 +155,7 @@ describe.each([
 
   it('throws aiUnavailable when the endpoint stalls past timeoutMs', async () => {
     standIn.faults.push({ service: 'ai', mode: 'stall' });
-    const client = createClientWithShortTimeout(`${standIn.url}/ai/v1`);
+    const client = createClient(`${standIn.url}/ai/v1`);
 
     await expect(callMethod(client)).rejects.toMatchObject(AI_UNAVAILABLE);
   });

@@ -49,6 +49,15 @@ async function rejectOnAbort(signal: AbortSignal): Promise<never> {
   throw signal.reason;
 }
 
+/** Omits the messages that can quote a buyer: an endpoint's echo of the request, and JSON.parse's of the output. */
+async function describeError(error: unknown): Promise<string> {
+  const { APIError } = await import('openai');
+  if (error instanceof APIError && error.status !== undefined) {
+    return `status ${error.status}, code ${error.code}, param ${error.param}`;
+  }
+  return error instanceof SyntaxError ? 'the output is not JSON' : String(error);
+}
+
 export function createAiClient(options: AiClientOptions): AiClient {
   // The client falls back to OpenAI's own service when baseURL is empty.
   const baseURL = z.url().parse(options.baseUrl);
@@ -67,7 +76,7 @@ export function createAiClient(options: AiClientOptions): AiClient {
       // The client ignores `signal` while it waits for a 429's Retry-After, however long that is.
       return await Promise.race([sendRequest(client, { signal }), rejectOnAbort(signal)]);
     } catch (error) {
-      logger.error(`AI task ${task} failed: ${String(error)}`);
+      logger.error(`AI task ${task} failed: ${await describeError(error)}`);
       throw new AppError('aiUnavailable', undefined, { cause: error });
     } finally {
       clearTimeout(timer);
