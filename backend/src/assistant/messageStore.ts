@@ -6,7 +6,8 @@ import { getUserCollection, runUserTransaction } from '../account/userStore';
 import type { UserContext } from '../dependencies';
 import { writeProposal, type StoredProposal } from '../proposals/proposalStore';
 
-const DELETE_BATCH_SIZE = 400;
+/** Deleted documents count towards a transaction's 10 MiB, and a question has up to 60 KB. */
+const DELETE_BATCH_SIZE = 100;
 
 export interface ChatTurn {
   question: ChatMessage;

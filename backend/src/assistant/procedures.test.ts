@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { askAssistant } from '../../../dev/seed/seedAssistant';
 import { setUpTestBackend } from '../../../dev/testing/setUpTestBackend';
+import {
+  MAX_TRANSACTION_BYTES,
+  measureLargestTransaction,
+} from '../../../tests/support/measureLargestTransaction';
 import { getUserReference } from '../account/userStore';
 import { storeTurn } from './messageStore';
 
@@ -93,6 +97,19 @@ describe('the thread', () => {
     expect(docs.map((message) => message.get('expiresAt').toDate())).toEqual(
       Array(2).fill(new Date('2027-01-31T00:00Z')),
     );
+  });
+
+  it('is cleared of the longest messages in transactions that Firestore accepts', async () => {
+    const { api, context } = await backend.createUser();
+    const messages = getUserReference(context).collection('messages');
+    await Promise.all(
+      Array.from({ length: 180 }, () => messages.add({ text: '€'.repeat(20_000) })),
+    );
+
+    const byteCount = await measureLargestTransaction(context.firestore, () => api.clearChat());
+
+    expect(byteCount).toBeLessThan(MAX_TRANSACTION_BYTES);
+    expect((await messages.get()).size).toBe(0);
   });
 
   it('is cleared with its drafts, and the goals stay', async () => {

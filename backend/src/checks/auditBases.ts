@@ -5,8 +5,7 @@ import {
   type AuditBasis,
 } from '@shelfgrade/core/checks';
 import type { Listing } from '@shelfgrade/core/listing';
-import type { Marketplace } from '@shelfgrade/core/marketplaces';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getUserCollection, runUserTransaction } from '../account/userStore';
 import type { UserContext } from '../dependencies';
@@ -38,11 +37,16 @@ export async function findStoredBasis(
 
 export function storeBasis(context: UserContext, basis: StoredBasis): Promise<void> {
   return runUserTransaction(context, (transaction) => {
-    transaction.set(getBasisReference(context, basis), {
-      ...basis,
-      marketplace: basis.listing.marketplace,
-    });
+    transaction.set(getBasisReference(context, basis), basis);
   });
+}
+
+export function deleteBasis(
+  context: UserContext,
+  transaction: Transaction,
+  productKey: string,
+): void {
+  transaction.delete(getUserCollection(context, COLLECTION_ID).doc(productKey));
 }
 
 /** Deletes the bases that hold nothing typed in. Those of a linked account list its products. */
@@ -55,14 +59,15 @@ export async function deleteBasesWithoutAdditions(context: UserContext): Promise
   await Promise.all([...snapshots.map(({ ref }) => writer.delete(ref)), writer.close()]);
 }
 
-/** Returns the basis of each checked product of `marketplace`, by ASIN. */
+/** Returns the basis of each of `products` that was checked, by ASIN. They must share a marketplace. */
 export async function readAuditBases(
   context: UserContext,
-  marketplace: Marketplace,
+  products: { listing: Listing; asin: string }[],
 ): Promise<Map<string, AuditBasis>> {
-  const { docs } = await getUserCollection(context, COLLECTION_ID)
-    .where('marketplace', '==', marketplace)
-    .get();
-  const bases = docs.map((snapshot) => storedBasisSchema.parse(snapshot.data()));
+  const references = products.map((product) => getBasisReference(context, product));
+  const snapshots = references.length > 0 ? await context.firestore.getAll(...references) : [];
+  const bases = snapshots.flatMap(
+    (snapshot) => storedBasisSchema.optional().parse(snapshot.data()) ?? [],
+  );
   return new Map(bases.map((basis) => [basis.asin, basis]));
 }

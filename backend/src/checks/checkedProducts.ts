@@ -9,6 +9,10 @@ import type { CollectionReference, Transaction } from 'firebase-admin/firestore'
 import { getUserCollection, runUserTransaction } from '../account/userStore';
 import type { UserContext } from '../dependencies';
 import { deleteJob, getJobCollection, parseJob } from '../jobs/jobStore';
+import { deleteBasis } from './auditBases';
+
+/** Deleted documents count towards a transaction's 10 MiB, and a check has up to 2 MB. */
+const DELETE_BATCH_SIZE = 4;
 
 type ProductCursor = Pick<CheckedProduct, 'checkedAtMs' | 'productKey'>;
 
@@ -65,24 +69,50 @@ export function writeCheck(
   transaction.set(getEntryCollection(context, product.productKey).doc(entry.jobId), entry);
 }
 
-/** Removes a product from the history, with each of its checks. */
-export function deleteCheckedProduct(context: UserContext, productKey: string): Promise<void> {
-  return runUserTransaction(context, async (transaction) => {
-    const entries = await transaction.get(getEntryCollection(context, productKey).select());
-    if (entries.empty) {
-      throw new AppError('notFound');
-    }
-    const jobSnapshots = await transaction.getAll(
-      ...entries.docs.map(({ id }) => getJobCollection(context).doc(id)),
-    );
-    for (const job of jobSnapshots.flatMap(
-      (snapshot) => parseJob(snapshot, context.getNowMs()) ?? [],
-    )) {
-      deleteJob(context, transaction, job);
-    }
-    for (const { ref } of entries.docs) {
-      transaction.delete(ref);
-    }
+/** Deletes the oldest checks of a product and, with the last, the product. Returns true while checks remain. */
+async function deleteCheckBatch(
+  context: UserContext,
+  transaction: Transaction,
+  productKey: string,
+): Promise<boolean> {
+  const { docs } = await transaction.get(
+    getEntryCollection(context, productKey)
+      .orderBy('checkedAtMs')
+      .limit(DELETE_BATCH_SIZE + 1)
+      .select(),
+  );
+  if (docs.length === 0) {
+    throw new AppError('notFound');
+  }
+  const entries = docs.slice(0, DELETE_BATCH_SIZE);
+  const jobSnapshots = await transaction.getAll(
+    ...entries.map(({ id }) => getJobCollection(context).doc(id)),
+  );
+  for (const job of jobSnapshots.flatMap(
+    (snapshot) => parseJob(snapshot, context.getNowMs()) ?? [],
+  )) {
+    deleteJob(context, transaction, job);
+  }
+  for (const { ref } of entries) {
+    transaction.delete(ref);
+  }
+  const hasMoreChecks = docs.length > entries.length;
+  if (!hasMoreChecks) {
     transaction.delete(getProductCollection(context).doc(productKey));
-  });
+    deleteBasis(context, transaction, productKey);
+  }
+  return hasMoreChecks;
+}
+
+/** Removes a product from the history, with each of its checks and what the seller typed in for them. */
+export async function deleteCheckedProduct(
+  context: UserContext,
+  productKey: string,
+): Promise<void> {
+  let hasMoreChecks: boolean;
+  do {
+    hasMoreChecks = await runUserTransaction(context, (transaction) =>
+      deleteCheckBatch(context, transaction, productKey),
+    );
+  } while (hasMoreChecks);
 }

@@ -118,7 +118,20 @@ it('keeps only the bases with typed-in fields when a seller link ends', async ()
 
   await deleteBasesWithoutAdditions(user.context);
 
-  expect([...(await readAuditBases(user.context, 'UK')).keys()]).toEqual(['B0ABCDE123']);
+  const products = ['B0ABCDE123', 'B0BOARD001'].map((asin) => ({
+    asin,
+    listing: { marketplace: 'UK' },
+  }));
+  expect([...(await readAuditBases(user.context, products)).keys()]).toEqual(['B0ABCDE123']);
+});
+
+it('deletes typed-in fields with the checks of their product', async () => {
+  const user = await backend.createUser();
+  const { output } = await checkProduct(user, bottle, { searchTerms: 'flask' });
+
+  await user.api.deleteCheckedProduct({ productKey: output.productKey });
+
+  expect((await checkProduct(user, bottle)).output.additions).toStrictEqual({});
 });
 
 describe('a short link', () => {

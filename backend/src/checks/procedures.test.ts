@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { listingCheckContract } from '@shelfgrade/core/checks';
 import { expect, it } from 'vitest';
 import { setUpTestBackend } from '../../../dev/testing/setUpTestBackend';
+import {
+  MAX_TRANSACTION_BYTES,
+  measureLargestTransaction,
+} from '../../../tests/support/measureLargestTransaction';
 import { listCheckedProducts } from './checkedProducts';
 
 const backend = await setUpTestBackend();
@@ -71,6 +75,22 @@ it('deletes a product with all of its checks', async () => {
   expect((await user.api.listCheckHistory({})).products).toEqual([]);
   await expect(user.api.getJob({ jobId: job.id })).rejects.toMatchObject(NOT_FOUND);
   expect((await checkText(user, TITLE)).output.history).toHaveLength(1);
+});
+
+it('deletes the largest checks in transactions that Firestore accepts', async () => {
+  const user = await backend.createUser();
+  const listing = { marketplace: 'UK', title: TITLE, bullets: Array(8).fill('漢'.repeat(20_000)) };
+  for (let index = 0; index < 12; index += 1) {
+    await user.completeJob(listingCheckContract, { source: 'text', listing });
+  }
+  const [{ productKey }] = (await user.api.listCheckHistory({})).products;
+
+  const byteCount = await measureLargestTransaction(user.context.firestore, () =>
+    user.api.deleteCheckedProduct({ productKey }),
+  );
+
+  expect(byteCount).toBeLessThan(MAX_TRANSACTION_BYTES);
+  expect((await user.api.listJobs({ kinds: ['listingCheck'] })).jobs).toEqual([]);
 });
 
 it("does not let user B list, continue or delete user A's checks", async () => {

@@ -7,15 +7,12 @@ import {
   matchesReviewFilter,
   reviewFilterSchema,
 } from '@shelfgrade/core/review-results';
-import { DAY_MS } from '@shelfgrade/core/time';
 import { z } from 'zod';
-import { runUserTransaction } from '../account/userStore';
 import { procedure } from '../api/trpc';
 import { parseReviewFile } from './parseReviewFile';
-import { getAnalysisSet, getUploadSet, readReviewSet, writeReviewSet } from './reviewSets';
+import { getAnalysisSet, getUploadSet, readReviewSet, storeReviewSet } from './reviewSets';
 import { deleteReviewResult } from './savedAnalyses';
 
-const UPLOAD_RETENTION_DAYS = 30;
 const MIN_PAGE_SIZE = 20;
 const MAX_FILE_NAME_LENGTH = 1_000;
 
@@ -32,7 +29,7 @@ export const reviewProcedures = {
   /** Stores the input of a `reviewAnalysis` job. A repeated request overwrites its own upload. */
   uploadReviews: procedure
     .input(z.strictObject({ uploadId: z.uuid(), reviews: z.array(reviewSchema).min(1) }))
-    .mutation(({ ctx, input: { uploadId, reviews } }) => {
+    .mutation(async ({ ctx, input: { uploadId, reviews } }) => {
       const countError = findReviewCountError(reviews);
       if (countError) {
         throw countError;
@@ -40,10 +37,7 @@ export const reviewProcedures = {
       if (Buffer.byteLength(JSON.stringify(reviews.map(getFullText))) > MAX_REVIEW_FILE_BYTES) {
         throw new AppError('reviewsTooLarge');
       }
-      const expiresAt = new Date(ctx.getNowMs() + UPLOAD_RETENTION_DAYS * DAY_MS);
-      return runUserTransaction(ctx, (transaction) =>
-        writeReviewSet(transaction, getUploadSet(ctx, uploadId), reviews, expiresAt),
-      );
+      await storeReviewSet(ctx, getUploadSet(ctx, uploadId), reviews);
     }),
 
   listAnalysisReviews: procedure

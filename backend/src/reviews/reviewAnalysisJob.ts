@@ -2,7 +2,9 @@ import { formatProductReference, type ProductReference } from '@shelfgrade/core/
 import { reviewSchema } from '@shelfgrade/core/review-import';
 import { reviewAnalysisContract, type ReviewResult } from '@shelfgrade/core/review-results';
 import { analyzeReviews, computeFigures, mergeTopics } from '@shelfgrade/core/reviews';
+import { FieldValue } from 'firebase-admin/firestore';
 import { recordAcademyAction } from '../academy/recordAcademyAction';
+import { runUserTransaction } from '../account/userStore';
 import type { UserContext } from '../dependencies';
 import { defineJobHandler } from '../jobs/defineJobHandler';
 import { groupSynonyms } from './ai/groupSynonyms';
@@ -15,7 +17,7 @@ import {
   getUploadSet,
   listChunkReferences,
   readReviewSet,
-  writeReviewSet,
+  storeReviewSet,
 } from './reviewSets';
 
 async function loadOptionalProduct(
@@ -64,17 +66,30 @@ export const reviewAnalysisHandler = defineJobHandler(reviewAnalysisContract, {
       getExamples: ({ quotes }) => quotes.map(({ text }) => text),
       listing: product?.listing,
     });
+    const chunkReferences = await storeReviewSet(
+      context,
+      getAnalysisSet(context, context.jobId),
+      highlightedReviews,
+    );
 
     return {
       output: { ...figures, ...advice, ...ai.status, product, productFailure },
       subject: input.name || product?.listing.title,
-      writeRecords: (transaction) => {
-        writeReviewSet(transaction, getAnalysisSet(context, context.jobId), highlightedReviews);
-        uploadReferences.forEach((reference) => transaction.delete(reference));
+      writeRecords: (transaction) =>
+        chunkReferences.forEach((reference) =>
+          transaction.update(reference, { expiresAt: FieldValue.delete() }),
+        ),
+      onStored: async () => {
+        // Deleted documents count towards a transaction's 10 MiB, so both sets do not fit in one.
+        await runUserTransaction(context, (transaction) =>
+          uploadReferences.forEach((reference) => transaction.delete(reference)),
+        );
+        // The same reviews earn points once.
+        await recordAcademyAction(context, {
+          type: 'reviewsAnalyzed',
+          key: JSON.stringify(reviews),
+        });
       },
-      // The same reviews earn points once.
-      onStored: () =>
-        recordAcademyAction(context, { type: 'reviewsAnalyzed', key: JSON.stringify(reviews) }),
     };
   },
 });

@@ -7,6 +7,7 @@ import {
 import { describe, expect, it } from 'vitest';
 import { completeAnalysis, readBottleReviews } from '../../../dev/seed/seedReviews';
 import { setUpTestBackend } from '../../../dev/testing/setUpTestBackend';
+import { measureLargestTransaction } from '../../../tests/support/measureLargestTransaction';
 import { getUserCollection } from '../account/userStore';
 import { getInputReference, readPayload } from '../jobs/jobStore';
 
@@ -150,6 +151,26 @@ describe('reviewAnalysis', () => {
     await expect(owner.api.uploadReviews({ uploadId: randomUUID(), reviews })).rejects.toThrow(
       message,
     );
+  });
+
+  it('deletes the upload in another transaction than it stores the analysis', async () => {
+    const user = await backend.createUser();
+    const reviews = Array(100).fill({ rating: 1, text: 'x'.repeat(1_000) });
+
+    const byteCount = await measureLargestTransaction(user.context.firestore, () =>
+      completeAnalysis(user, reviews),
+    );
+
+    expect(byteCount).toBeLessThan(200_000);
+    expect((await getUserCollection(user.context, 'reviewUploads').get()).size).toBe(0);
+  });
+
+  it('keeps the reviews of a saved analysis without an expiry', async () => {
+    const snapshot = await getUserCollection(owner.context, 'analysisReviews')
+      .doc(`${saved.job.id}-0`)
+      .get();
+
+    expect(Object.keys(snapshot.data()).sort()).toEqual(['isLast', 'json', 'setId']);
   });
 
   it('leaves no review behind after deletion', async () => {

@@ -1,9 +1,11 @@
+import { DAY_MS } from '@shelfgrade/core/time';
 import { AppError } from '@shelfgrade/core/errors';
 import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { getUserCollection } from '../account/userStore';
+import { getUserCollection, runUserTransaction } from '../account/userStore';
 import type { UserContext } from '../dependencies';
 
+const RETENTION_DAYS = 30;
 const MAX_CHUNK_REVIEW_COUNT = 200;
 /** Firestore limits a document to 1 MiB. */
 const MAX_CHUNK_BYTES = 900_000;
@@ -47,20 +49,30 @@ function splitIntoChunks(reviews: object[]): string[][] {
   return chunks;
 }
 
-export function writeReviewSet(
-  transaction: Transaction,
+/**
+ * Returns the chunks' references. Each chunk has its own transaction, because a set can exceed the
+ * size limit of one. The chunks expire, so an interrupted call leaves nothing behind.
+ */
+export function storeReviewSet(
+  context: UserContext,
   { collection, id }: ReviewSet,
   reviews: object[],
-  expiresAt?: Date,
-): void {
-  splitIntoChunks(reviews).forEach((chunk, chunkIndex, chunks) => {
-    transaction.set(collection.doc(`${id}-${chunkIndex}`), {
-      setId: id,
-      json: `[${chunk.join(',')}]`,
-      isLast: chunkIndex === chunks.length - 1,
-      expiresAt,
-    });
-  });
+): Promise<DocumentReference[]> {
+  const expiresAt = new Date(context.getNowMs() + RETENTION_DAYS * DAY_MS);
+  return Promise.all(
+    splitIntoChunks(reviews).map((chunk, chunkIndex, chunks) =>
+      runUserTransaction(context, (transaction) => {
+        const reference = collection.doc(`${id}-${chunkIndex}`);
+        transaction.set(reference, {
+          setId: id,
+          json: `[${chunk.join(',')}]`,
+          isLast: chunkIndex === chunks.length - 1,
+          expiresAt,
+        });
+        return reference;
+      }),
+    ),
+  );
 }
 
 /**

@@ -23,7 +23,8 @@ export async function checkSellerOffers(context: SellerContext): Promise<void> {
   const dueBeforeMs = context.getNowMs() - MAX_CHECK_AGE_MS;
   const dueOffers = (await listStoredOffers(context))
     .filter(
-      ({ audit, isInCatalog }) => isInCatalog && audit && (audit.checkedAtMs ?? 0) < dueBeforeMs,
+      ({ audit, isInCatalog }) =>
+        isInCatalog && audit && (audit.isProvisional || (audit.checkedAtMs ?? 0) < dueBeforeMs),
     )
     .sort(compareByUrgency);
   const productIds = new Map(

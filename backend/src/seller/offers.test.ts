@@ -200,6 +200,17 @@ describe('the score of an offer', () => {
     expect([audit.score, audit.lastChange]).toEqual([score, undefined]);
   });
 
+  it('completes the score again after the product is removed from the history', async () => {
+    const user = await createSeller({ offerCount: 1 });
+    await getCheckScore(user, 'B0ABCDE123');
+    await user.api.deleteCheckedProduct({ productKey: 'DE-B0ABCDE123' });
+    await runSellerSync(user);
+
+    await runOfferChecks(user);
+
+    expect((await getOffer(user, 'NV-BOTTLE-750')).audit.isProvisional).toBe(false);
+  });
+
   it('records a rise after the title is improved on Amazon', async () => {
     const user = await createSeller({ offerCount: 1 });
     const { amazon, access } = await getSellerContext(user.context);

@@ -140,7 +140,12 @@ export async function syncOffers(
     readCatalogItems(context, marketplace, listings),
     ignoreAmazonOutage(getFbaInventory(amazon, access, { marketplace, skus })),
   ]);
-  const bases: ByAsin<AuditBasis> = await readAuditBases(context, marketplace);
+  const bases: ByAsin<AuditBasis> = await readAuditBases(
+    context,
+    listings.flatMap(({ asin, title = '' }) =>
+      asin ? { asin, listing: { marketplace, title } } : [],
+    ),
+  );
   const offers = listings.map((listing) => {
     const item = items.get(listing.asin);
     const offer = createOffer(listing, item, inventoryBySku?.get(listing.sku));
