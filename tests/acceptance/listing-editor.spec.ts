@@ -36,7 +36,7 @@ test('fixes raise the score, can be undone, and survive a restart', async ({ pag
   await expect(getField(page, 'Item Highlights')).toHaveValue(/Cold for 24 Hours/);
   await expect(getButton(page, 'Fix all')).toBeHidden();
 
-  await getButton(page, /^Add flask\./).click();
+  await getButton(page, /^Add metal flask\./).click();
   await getField(page, 'Bullet 2').fill('Cold all day: with free shipping');
   await expect(getButton(page, /^“free shipping”/)).toBeVisible();
 
@@ -44,7 +44,7 @@ test('fixes raise the score, can be undone, and survive a restart', async ({ pag
   await getButton(page, /Continue your draft/).click();
   await expect(getField(page, 'Bullet 2')).toHaveValue('Cold all day: with free shipping');
   await getButton(page, 'Copy Search terms').click();
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('flask');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('metal flask');
 });
 
 test('an AI rewrite is retried after an outage, labelled, and used in the draft', async ({

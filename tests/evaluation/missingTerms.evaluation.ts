@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { findClaims } from '@shelfgrade/core/claims';
 import { findMissingTerms, findProhibitedWords } from '@shelfgrade/core/search-terms';
 import { getContentStems, tokenize } from '@shelfgrade/core/text';
@@ -75,6 +76,11 @@ function listCases(rows) {
     });
 }
 
+/** Read the misses of the development queries only, so that the others stay a test. */
+function isDevelopmentCase({ row }) {
+  return createHash('sha256').update(row.query).digest()[0] % 2 === 0;
+}
+
 function getShare(cases, isHit) {
   const hitCount = cases.filter(isHit).length;
   const ratio = hitCount / cases.length;
@@ -98,6 +104,16 @@ export default function evaluateMissingTerms(dataDirectory) {
       measure: 'The same by title word frequency',
       ...getShare(exactCases, (entry) => entry.isInBaseline),
     },
+    ...Object.entries({
+      'Development queries': exactCases.filter(isDevelopmentCase),
+      'Held-out queries': exactCases.filter((entry) => !isDevelopmentCase(entry)),
+    }).flatMap(([measure, splitCases]) => [
+      { measure, ...getShare(splitCases, isSuggested) },
+      {
+        measure: 'The same by title word frequency',
+        ...getShare(splitCases, (entry) => entry.isInBaseline),
+      },
+    ]),
     { measure: 'Only words that may be suggested', ...getShare(allowedCases, isSuggested) },
     {
       measure: 'The same by title word frequency',

@@ -217,7 +217,7 @@ describe('pasted text', () => {
   it('gets missing terms where the catalogue is available', async () => {
     const { output } = await checkText(sharedUser, draft);
 
-    expect(output.result.missingTerms.map(({ term }) => term)).toContain('flask');
+    expect(output.result.missingTerms.map(({ term }) => term)).toContain('metal flask');
   });
 
   it('is checked with every field at its limit', async () => {

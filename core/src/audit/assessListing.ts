@@ -118,8 +118,9 @@ function checkField(scope: FieldScope): RuleViolation[] {
       return [];
     }
     const severity = violation.severity ?? RULES[check.ruleId].severity;
+    const { penalty: singlePenalty = SEVERITY_PENALTIES[severity], penaltyCount = 1 } = violation;
     const penalty =
-      (violation.penalty ?? SEVERITY_PENALTIES[severity]) *
+      (1 - (1 - singlePenalty) ** penaltyCount) *
       (field === 'highlights' ? HIGHLIGHTS_PENALTY_FACTOR : 1);
     return { ...violation, check, scope, category: getCategory(field), severity, penalty };
   });

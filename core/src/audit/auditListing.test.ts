@@ -170,6 +170,10 @@ describe('rules', () => {
       'a long book title',
       { category: 'ABIS_BOOK', title: 'Why? '.repeat(30), highlights: undefined },
     ],
+    [
+      'a brand shortened to its initials',
+      { brand: 'NVK Outdoor', title: 'NVK Steel Water Bottle, Insulated' },
+    ],
     ['a placeholder brand', { brand: 'Generic' }],
     ['a line break in the description', { description: `${DESCRIPTION}<br>Rinse by hand.` }],
     [
@@ -193,6 +197,26 @@ describe('rules', () => {
     ['IT', 'Set di 2 tappeti di cotone di Como'],
   ])('accepts repeated prepositions and national letters on %s', (marketplace, title) => {
     expect(auditListing({ marketplace, title }).findings).toEqual([]);
+  });
+
+  it.each([
+    ['Treats acne.', 0.85],
+    ['Treats acne. Treats acne.', 0.85],
+    ['Treats acne. Relieves pain.', 0.72],
+    ['Treats acne. Relieves pain. Cures gout. Stops coughs. Eases cramps. Heals wounds.', 0.44],
+  ])('leaves a description with "%s" a ratio of %s', (claims, expectedRatio) => {
+    const { categoryRatios } = auditListing({ ...LISTING, description: DESCRIPTION + claims });
+
+    expect(categoryRatios.description).toBeCloseTo(expectedRatio);
+  });
+
+  it('quotes a header in capitals without the start of its sentence', () => {
+    const { findings } = auditListing({
+      ...LISTING,
+      ...withBullet('EASY CARE: A rinse is enough'),
+    });
+
+    expect(findings).toMatchObject([{ ruleId: 'allCaps', quotes: [{ text: 'EASY CARE' }] }]);
   });
 
   it('makes one finding of the repeats of a rule in a field, and quotes each', () => {

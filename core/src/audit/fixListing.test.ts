@@ -61,6 +61,60 @@ describe('title split', () => {
     );
   });
 
+  it.each([
+    [
+      'UK',
+      'Norvik Silky Brushed Microfibre Geometric Pattern Reversible Winter Comforter Set, Full/Queen',
+      'Comforter Set, Full/Queen',
+    ],
+    [
+      'UK',
+      "Norvik Women's Crinkled Woven Lace Trim Button Front Summer Tunic/Black/Medium",
+      'Tunic, Black, Medium',
+    ],
+    [
+      'UK',
+      'Norvik High Waisted Leggings for Women, Brushed Fabric for Workout Yoga and Running M',
+      ', M',
+    ],
+    [
+      'UK',
+      'Norvik(TM) Cotton Tea Towels with Hanging Loop, Highly Absorbent Waffle Weave for the Kitchen',
+      'Norvik Cotton Tea Towels',
+    ],
+    [
+      'UK',
+      'Norvik Pyjama Set, Brushed Cotton Loose Top with Matching Drawstring Bottoms and Pockets',
+      'Norvik Pyjama Set, Brushed Cotton Loose Top',
+    ],
+    [
+      'DE',
+      'Norvik Little Explorers Unisex Newborn Neutral Ribbed Short-Sleeved Bodysuit for Babies with Bib',
+      'Bodysuit',
+    ],
+  ])('on %s, shortens "%s" to a title with "%s"', (marketplace, title, expectedPart) => {
+    expect(applyAutomaticFixes({ marketplace, brand: 'Norvik', title }).title).toContain(
+      expectedPart,
+    );
+  });
+
+  it.each([
+    [
+      'DE',
+      'Norvik Ringelblumen und Kamille Duschgel Sensitiv',
+      'Beruhigendes, sanftes Waschen ohne Austrocknen der Haut',
+    ],
+    [
+      'FR',
+      'Norvik Huile de Jojoba Pressée à Froid',
+      'Pour la peau, les cheveux, la barbe, les ongles, le massage',
+    ],
+  ])('on %s, after "%s" keeps "%s" whole', (marketplace, title, highlights) => {
+    expect(
+      applyAutomaticFixes({ marketplace, brand: 'Norvik', title: `${title} - ${highlights}` }),
+    ).toMatchObject({ title, highlights });
+  });
+
   it('keeps existing Item Highlights and lists what did not fit', () => {
     const highlights = `Wide neck, ${'a'.repeat(110)}`;
     const title =

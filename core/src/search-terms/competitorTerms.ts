@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { findClaims } from '../claims';
 import type { Listing } from '../listing';
 import { MARKETPLACE_DETAILS, type Language } from '../marketplaces';
-import { createTermMatcher, foldText, getWords } from '../text';
-import { getNounClass, isNamedSize } from '../titles';
-import { isShopperWord } from './shopperWords';
-import { collectTermUsages, type TermUsage } from './termUsages';
+import { createTermMatcher, getContentStems } from '../text';
+import { isNamedSize, needsNoun } from '../titles';
+import { completePhrases } from './completePhrases';
+import { rankWords } from './rankWords';
+import { collectTermUsages, getCommonestSpelling } from './termUsages';
 
 export const competitorTermSchema = z.object({
   term: z.string(),
@@ -17,47 +18,20 @@ export type CompetitorTerm = z.infer<typeof competitorTermSchema>;
 
 const MAX_COMPETITOR_TERM_COUNT = 60;
 export const MAX_MISSING_TERM_COUNT = 20;
-/** Shoppers search by product names, audiences and materials more than by other words. */
-const SEARCH_VOCABULARY_FACTOR = 1.5;
 
-function isSearchVocabulary(term: string, language: Language | undefined): boolean {
-  return term
-    .split(' ')
-    .some((word) => getNounClass(word, language) !== undefined || isShopperWord(word, language));
+/** Removes the case ending of a German adjective that stands without its noun: "trockener". */
+function getBaseForm(term: string, language: Language | undefined): string {
+  return language === 'de' && !term.includes(' ') && needsNoun(term, language)
+    ? term.replace(/e[mnrs]?$/, '').replace(/ibl$/, 'ibel')
+    : term;
 }
 
-function rateTerm(
-  { weights, spellings, isInTitle, isCommonWord }: TermUsage,
-  listing: Listing,
-): { term: string; listingCount: number; weight: number } {
-  const [term] = [...spellings].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
-  const brandKeys = new Set(
-    [...weights.keys()].map(({ brand, title }) => foldText(brand ?? getWords(title)[0] ?? '')),
-  );
-  const { language } = MARKETPLACE_DETAILS[listing.marketplace];
-  const isVocabulary = isSearchVocabulary(term, language);
-  const isShared = weights.size > 1;
-  // An unknown, capitalised word that only one other brand uses is probably its product line.
-  const isGeneric =
-    isVocabulary ||
-    isCommonWord ||
-    brandKeys.size > 1 ||
-    (isShared && brandKeys.has(foldText(listing.brand ?? '')));
-  // "Double" is a size, but "double wall" is not.
-  const isSize = term
+/** "Double" is a size, but "double wall" is not. */
+function hasNamedSize(term: string): boolean {
+  return term
     .replace(/^double /, '')
     .split(' ')
     .some(isNamedSize);
-  const isEligible =
-    isGeneric &&
-    !isSize &&
-    (isInTitle || (isShared && isSearchVocabulary(term.split(' ').at(-1) ?? '', language)));
-  const totalWeight = [...weights.values()].reduce((sum, weight) => sum + weight, 0);
-  return {
-    term,
-    listingCount: weights.size,
-    weight: isEligible ? totalWeight * (isVocabulary ? SEARCH_VOCABULARY_FACTOR : 1) : 0,
-  };
 }
 
 /** Returns the terms that similar listings use, best first, whether or not `listing` has them. */
@@ -67,24 +41,23 @@ export function getCompetitorTerms(
 ): CompetitorTerm[] {
   const { marketplace } = listing;
   const { language } = MARKETPLACE_DETAILS[marketplace];
-  return collectTermUsages(listing, competitorListings)
-    .map((usage) => rateTerm(usage, listing))
-    .filter(({ weight }) => weight > 0)
-    .sort((first, second) => second.weight - first.weight)
+  const usages = collectTermUsages(listing, competitorListings);
+  return completePhrases(rankWords(usages, listing), usages, language)
+    .map((usage) => ({
+      term: getBaseForm(getCommonestSpelling(usage), language),
+      listingCount: usage.weights.size,
+      competitorCount: competitorListings.length,
+    }))
+    .filter(({ term }) => !hasNamedSize(term))
     .slice(0, MAX_COMPETITOR_TERM_COUNT)
     .filter(
       ({ term }) =>
         !language ||
         findClaims(term, { language, marketplace, productText: listing.title }).length === 0,
-    )
-    .map(({ term, listingCount }) => ({
-      term,
-      listingCount,
-      competitorCount: competitorListings.length,
-    }));
+    );
 }
 
-/** Returns the `competitorTerms` that no field of `listing` contains. */
+/** Returns the `competitorTerms` that add a word to `listing` and to the terms before them. */
 export function selectMissingTerms(
   listing: Listing,
   competitorTerms: CompetitorTerm[],
@@ -93,11 +66,23 @@ export function selectMissingTerms(
     return [];
   }
   const { brand, title, highlights, bullets = [], description, searchTerms, marketplace } = listing;
+  const { language } = MARKETPLACE_DETAILS[marketplace];
   const hasTerm = createTermMatcher(
     [brand, title, highlights, ...bullets, description, searchTerms].join('\n'),
-    MARKETPLACE_DETAILS[marketplace].language,
+    language,
   );
-  return competitorTerms.filter(({ term }) => !hasTerm(term));
+  const suggestedStems = new Set<string>();
+  return competitorTerms
+    .filter(({ term }) => !hasTerm(term))
+    .filter(({ term }) => {
+      const newStems = term
+        .split(' ')
+        .filter((word) => !hasTerm(word))
+        .flatMap((word) => getContentStems(word, language))
+        .filter((stem) => !suggestedStems.has(stem));
+      newStems.forEach((stem) => suggestedStems.add(stem));
+      return newStems.length > 0;
+    });
 }
 
 /** Returns the terms that similar listings share and `listing` lacks, best first. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildSearchTerms, findMissingTerms, getMainSearchTerm } from '.';
+import { buildSearchTerms, findMissingTerms, getMainSearchTerm, selectMissingTerms } from '.';
 
 describe('buildSearchTerms', () => {
   it('removes duplicates and title words, and says why', () => {
@@ -132,6 +132,88 @@ describe('findMissingTerms', () => {
     ]);
 
     expect(terms.map(({ term }) => term)).toEqual(['double wall']);
+  });
+
+  it.each([
+    ['UK', 'Biscuits', 'Gluten Free', 'gluten free'],
+    ['UK', 'Mat', 'Non Slip', 'non slip'],
+    ['UK', 'Shirt', 'Long Sleeve', 'long sleeve'],
+    ['DE', 'Seife', 'ohne Palmöl', 'ohne palmöl'],
+    ['DE', 'Seife', 'rückfettende', 'rückfettend'],
+    ['FR', 'Savon', 'sans parfum', 'sans parfum'],
+    ['FR', 'Savon', 'beurre de karité', 'beurre de karité'],
+  ])('on %s, suggests for %s the wording "%s" as "%s"', (marketplace, product, text, expected) => {
+    const terms = findTerms(marketplace, `Norvik ${product}`, [
+      ['Alpa', `${product}, ${text}`],
+      ['Berg', `${product}, ${text}`],
+    ]);
+
+    expect(terms.map(({ term }) => term)).toEqual([expected]);
+  });
+
+  it.each([
+    ['a model number', 'UK', 'Puzzle', 'KX4500'],
+    ['an age', 'UK', 'Puzzle', 'for 3 Year Olds'],
+    ['a verb', 'FR', 'Savon', 'nettoie et protège'],
+  ])('does not suggest %s', (_name, marketplace, product, text) => {
+    expect(
+      findTerms(marketplace, `Norvik ${product}`, [
+        ['Alpa', `${product}, ${text}`],
+        ['Berg', `${product}, ${text}`],
+      ]),
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['UK', 'Bamboo Chopping Board', ['chopping board', 'bamboo']],
+    ['DE', 'Yogamatte Gymnastikmatte', ['yogamatte', 'gymnastikmatte']],
+    ['FR', 'Lampe de Bureau LED', ['lampe de bureau', 'led']],
+  ])('on %s, divides "%s" into whole terms', (marketplace, title, expectedTerms) => {
+    const terms = findTerms(marketplace, 'Norvik', [
+      ['Alpa', title],
+      ['Berg', title],
+    ]);
+
+    expect(terms.map(({ term }) => term)).toEqual(expectedTerms);
+  });
+
+  it('does not suggest the brand of a component that several competitors name', () => {
+    const competitors = ['Alpa', 'Berg'].map((brand) => ({
+      marketplace: 'UK',
+      brand,
+      title: `${brand} Boots, Tervano`,
+      bullets: ['The sole by Tervano grips'],
+    }));
+
+    expect(findMissingTerms({ marketplace: 'UK', title: 'Norvik Boots' }, competitors)).toEqual([]);
+  });
+
+  it("ranks a synonym from a competitor's description above another word of its title", () => {
+    const terms = findMissingTerms({ marketplace: 'UK', title: 'Norvik Backpack' }, [
+      {
+        marketplace: 'UK',
+        brand: 'Alpa',
+        title: 'Alpa Backpack, Padded',
+        description: '<p>A rucksack.</p>',
+      },
+    ]);
+
+    expect(terms.map(({ term }) => term)).toEqual(['rucksack', 'padded']);
+  });
+
+  it('omits a phrase whose only missing word is already suggested', () => {
+    const competitorTerms = ['cable', 'charger cable', 'braided cable'].map((term) => ({
+      term,
+      listingCount: 2,
+      competitorCount: 2,
+    }));
+
+    const terms = selectMissingTerms(
+      { marketplace: 'UK', title: 'Norvik Charger' },
+      competitorTerms,
+    );
+
+    expect(terms.map(({ term }) => term)).toEqual(['cable', 'braided cable']);
   });
 
   it('finds a term inside a German compound', () => {

@@ -9,7 +9,9 @@ const SHOPPER_WORDS: Record<Language, string> = {
     garden car outdoor indoor summer winter
     wood wooden metal steel aluminium glass ceramic plastic silicone rubber leather cotton wool linen silk fleece bamboo
     organic vegan waterproof wireless cordless bluetooth rechargeable electric solar portable foldable adjustable reusable washable
-    insulated magnetic mini petite tall slim oversized vintage funny`,
+    insulated magnetic mini petite tall slim oversized vintage funny
+    cute casual formal modern rustic boho lace velvet satin denim mesh acrylic brass copper foam canvas floral striped
+    heated padded hooded sleeveless inflatable disposable digital dimmable unscented clear`,
   de: `
     herren männer damen frauen jungen mädchen kinder baby kleinkind teenager erwachsene senioren unisex hunde katzen anfänger
     geschenk geburtstag weihnachten hochzeit party halloween ostern reise camping wandern fitness sport laufen yoga büro schule küche bad

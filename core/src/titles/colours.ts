@@ -1,7 +1,7 @@
 import { createWordSet, foldText, getWords } from '../text';
 
 const COLOURS = createWordSet(`
-  beige black blue bronze brown burgundy charcoal coral cyan fuchsia gold golden gray green grey ivory khaki
+  beige black blue bronze brown burgundy charcoal cobalt coral crimson cyan fuchsia gold golden gray green grey indigo ivory khaki
   lilac magenta maroon multicolor multicolored multicolour multicoloured navy orange pink purple red silver
   tan taupe teal turquoise violet white yellow
   anthrazit blau braun bunt gelb grau grün lila mehrfarbig rosa rosé roségold rot schwarz silber türkis violett weiß

@@ -21,10 +21,10 @@ const AUDIENCES = createWordSet(
   "men women men's women's mens womens ladies kids boys girls adults damen herren kinder homme femme enfant hommes femmes enfants",
 );
 /** Prepositions that often sit inside a name: "lampe de bureau", "2 in 1". */
-const BINDING_PREPOSITIONS = createWordSet('of to on in de du des d à bis');
+const BINDING_PREPOSITIONS = createWordSet('of to on in de du des d à bis von');
 const ADJECTIVES: Partial<Record<Language, RegExp>> = {
   en: /^(?:soft|strong|thick|thin|wide|smooth|sturdy|bright|warm|cute|dry|oily|itchy|\w{3,}(?:able|ive|ful|ous))$/i,
-  de: /(?:ig|lich|isch|end|bar|frei|los|sam|ocken|ibl|mal|anft|iert|eizt|rau|rein|tark|weich)e[mnrs]?$/,
+  de: /(?:ig|lich|isch|end|bar|frei|los|sam|ocken|ibl|mal|anft|iert|eizt|rau|rein|tark|weich|[dD]ick|[dD]ünn|pröd)e[mnrs]?$/,
 };
 const MAX_CUT_WORD_COUNT = 40;
 
@@ -76,9 +76,15 @@ function getCutQuality(
     return words.slice(0, index).some((word) => word.endsWith(',')) ? 'rough' : 'fair';
   }
   const previousClass = getNounClass(previous, language);
-  const isNextNoun = getNounClass(next, language) !== undefined || /^(?:set|kit)s?$/i.test(next);
+  if (/^(?:set|kit)s?$/i.test(next)) {
+    return 'rough';
+  }
+  const isNextNoun = getNounClass(next, language) !== undefined;
   if (language === 'fr') {
-    return getNounClass(next, language) === 'product' && !previousClass ? 'clean' : 'rough';
+    // In "pour peaux sèches", the last word is an adjective even if a product has the same name.
+    const startsName =
+      getNounClass(next, language) === 'product' && !previousClass && !/^peaux?$/i.test(previous);
+    return startsName ? 'clean' : 'rough';
   }
   if (previousClass === 'product' && (language === 'de' || !isNextNoun)) {
     return 'clean';
@@ -94,7 +100,7 @@ function getCutQuality(
   if (endsAudienceList) {
     return 'clean';
   }
-  return previousClass ? 'fair' : 'rough';
+  return previousClass || /^gifts?$/i.test(previous) ? 'fair' : 'rough';
 }
 
 /** Returns the rest of a phrase. The rest of an enumeration repeats its preposition. */

@@ -1,8 +1,10 @@
 export * from './brand';
 export * from './colours';
+export { needsNoun } from './cuts';
 export { getNounClass } from './nouns';
 export * from './phrases';
 export * from './productType';
 export * from './quantities';
 export * from './repeatedWords';
 export * from './splitTitle';
+export * from './titleLanguage';

@@ -17,14 +17,21 @@ const SEPARATORS = [
   /[，、;|｜¦•·●()（）[\]{}【】—]|[:：](?!\d)|[!?](?= )/,
   // A dash between years is a range, and "Farb- und Duftstoffe" is one phrase.
   /(?:(?<!\d)–|–(?!\d))(?! und )|-{2,}|(?!(?<=\d{4}) - \d{4}) -+ ?|(?<! )- (?!und |oder |& |u\. )/,
+  // Slashes can set off the colour and size: "Tunic/Black/Medium".
+  /\/(?=(?:[\w ]{3,20}\/)?(?:X{0,3}-?(?:Small|Large)|Medium)$)(?<!Small\/|Medium\/|Large\/)/,
   // A slash before a short part lists alternatives.
   / \/ (?=[^\s\d/]+ [^\s\d/]+ [^\s/])/,
 ];
 const SEPARATOR = new RegExp(SEPARATORS.map(({ source }) => source).join('|'), 'g');
 const SHORT_BRACKETS = /(?<=[\p{L}\d] )\([^\s(),]{1,20}(?: [^\s(),]{1,20})?\)/gu;
+const TRADEMARK_SIGN = /\(TM\)|(?<=\w)\(R\)/g;
 const COMPATIBILITY_WORD = /\b(?:fits|compatible|kompatibel|passend)\b/i;
 const MAX_LIST_ITEM_WORD_COUNT = 2;
 const MAX_LIST_ITEM_COUNT = 10;
+
+function getLastWord(phrase: string): string {
+  return phrase.slice(phrase.lastIndexOf(' ') + 1);
+}
 
 function findWordClassIndex(
   phrase: string,
@@ -52,7 +59,8 @@ function countListItems(items: string[], language: Language | undefined): number
     if (item.split(' ').length > MAX_LIST_ITEM_WORD_COUNT) {
       break;
     }
-    if (!item.includes(' ') && singleWordCount === index) {
+    const isSingleWord = !item.includes(' ') || findWordClassIndex(item, 'article', language) === 0;
+    if (isSingleWord && singleWordCount === index) {
       singleWordCount += 1;
     }
   }
@@ -74,11 +82,13 @@ function countContinuations(
     );
     return otherIndex < 0 ? nextItems.length : otherIndex;
   }
-  if (findWordClassIndex(phrase, 'preposition', language) < 0) {
+  // "Trockene, rissige Haut" is one phrase.
+  const awaitsNoun = language === 'de' && needsNoun(getLastWord(phrase), language);
+  if (!awaitsNoun && findWordClassIndex(phrase, 'preposition', language) < 0) {
     return phrase.endsWith('-') ? countListItems(nextItems, language) : 0;
   }
   const nounItemIndex = [phrase, ...nextItems].findIndex(
-    (item) => !needsNoun(item.slice(item.lastIndexOf(' ') + 1), language),
+    (item) => !needsNoun(getLastWord(item), language),
   );
   const adjectiveCount = Math.max(nounItemIndex, 0);
   return adjectiveCount + countListItems(nextItems.slice(adjectiveCount), language);
@@ -152,8 +162,8 @@ export function joinPhrases(phrases: string[]): string {
 export function splitPhrases(title: string, language: Language | undefined): string[] {
   // Many German sellers type a pipe as a capital I.
   const pipedTitle = language === 'de' ? title.replaceAll(' I ', ' | ') : title;
-  const commaGroups = splitSentences(collapseWhitespace(pipedTitle)).flatMap(({ text }) =>
-    splitCommaGroups(text),
-  );
+  const commaGroups = splitSentences(
+    collapseWhitespace(pipedTitle.replace(TRADEMARK_SIGN, ' ')),
+  ).flatMap(({ text }) => splitCommaGroups(text));
   return commaGroups.flatMap((items, index) => joinEnumerations(items, index === 0, language));
 }

@@ -1,5 +1,6 @@
 import type { Language } from '../marketplaces';
 import { countCharacters, getContentStems, getFunctionWordClass } from '../text';
+import { listCuts } from './cuts';
 import { fillHighlights, type HighlightOptions } from './fillHighlights';
 import { joinPhrases, splitPhrases } from './phrases';
 import type { TitleContext } from './productType';
@@ -128,6 +129,33 @@ function fillTitle(
   return { title: composeTitle(text, details), otherPhrases };
 }
 
+function isBare(title: string, { maxTitleLength }: TitleSplitOptions): boolean {
+  return countCharacters(title) < maxTitleLength / 2;
+}
+
+/** Fills the title with the start of the phrase after the head, where a clean cut allows it. */
+function splitNextPhrase(
+  { head, details }: HeadChoice,
+  options: TitleSplitOptions,
+): TitleSplit | undefined {
+  const [nextPhrase = '', ...laterPhrases] = head.remainingPhrases;
+  for (const cut of listCuts(nextPhrase, options.language, 2)) {
+    const { title, otherPhrases } = fillTitle(
+      { head: { ...head, remainingPhrases: [cut.head] }, details },
+      1,
+      options,
+    );
+    if (cut.quality === 'clean' && otherPhrases.length === 0 && !isBare(title, options)) {
+      const phrases = details.reduce(
+        (parts, detail) => parts.flatMap((part) => removeDetail(part, detail, options.language)),
+        [cut.tail, ...laterPhrases],
+      );
+      return { title, ...fillHighlights(title, phrases, options) };
+    }
+  }
+  return undefined;
+}
+
 /** Removes a leading conjunction, and the words left hanging where a title was cut off. */
 function trimPhrase(phrase: string, language: Language | undefined): string {
   const words = phrase.split(' ');
@@ -165,8 +193,11 @@ export function splitTitle(title: string, options: TitleSplitOptions): TitleSpli
   // A word is repeated in the title only where that saves a phrase or fills a bare title.
   const split = distributePhrases(0);
   const fullerSplit = distributePhrases(1);
-  const isBare = countCharacters(split.title) < options.maxTitleLength / 2;
-  return isBare || fullerSplit.omittedPhrases.length < split.omittedPhrases.length
+  if (isBare(fullerSplit.title, options)) {
+    return splitNextPhrase(choice, options) ?? fullerSplit;
+  }
+  return isBare(split.title, options) ||
+    fullerSplit.omittedPhrases.length < split.omittedPhrases.length
     ? fullerSplit
     : split;
 }

@@ -28,6 +28,7 @@ const TRAILING_WORD =
   /^(?:down|up|neck|sleeves?|waist(?:ed)?|shaped|print|free|proof|resistant|duty|weight)$/i;
 /** A worse cut is preferred only when it keeps this many more characters. */
 const CUT_COSTS: Record<Cut['quality'], number> = { clean: 0, fair: 14, rough: 75 };
+const SINGLE_WORD_TAIL_COST = 20;
 
 function joinHeadPhrases(phrases: string[], { brand }: TitleContext): string {
   const [first = '', ...others] = phrases;
@@ -78,7 +79,10 @@ function listVersions(
   minWordCount: number,
   { language }: TitleContext,
 ): PhraseVersion[] {
-  const getMerit = ({ head, quality }: Cut): number => head.length - CUT_COSTS[quality];
+  const getMerit = ({ head, tail, quality }: Cut): number =>
+    head.length -
+    CUT_COSTS[quality] -
+    (quality === 'rough' && !tail.includes(' ') ? SINGLE_WORD_TAIL_COST : 0);
   const cuts = listCuts(phrase, language, Math.max(minWordCount, 1)).sort(
     (first, second) => getMerit(second) - getMerit(first),
   );
@@ -103,16 +107,21 @@ function listTypeVersions(
       context,
     );
   }
-  const tail = words.slice(wordIndex + 1).join(' ');
+  // "Set" belongs to the name: "Comforter Set".
+  const nameEndIndex =
+    wordIndex +
+    (/^(?:set|kit)s?(?! of)(?: |$)/i.test(words.slice(wordIndex + 1).join(' ')) ? 2 : 1);
+  const noun = words.slice(wordIndex, nameEndIndex).join(' ');
+  const tail = words.slice(nameEndIndex).join(' ');
   const nameIndex = context.language === 'fr' ? wordIndex : Math.max(wordIndex - 1, 0);
   return [
-    ...listVersions(phrase, wordIndex + 1, context),
-    ...listContractions(words.slice(0, wordIndex + 1), context).map(({ kept, dropped }) => ({
+    ...listVersions(phrase, nameEndIndex, context),
+    ...listContractions([...words.slice(0, wordIndex), noun], context).map(({ kept, dropped }) => ({
       kept,
       leftovers: [dropped, tail],
     })),
     {
-      kept: words.slice(nameIndex, wordIndex + 1).join(' '),
+      kept: words.slice(nameIndex, nameEndIndex).join(' '),
       leftovers: [words.slice(0, nameIndex).join(' '), tail],
     },
   ];

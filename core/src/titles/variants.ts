@@ -10,7 +10,7 @@ const LIMIT_WORD = compilePhrase(
 );
 const IMPERIAL_UNIT = /oz|ounce|lb|inch|zoll|pouce|"/i;
 const UNAMBIGUOUS_SIZE =
-  /(?<= )(?:X{1,4}[SL]|\dXL|(?:Size|Größe|Taille) [SML]|(?:X{1,4}|\dX)-(?:Small|Large))(?= |$)|(?<= )(?:Small|Medium|Large)$/g;
+  /(?<= )(?:X{1,4}[SL]|\dXL|\dXL?-\dXL?|(?:Twin|Full|Queen)\/(?:Full|Queen|King)|(?:Size|Größe|Taille) [SML]|(?:X{1,4}|\dX)-(?:Small|Large))(?= |$)|(?<= )(?:Small|Medium|Large)$|(?<=[a-z] )(?<!(?:Type|Typ|Model|Modell|Series|Serie) )[SML]$/g;
 const KINDS: QuantityKind[] = ['content', 'count', 'dimension', 'rating'];
 
 /** Tells whether `quantity` still means the same when it stands without the rest of `phrase`. */

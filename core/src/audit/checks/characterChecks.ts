@@ -23,12 +23,22 @@ function toPlainCharacters({ text }: TextSpan, { field }: FieldScope): string {
   return field === 'description' || field === 'bullets' ? ` ${header}: ` : `, ${header}, `;
 }
 
+/** Removes a last number or capital that starts the next sentence: "HEADER: A bottle". */
+function trimRun(tokens: TextSpan[], text: string): TextSpan[] {
+  const [previous, last] = tokens.slice(-2);
+  return last && /[:.–-] (?:\p{L}|[\d.,]+)$/u.test(text.slice(previous?.endIndex, last.endIndex))
+    ? tokens.slice(0, -1)
+    : tokens;
+}
+
 /** Returns each run of upper-case words that is more than an acronym, a brand or a product line. */
 function findCapitals(text: string, { listing, field, language }: FieldScope): TextSpan[] {
   if (!/[A-ZÀ-Þ]{4}/.test(text)) {
     return [];
   }
   const brandWords = getWords((listing.brand ?? '').toUpperCase());
+  const textHasLowerCase = text !== text.toUpperCase();
+  const titleHasLowerCase = listing.title !== listing.title.toUpperCase();
   const runs: TextSpan[][] = [[]];
   for (const token of tokenize(text)) {
     if (
@@ -40,7 +50,8 @@ function findCapitals(text: string, { listing, field, language }: FieldScope): T
       runs.push([]);
     }
   }
-  return runs.flatMap((run) => {
+  return runs.flatMap((tokens) => {
+    const run = trimRun(tokens, text);
     const startIndex = run[0]?.startIndex ?? 0;
     const endIndex = run.at(-1)?.endIndex ?? 0;
     const words = run.filter(
@@ -56,9 +67,9 @@ function findCapitals(text: string, { listing, field, language }: FieldScope): T
       longWords.length <= 2 &&
       !words.some((word) => getNounClass(word.text, language)) &&
       (field === 'highlights'
-        ? text !== text.toUpperCase()
+        ? textHasLowerCase
         : listing.title.includes(text.slice(startIndex, endIndex))) &&
-      listing.title !== listing.title.toUpperCase();
+      titleHasLowerCase;
     return longWords.length > 0 && (words.length > 1 || isHeader) && !isName
       ? { text: text.slice(startIndex, endIndex), startIndex, endIndex }
       : [];

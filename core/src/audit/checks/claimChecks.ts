@@ -7,6 +7,7 @@ import type { RuleId } from '../rules';
 import type { AuditField, Quote } from '../schemas';
 import { createSpanCheck, VISIBLE_FIELDS, type FieldText, type RuleCheck } from './ruleCheck';
 
+const MAX_PENALTY_COUNT = 5;
 /** Banned in bullets since 2024-08-15, even where the law allows them. */
 const BANNED_BULLET_PHRASE = compilePhrase(
   anyOf`(?:eco|environmentally|ecologically) ?friendly, anti ?(?:ba[ck]t[eé]ri|mi[ck]robi)\w+`,
@@ -44,6 +45,12 @@ function getRuleId({ ruleId, severity, text }: Claim, field: AuditField): RuleId
     : ruleId;
 }
 
+/** Each further medical claim makes it likelier that the product is treated as a medicine. */
+function countPenalties(claims: Claim[]): number {
+  const wordings = new Set(claims.map(({ text }) => foldText(text)));
+  return claims[0]?.claimType === 'medical' ? Math.min(wordings.size, MAX_PENALTY_COUNT) : 1;
+}
+
 function createClaimCheck(ruleId: RuleId): RuleCheck {
   const selectClaims = ({ claims }: FieldText, field: AuditField): Claim[] =>
     claims.filter(
@@ -60,13 +67,12 @@ function createClaimCheck(ruleId: RuleId): RuleCheck {
   return {
     ...check,
     findViolation: (scope) => {
-      const fieldText = scope.texts.find(
-        (candidate) => selectClaims(candidate, scope.field).length > 0,
-      );
+      const claims = scope.texts.flatMap((fieldText) => selectClaims(fieldText, scope.field));
       return (
-        fieldText !== undefined && {
+        claims.length > 0 && {
           ...check.findViolation(scope),
-          severity: selectClaims(fieldText, scope.field)[0]?.severity,
+          severity: claims[0]?.severity,
+          penaltyCount: countPenalties(claims),
         }
       );
     },

@@ -34,6 +34,8 @@ export interface Violation {
   severity?: Severity;
   /** The share of the category's score that is lost, 0 to 1. By default the severity sets it. */
   penalty?: number;
+  /** How many times the penalty applies; 1 by default. */
+  penaltyCount?: number;
 }
 
 export interface FieldEdit {

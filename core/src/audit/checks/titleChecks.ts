@@ -4,6 +4,7 @@ import {
   findSpans,
   foldText,
   getWords,
+  isStopWord,
   tokenize,
   type TextSpan,
 } from '../../text';
@@ -15,6 +16,7 @@ import {
   isRealBrand,
   splitPhrases,
   splitTitle,
+  getTitleLanguage,
 } from '../../titles';
 import { isProtectedClaim } from '../edits/removeWording';
 import { removeSpans, replaceSpans } from '../edits/replaceSpans';
@@ -57,7 +59,7 @@ function shortenTitle({ listing, language, texts }: FieldScope): FieldEdit | und
     .flatMap(({ claims }) => claims.filter(isProtectedClaim))
     .flatMap(({ text }) => splitPhrases(text, language));
   const split = splitTitle(listing.title, {
-    language,
+    language: getTitleLanguage(listing.title, language),
     brand: listing.brand,
     category: listing.category,
     highlights: listing.highlights?.trim() ?? '',
@@ -75,11 +77,16 @@ function shortenTitle({ listing, language, texts }: FieldScope): FieldEdit | und
 
 /** A title often shortens the brand: "Belfry" for "Hats in the Belfry". */
 function hasBrandWord(text: string, brand: string): boolean {
-  const letters = getWords(foldText(text)).join('');
+  const words = getWords(foldText(text));
+  const letters = words.join('');
   const brandWords = getWords(foldText(brand));
   return (
     letters.includes(brandWords.join('')) ||
-    brandWords.some((word) => word.length > 3 && letters.includes(word))
+    brandWords.some((word) =>
+      word.length > 3
+        ? letters.includes(word)
+        : word === words[0] && word.length === 3 && !isStopWord(word, 'en'),
+    )
   );
 }
 

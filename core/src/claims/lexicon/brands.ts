@@ -17,5 +17,5 @@ export const KNOWN_BRANDS = anyOf`
   ralph lauren, ray ban, razer, red bull, reebok, rimowa, rolex, roomba, rowenta, samsonite, samsung,
   sandisk, senseo, siemens, sigg, skechers, sodastream, sonicare, sonos, sony, spanx, spider ?man,
   squishmallows?, star wars, starbucks, swarovski, swiffer, tassimo, tefal, tempur, theragun,
-  thermomix, tiffany, timberland, tommy hilfiger, tonies, ugg, under armour, versace, victorinox,
+  thermomix, tiffany, timberland, tommy hilfiger, tonies, toy story, ugg, under armour, versace, victorinox,
   vileda, vitamix, vorwerk, wmf, xbox, xiaomi, yankee candle, zippo`;

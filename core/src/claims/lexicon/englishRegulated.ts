@@ -90,7 +90,7 @@ export const ENGLISH_REGULATED_PATTERNS: ClaimPattern[] = [
     phrase: anyOf`${BIOCIDE}, anti ?fungal, (?:mou?ld|mildew|bacteria|germ|moth|(?:dust )?mite) ?(?:resistant|proof(?:er)?)`,
     notAfter: NEGATION,
     notBefore: FREE_SUFFIX,
-    notNear: anyOf`tested for, residue, sprayer`,
+    notNear: anyOf`tested for, residue, sprayer, use (?:bio|pesti)cides safely`,
   },
   {
     ruleId: 'biocideClaim',
@@ -99,7 +99,7 @@ export const ENGLISH_REGULATED_PATTERNS: ClaimPattern[] = [
       (?:gets?|getting) rid of, (?:effective|protects?|protection) against, wards? off, stops?(?! by), removes? (?:up to )?99\w*, resists?, resistant to`,
     partner: anyOf`${MICROBE}, ${PEST}, (?:re)?infestations?`,
     notAfter: NEGATION,
-    notNear: anyOf`\b(?:nets?|netting|mesh|screens?|swatter|spider veins|fly ?aways?)\b`,
+    notNear: anyOf`\b(?:nets?|netting|mesh|screens?|swatter|spider veins|fly ?aways?)\b, not (?:intended|designed|meant) to`,
   },
   {
     ruleId: 'biocideClaim',

@@ -66,7 +66,7 @@ export const FRENCH_REGULATED_PATTERNS: ClaimPattern[] = [
     ruleId: 'biocideClaim',
     phrase: anyOf`${BIOCIDE}, anti ?fongiques?`,
     notAfter: NEGATION,
-    notNear: anyOf`moustiquaire, filet, grillage`,
+    notNear: anyOf`moustiquaire, filet, grillage, cides? avec précaution`,
   },
   {
     ruleId: 'biocideClaim',

@@ -4,7 +4,7 @@ import type { ClaimPattern } from './types';
 const DISEASE = anyOf`
   \bakne, adhs, alzheimer, arthrose, arthritis, asthma, bandscheibenvorf, blasenentzündung, bluthochdruck, bronchitis, demenz, depression,
   dermatitis, dermatose, diabetes, durchfall\b, ekzem, eczema, fersensporn, fibromyalgie, \bgicht, gürtelrose, hallux valgus, hämorrhoiden,
-  herpes, heuschnupfen, ischias, karpaltunnel, krampfadern, \bkrätze\b, migräne, mykose, neurodermitis, osteoporose, parodont(?:ose|itis),
+  herpes, heuschnupfen, ischias, karpaltunnel, keratose, krampfadern, \bkrätze\b, migräne, mykose, neurodermitis, osteoporose, parodont(?:ose|itis),
   (?:nagel|fuß|haut|scheiden|leisten|kleien|vaginal) ?pilz, pilz(?:infektion|erkrankung), psoriasis, reizdarm, rheuma, rosa[cz]ea,
   schlafstörung, schuppenflechte, skoliose, sodbrennen, tennisarm, thrombose, tinnitus, \b(?:dorn|stiel)?warzen, hauterkrankung, hautkrankheit`;
 const SYMPTOM = anyOf`
@@ -75,7 +75,7 @@ export const GERMAN_REGULATED_PATTERNS: ClaimPattern[] = [
     isFragment: true,
     phrase: String.raw`${BIOCIDE}(?!e? ?frei)`,
     notAfter: NEGATION,
-    notNear: BARRIER,
+    notNear: anyOf`${BARRIER}, zid ?(?:e|produkte?) (?:vorsichtig|sicher) (?:ver|an)wenden`,
   },
   {
     ruleId: 'biocideClaim',

@@ -20,7 +20,7 @@ frother fryer funnel futon gaiter gamepad garland gasket gauge gazebo gel genera
 glove glue goggles gown grater grill grinder guitar gummy hairbrush hairdryer hammer hammock
 hamper handbag handset hanger harness hat headband headlamp headphone headrest headset heater
 helmet holdall holder holster hoodie hook hose hotspot hub humidifier insecticide insole jacket
-jar jeans jigsaw jogger journal joystick jug juicer jumper jumpsuit kettle kettlebell keyboard
+jar jeans jigsaw jogger journal joystick jug juicer jumper jumpsuit kaftan kettle kettlebell keyboard
 keychain keypad keyring killer kimono kite knife knives knob ladder laminator lamp lampshade
 lantern lanyard leash leggings lens leotard lighter liner lingerie lipstick loafer lotion lounger
 lubricant luggage lunchbox machine magnet mailbox mandolin mandoline marker mascara mask massager
@@ -30,17 +30,17 @@ napkin nappy necklace nightdress nightgown nightlight nightshirt notebook notepa
 ointment opener organiser organizer ornament ottoman outfit overalls overcoat pacifier pad paddle
 padlock pajama pajamas pan panties pants panty parasol parka pedal pedometer peeler pen pencil
 perfume pillow pillowcase pitcher planner planter plate player playmat playpen playset plier
-pliers plunger poncho poster pot pouch powder pram printer projector protector puller pullover
+pliers plunger plush poncho poster pot pouch powder pram printer projector protector puller pullover
 pump purifier purse pushchair puzzle pyjama pyjamas quilt rack racket radio raincoat rake rattle
 razor receiver recliner recorder regulator repellent repeller ribbon ring robe roller romper rope
 router rucksack rug ruler sachet saddle salve sandal sander sanitiser sanitizer satchel sauce
 saucepan saw scale scanner scarf scarves scissors scooter scraper scratcher screwdriver scrub
 scrunchie sealant sealer separator serum shaker shampoo sharpener shaver shawl shears sheet shelf
 shelves shirt shoe shorts shovel showerhead shredder sideboard sieve skateboard skillet skirt
-slicer slipper smartphone smartwatch sneaker snorkel soap sock socket soundbar spanner spatula
-speaker spinner splitter sponge spoon spray sprayer sprinkler stapler steamer sticker stocking
-stool straightener strainer stroller stylus suit suitcase sunglasses sunscreen supplement
-suspender swaddle swatter sweater sweatpants sweatshirt swimsuit switcher syrup tablecloth
+slicer slipper smartphone smartwatch sneaker snorkel snowsuit soap sock socket soundbar spanner spatula
+speaker spinner splitter sponge spoon spray sprayer sprinkler stapler steamer sticker stocking stole
+stool straightener strainer stroller stylus suit suitcase sundress sunglasses sunscreen supplement
+suspender swaddle swatter sweater sweatpants sweatshirt sweatsuit swimsuit switcher syrup tablecloth
 tambourine tankini tape tarp tarpaulin teapot teether telephone telescope tent tester thermometer
 thermostat tiara tights timepiece timer toaster toner tongs toothbrush toothpaste topper torch
 towel toy tracker tracksuit trainer trampoline transmitter trap tray treadmill tricycle trimmer
