@@ -1,3 +1,4 @@
+import { listingCheckContract } from '@shelfgrade/core/checks';
 import { JOB_KINDS } from '@shelfgrade/core/jobs';
 import { HOUR_MS, MINUTE_MS } from '@shelfgrade/core/time';
 import type { Condition } from '../mock-server/seller/conditions';
@@ -43,10 +44,14 @@ async function applyPastCondition(
 /** Gives a linked seller one alert of each type and a handled one, all raised by the real watchdog. */
 export async function seedAlerts(user: DevUser): Promise<void> {
   const { jobs } = await user.api.listJobs({ kinds: [...JOB_KINDS], pageSize: 50 });
-  const unseenJob = jobs.find(({ kind }) => kind === 'reviewAnalysis') ?? jobs[0];
-  for (const { id } of jobs.filter((job) => job !== unseenJob)) {
+  for (const { id } of jobs.filter(({ isSeen }) => !isSeen)) {
     await user.api.markJobSeen({ jobId: id });
   }
+  // This check stays unseen, which keeps its jobDone alert open.
+  await user.completeJob(listingCheckContract, {
+    source: 'amazon',
+    product: { asin: 'B0CREAM001', marketplace: 'DE' },
+  });
 
   await applyPastCondition(user, HANDLED_CONDITION);
   const { alerts } = await user.api.listAlerts({ state: 'open', type: 'outOfStock' });

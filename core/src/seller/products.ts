@@ -27,25 +27,31 @@ function getWeightedPointsLost(offers: readonly Offer[]): number {
 }
 
 /** Orders by points lost weighted by sales; among equals, such as unsold offers, by points lost. */
-function compareByPointsLost(first: readonly Offer[], second: readonly Offer[]): number {
-  return (
-    getWeightedPointsLost(second) - getWeightedPointsLost(first) ||
-    Math.max(...second.map(getPointsLost)) - Math.max(...first.map(getPointsLost))
-  );
+function sortByPointsLost<Item>(
+  items: readonly Item[],
+  getOffers: (item: Item) => readonly Offer[],
+): Item[] {
+  return items
+    .map((item) => ({
+      item,
+      weightedPoints: getWeightedPointsLost(getOffers(item)),
+      points: Math.max(...getOffers(item).map(getPointsLost)),
+    }))
+    .sort(
+      (first, second) =>
+        second.weightedPoints - first.weightedPoints || second.points - first.points,
+    )
+    .map(({ item }) => item);
 }
 
 function groupOffers(offers: readonly Offer[], getKey: (offer: Offer) => string): SellerProduct[] {
   const offersByKey = new Map<string, SellerProduct['offers']>();
-  for (const offer of offers) {
+  for (const offer of sortByPointsLost(offers, (item) => [item])) {
     const group = offersByKey.get(getKey(offer));
     offersByKey.set(getKey(offer), group ? [...group, offer] : [offer]);
   }
-  return [...offersByKey]
-    .map(([key, group]) => ({
-      key,
-      offers: group.sort((first, second) => compareByPointsLost([first], [second])),
-    }))
-    .sort((first, second) => compareByPointsLost(first.offers, second.offers));
+  const products = [...offersByKey].map(([key, group]) => ({ key, offers: group }));
+  return sortByPointsLost(products, (product) => product.offers);
 }
 
 export function groupOffersByProduct(offers: readonly Offer[]): SellerProduct[] {

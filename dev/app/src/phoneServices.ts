@@ -5,7 +5,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { devConfiguration, stack } from './devConfiguration';
 
 /** The real device services, signed in through the Auth emulator. */
-export async function loadPlatformServices(): Promise<Services> {
+export function createPhoneServices(): Services {
   const auth = initializeDeviceAuth(devConfiguration);
   connectAuthEmulator(auth, stack.auth, { disableWarnings: true });
   return createDeviceServices(devConfiguration, auth);
