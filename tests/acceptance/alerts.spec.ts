@@ -33,14 +33,16 @@ test('acceptance 6: a suppression alerts and notifies, and a swipe dismisses it 
 
   const controlPage = await page.context().newPage();
   await controlPage.goto(`${standInUrl}/control`);
-  await controlPage
+  const suppressionButton = controlPage
     .getByRole('region', { name: user.email })
     .getByRole('row', { name: 'DE NV-BOTTLE-750' })
-    .getByRole('button', { name: 'Suppressed' })
-    .click();
-  await controlPage.close();
+    .getByRole('button', { name: 'Suppressed' });
 
-  await page.getByRole('button', { name: 'Notification: Offer suppressed · DE' }).click();
+  // The banner is short-lived, and can appear before the control page has reloaded.
+  await Promise.all([
+    suppressionButton.click(),
+    page.getByRole('button', { name: 'Notification: Offer suppressed · DE' }).click(),
+  ]);
   await expect(page.getByRole('heading', { name: 'How to fix it' })).toBeVisible();
   await page.goBack();
   await swipeCard(getSuppressionCard(page));
