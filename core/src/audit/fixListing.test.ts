@@ -115,6 +115,26 @@ describe('title split', () => {
     ).toMatchObject({ title, highlights });
   });
 
+  it('reads a capital I between French phrases as a separator', () => {
+    const title =
+      'Norvik Gourde Inox isotherme à double paroi 750 ml I Garde les boissons froides pendant toute la journée I Bouchon à vis avec joint en silicone';
+
+    expect(applyAutomaticFixes({ marketplace: 'FR', title })).toMatchObject({
+      title: 'Norvik Gourde Inox isotherme à double paroi 750 ml',
+      highlights:
+        'Garde les boissons froides pendant toute la journée, Bouchon à vis avec joint en silicone',
+    });
+  });
+
+  it('keeps a Roman numeral I with its noun', () => {
+    const title =
+      'Norvik Kompressionsstrümpfe Klasse I für Damen I Nahtlos gestrickt aus weicher Baumwolle für lange Reisen';
+
+    expect(applyAutomaticFixes({ marketplace: 'DE', title }).title).toBe(
+      'Norvik Kompressionsstrümpfe Klasse I für Damen',
+    );
+  });
+
   it('keeps existing Item Highlights and lists what did not fit', () => {
     const highlights = `Wide neck, ${'a'.repeat(110)}`;
     const title =

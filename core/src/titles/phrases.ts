@@ -158,10 +158,13 @@ export function joinPhrases(phrases: string[]): string {
   return phrases.filter(Boolean).join(', ');
 }
 
+/** A pipe typed as a capital I, which is no word in German or French. It can be a Roman numeral. */
+const LETTER_PIPE = /(?<![KkCc]lasse|[Tt]ype?|Band|Teil|[Tt]ome) I /g;
+
 /** Splits a title at its punctuation and brackets. An enumeration stays one phrase. */
 export function splitPhrases(title: string, language: Language | undefined): string[] {
-  // Many German sellers type a pipe as a capital I.
-  const pipedTitle = language === 'de' ? title.replaceAll(' I ', ' | ') : title;
+  const pipedTitle =
+    language === 'de' || language === 'fr' ? title.replace(LETTER_PIPE, ' | ') : title;
   const commaGroups = splitSentences(
     collapseWhitespace(pipedTitle.replace(TRADEMARK_SIGN, ' ')),
   ).flatMap(({ text }) => splitCommaGroups(text));
