@@ -57,8 +57,8 @@ export function startProcess(command: Command): RunningProcess {
     }
     await exited;
   }
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => void stop());
+  for (const eventName of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) {
+    process.on(eventName, () => void stop());
   }
   return { ready, exited, stop };
 }

@@ -75,7 +75,7 @@ describe('searchCatalogItems', () => {
     );
   });
 
-  // Issue 264.
+  // Source: amzn/selling-partner-api-models#264.
   it('finds an EAN whose item lists only the zero-prefixed GTIN', async () => {
     const { items } = await searchCatalogItems(amazon, access, {
       marketplace: 'DE',
@@ -86,7 +86,7 @@ describe('searchCatalogItems', () => {
     expect(items).toMatchObject([{ asin: 'B0ABCDE123', barcodes: ['04006381333931'] }]);
   });
 
-  // Issue 271.
+  // Source: amzn/selling-partner-api-models#271.
   it('returns every ASIN that shares a barcode', async () => {
     const { items } = await searchCatalogItems(amazon, access, {
       marketplace: 'DE',
