@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // The default on two cores is one worker, which mostly waits for the emulators.
+    maxWorkers: 3,
     projects: [
       {
         test: { name: 'core', include: ['core/**/*.test.ts'], isolate: false, testTimeout: 60_000 },

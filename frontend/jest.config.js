@@ -1,4 +1,5 @@
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     rootDir: __dirname,

@@ -82,6 +82,7 @@ it('lists the seeded alerts by sales at stake, and filters them by type', async 
     'buyBoxLost DE,FR v2',
     'outOfStock UK v1',
     'rankDrop FR v1',
+    expect.stringContaining('jobDone'),
   ]);
   expect((await seller.api.listAlerts({ state: 'open', type: 'outOfStock' })).alerts).toMatchObject(
     [{ type: 'outOfStock' }],
