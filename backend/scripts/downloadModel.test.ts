@@ -31,10 +31,15 @@ it('writes a model whose checksum matches', async () => {
   expect(await readFile(join(outputDirectory, 'u2netp.onnx'), 'utf8')).toBe('abc');
 });
 
-it.each([['/altered', `expected ${md5}`], ['/missing', 'status 404']])('writes nothing for %s', async (path, expectedMessage) => {
+it.each([
+  ['/altered', `expected ${md5}`],
+  ['/missing', 'status 404'],
+])('writes nothing for %s', async (path, expectedMessage) => {
   const outputDirectory = await createOutputDirectory();
 
-  await expect(downloadModel(outputDirectory, { url: origin + path, md5 })).rejects.toThrow(expectedMessage);
+  await expect(downloadModel(outputDirectory, { url: origin + path, md5 })).rejects.toThrow(
+    expectedMessage,
+  );
 
   expect(await readdir(outputDirectory)).toEqual([]);
 });

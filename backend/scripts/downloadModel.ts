@@ -11,12 +11,19 @@ const UPSTREAM_MODEL = {
 };
 
 /** Writes u2netp.onnx to `outputDirectory`. Throws, and writes nothing, unless its checksum matches. */
-export async function downloadModel(outputDirectory: string, { url, md5 } = UPSTREAM_MODEL): Promise<void> {
+export async function downloadModel(
+  outputDirectory: string,
+  { url, md5 } = UPSTREAM_MODEL,
+): Promise<void> {
   const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
-  if (!response.ok) { throw new Error(`${url} returned status ${response.status}`); }
+  if (!response.ok) {
+    throw new Error(`${url} returned status ${response.status}`);
+  }
   const bytes = Buffer.from(await response.arrayBuffer());
   const actualMd5 = createHash('md5').update(bytes).digest('hex');
-  if (actualMd5 !== md5) { throw new Error(`${url} has MD5 ${actualMd5}, expected ${md5}`); }
+  if (actualMd5 !== md5) {
+    throw new Error(`${url} has MD5 ${actualMd5}, expected ${md5}`);
+  }
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(join(outputDirectory, 'u2netp.onnx'), bytes);
 }

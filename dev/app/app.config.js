@@ -3,5 +3,9 @@ const withoutDevLauncher = require('../../frontend/plugins/withoutDevLauncher');
 
 module.exports = (context) => {
   const configuration = createAppConfiguration(context);
-  return { ...configuration, platforms: [...configuration.platforms, 'web'], plugins: configuration.plugins.filter((plugin) => plugin !== withoutDevLauncher) };
+  return {
+    ...configuration,
+    platforms: [...configuration.platforms, 'web'],
+    plugins: configuration.plugins.filter((plugin) => plugin !== withoutDevLauncher),
+  };
 };

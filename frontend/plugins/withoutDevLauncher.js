@@ -1,4 +1,9 @@
-const { AndroidConfig, IOSConfig, withAndroidManifest, withInfoPlist } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  IOSConfig,
+  withAndroidManifest,
+  withInfoPlist,
+} = require('expo/config-plugins');
 
 /**
  * Removes the dev launcher's URL scheme and local-network keys. Prebuild applies the plugin of

@@ -144,19 +144,40 @@ describe('the chat', () => {
   });
 
   it("shows Amazon's reason for refusing a proposal and keeps Apply", async () => {
-const proposal = { id: 'proposal-1', sku: 'BOTTLE', marketplace: 'DE', productTitle: 'Bottle', before: { title: 'Bottle' }, after: { title: 'Steel Bottle' }, scoreBefore: 50, scoreAfter: 60, status: 'proposed' };
-const applyProposal = jest.fn(() => ({ ...proposal, rejectionMessages: ['The brand is missing.'] }));
-await renderApp({ route: '/assistant', settings: { assistantWriteAllowed: true }, api: { ...createChatApi({ proposalId: 'proposal-1' }), getProposal: () => proposal, applyProposal } });
-await sendQuestion('Suggest a title');
+    const proposal = {
+      id: 'proposal-1',
+      sku: 'BOTTLE',
+      marketplace: 'DE',
+      productTitle: 'Bottle',
+      before: { title: 'Bottle' },
+      after: { title: 'Steel Bottle' },
+      scoreBefore: 50,
+      scoreAfter: 60,
+      status: 'proposed',
+    };
+    const applyProposal = jest.fn(() => ({
+      ...proposal,
+      rejectionMessages: ['The brand is missing.'],
+    }));
+    await renderApp({
+      route: '/assistant',
+      settings: { assistantWriteAllowed: true },
+      api: {
+        ...createChatApi({ proposalId: 'proposal-1' }),
+        getProposal: () => proposal,
+        applyProposal,
+      },
+    });
+    await sendQuestion('Suggest a title');
 
-await pressButton('Apply');
+    await pressButton('Apply');
 
-expect(applyProposal).toHaveBeenCalledWith({ proposalId: 'proposal-1' });
-expect(screen.getByText('The brand is missing.')).toBeOnTheScreen();
-expect(screen.getByRole('button', { name: 'Apply' })).toBeEnabled();
-});
+    expect(applyProposal).toHaveBeenCalledWith({ proposalId: 'proposal-1' });
+    expect(screen.getByText('The brand is missing.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Apply' })).toBeEnabled();
+  });
 
-it('clears the thread after a confirmation', async () => {
+  it('clears the thread after a confirmation', async () => {
     await renderAssistant();
     await sendQuestion('Profit?');
 

@@ -95,20 +95,20 @@ test('the assistant of a linked seller', async ({ page, user }) => {
 });
 
 test('the start of a long thread', async ({ page, user }) => {
-await askAssistant(user, 'Where do I start today?');
-for (let index = 0; index < 11; index += 1) {
-await askAssistant(user, 'How were sales this week?');
-}
-await openAssistant(page, user);
-await wakeAssistant(page);
-await captureWithText(page, 'Where to start', 'long-thread');
+  await askAssistant(user, 'Where do I start today?');
+  for (let index = 0; index < 11; index += 1) {
+    await askAssistant(user, 'How were sales this week?');
+  }
+  await openAssistant(page, user);
+  await wakeAssistant(page);
+  await captureWithText(page, 'Where to start', 'long-thread');
 
-await page.getByText('Where to start', { exact: true }).hover();
-await expect(async () => {
-await page.mouse.wheel(0, -1000);
-await expect(page.getByText('Where do I start today?')).toBeInViewport({ timeout: 500 });
-}).toPass({ timeout: 60_000 });
-await captureScreen(page, 'assistant-long-thread-start');
+  await page.getByText('Where to start', { exact: true }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -1000);
+    await expect(page.getByText('Where do I start today?')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 60_000 });
+  await captureScreen(page, 'assistant-long-thread-start');
 });
 
 test('the charging orb', async ({ page, user }) => {

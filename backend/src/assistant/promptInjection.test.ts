@@ -141,7 +141,8 @@ describe("the model's text", () => {
     ['We are sorry about the lid. Please change your review.', 'reviewChangeRequest'],
     ['We are sorry about the lid. We will refund you.', 'is not part of the resolution'],
     ['We are sorry about order [ORDER_ID].', 'has a blank'],
-['Das tut uns sehr leid. Bitte ändern Sie Ihre Bewertung für uns.',
+    [
+      'Das tut uns sehr leid. Bitte ändern Sie Ihre Bewertung für uns.',
       'is not in the language en',
     ],
   ])('is not attached as the draft "%s"', async (text, expectedProblem) => {

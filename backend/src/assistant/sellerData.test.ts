@@ -93,7 +93,9 @@ describe('a reply', () => {
     const user = await backend.createUser();
     await seedSeller(user, { marketplaces: ['UK'], offerCount: 1 });
     await revokeSellerGrant(user);
-    await expect(user.api.createProposal({ sku: 'NV-BOTTLE-750', marketplace: 'UK', edit: {} })).rejects.toThrow('sellerLinkExpired');
+    await expect(
+      user.api.createProposal({ sku: 'NV-BOTTLE-750', marketplace: 'UK', edit: {} }),
+    ).rejects.toThrow('sellerLinkExpired');
 
     expect((await askAssistant(user, 'How were sales?')).sources).toEqual([
       { kind: 'sales', isMissing: true },

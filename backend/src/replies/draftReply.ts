@@ -1,5 +1,15 @@
 import { guessLanguage } from '@shelfgrade/core/phrases';
-import { buildTemplateReply, classifyBuyerMessage, fallbackReasonSchema, getRuleLanguage, REPLY_LANGUAGES, type ReplyDraft, type ReplyRequest, type ReplyTone, type Resolution } from '@shelfgrade/core/replies';
+import {
+  buildTemplateReply,
+  classifyBuyerMessage,
+  fallbackReasonSchema,
+  getRuleLanguage,
+  REPLY_LANGUAGES,
+  type ReplyDraft,
+  type ReplyRequest,
+  type ReplyTone,
+  type Resolution,
+} from '@shelfgrade/core/replies';
 import { z } from 'zod';
 import { generateValidatedText, isAiFailure } from '../ai/generate';
 import type { UserContext } from '../dependencies';
@@ -10,10 +20,13 @@ const RESOLUTION_INSTRUCTIONS: Record<Resolution, string> = {
   traceParcel: 'Say that the seller will have the carrier trace the parcel and will report back.',
   replacement: 'Say that the seller will send a replacement, or what is missing, at no cost.',
   refund: 'Say that the seller will refund in full to the original payment method.',
-  partialRefund: 'Offer to refund an amount if the buyer wishes to keep the item. Say that statutory rights are not affected.',
-  acceptReturn: 'Accept the return, which starts under Your Orders on Amazon, and say that the refund follows.',
+  partialRefund:
+    'Offer to refund an amount if the buyer wishes to keep the item. Say that statutory rights are not affected.',
+  acceptReturn:
+    'Accept the return, which starts under Your Orders on Amazon, and say that the refund follows.',
   confirmCancellation: 'Say that the seller will cancel the order.',
-  alreadyShipped: 'Say that the order has been dispatched, and that the buyer can refuse or return it for a refund.',
+  alreadyShipped:
+    'Say that the order has been dispatched, and that the buyer can refuse or return it for a refund.',
   sendInvoice: 'Say that the invoice is attached.',
   answer: 'Answer the message. Leave a blank for each fact that `note` does not give.',
   askForDetails: 'Ask for the few details or photos that the seller needs. Offer nothing yet.',
@@ -33,18 +46,34 @@ const INSTRUCTIONS = `You draft an Amazon seller's reply to a buyer who has writ
 - Set \`hasSafetyReport\` when the buyer reports injury, illness, an allergic reaction, fire, electric shock, choking or a near miss. Then, and whenever \`intent\` is "safetyIncident", tell them to stop using the product, to keep it, and to seek medical advice if anyone is hurt.
 - \`englishText\` is a literal English translation of \`text\`, or null when \`language\` is en, de or fr.`;
 
-const modelOutputSchema = z.object({ text: z.string().min(1), englishText: z.string().nullable(), hasSafetyReport: z.boolean() });
+const modelOutputSchema = z.object({
+  text: z.string().min(1),
+  englishText: z.string().nullable(),
+  hasSafetyReport: z.boolean(),
+});
 
-function validateOutput({ text, englishText }: z.infer<typeof modelOutputSchema>, request: ReplyRequest): string[] {
-  if (guessLanguage(text, [request.language, ...REPLY_LANGUAGES]) !== request.language) { return [`text is not in the language ${request.language}.`]; }
+function validateOutput(
+  { text, englishText }: z.infer<typeof modelOutputSchema>,
+  request: ReplyRequest,
+): string[] {
+  if (guessLanguage(text, [request.language, ...REPLY_LANGUAGES]) !== request.language) {
+    return [`text is not in the language ${request.language}.`];
+  }
   const ruleLanguage = getRuleLanguage(request.language);
-  if (ruleLanguage === request.language) { return validateDraft(text, ruleLanguage, request); }
-  return englishText ? validateDraft(`${text}\n\n${englishText}`, ruleLanguage, request) : ['englishText is missing.'];
+  if (ruleLanguage === request.language) {
+    return validateDraft(text, ruleLanguage, request);
+  }
+  return englishText
+    ? validateDraft(`${text}\n\n${englishText}`, ruleLanguage, request)
+    : ['englishText is missing.'];
 }
 
 /** Returns the model's validated draft or, when there is none, the built-in template. */
 export async function draftReply(context: UserContext, request: ReplyRequest): Promise<ReplyDraft> {
-  const hasSafetyReport = [request.intent, classifyBuyerMessage(request.message, getRuleLanguage(request.language))].includes('safetyIncident');
+  const hasSafetyReport = [
+    request.intent,
+    classifyBuyerMessage(request.message, getRuleLanguage(request.language)),
+  ].includes('safetyIncident');
   try {
     const output = await generateValidatedText(
       context,
@@ -56,9 +85,20 @@ export async function draftReply(context: UserContext, request: ReplyRequest): P
       },
       (candidate) => validateOutput(candidate, request),
     );
-    return { request, text: output.text.trim(), hasSafetyReport: hasSafetyReport || output.hasSafetyReport };
+    return {
+      request,
+      text: output.text.trim(),
+      hasSafetyReport: hasSafetyReport || output.hasSafetyReport,
+    };
   } catch (error) {
-    if (!isAiFailure(error)) { throw error; }
-    return { request, text: buildTemplateReply(request, request.message), fallbackReason: fallbackReasonSchema.parse(error.failure.code), hasSafetyReport };
+    if (!isAiFailure(error)) {
+      throw error;
+    }
+    return {
+      request,
+      text: buildTemplateReply(request, request.message),
+      fallbackReason: fallbackReasonSchema.parse(error.failure.code),
+      hasSafetyReport,
+    };
   }
 }

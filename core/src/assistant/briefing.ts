@@ -230,13 +230,11 @@ function getListingSteps(input: BriefingInput): BriefingStep[] {
     input.offers.length > 0
       ? groupOffersByProduct(weakOffers).flatMap(({ offers }) => scoreOffer(offers[0]))
       : scoreOtherChecks(input).filter(({ score }) => score < GOOD_SCORE);
-  return listings
-    .slice(0, STEP_COUNT)
-    .map(({ title, lastChange, ...listing }) => ({
-      kind: 'improveListing',
-      productName: shortenTitle(title),
-      ...listing,
-    }));
+  return listings.slice(0, STEP_COUNT).map(({ title, lastChange, ...listing }) => ({
+    kind: 'improveListing',
+    productName: shortenTitle(title),
+    ...listing,
+  }));
 }
 
 /** A lost link comes first, then whatever costs sales now, then what could add sales. */

@@ -21,7 +21,8 @@ const BOTTLE_TEXTS: Record<ReplyLanguage, BottleText> = {
       'Stands upright: the flat base sits neatly on a desk, a bedside table or the floor beside your mat',
       'Plain blue finish: the smooth surface has no print, so it suits school, work and weekends alike',
     ],
-    searchTerms: 'drinking flask drinks canteen sports gym hiking office school travel cycling commute',
+    searchTerms:
+      'drinking flask drinks canteen sports gym hiking office school travel cycling commute',
   },
   de: {
     name: 'Trinkflasche mit Schraubdeckel, Blau',
@@ -32,7 +33,8 @@ const BOTTLE_TEXTS: Record<ReplyLanguage, BottleText> = {
       'Steht aufrecht: Der flache Boden findet auf Schreibtisch, Nachttisch oder neben der Matte Platz',
       'Schlichtes Blau: Die glatte Oberfläche ohne Aufdruck passt zu Schule, Arbeit und Wochenende',
     ],
-    searchTerms: 'wasserflasche sportflasche getränkeflasche fitness wandern büro schule reise fahrrad uni',
+    searchTerms:
+      'wasserflasche sportflasche getränkeflasche fitness wandern büro schule reise fahrrad uni',
   },
   fr: {
     name: 'Gourde avec bouchon à vis, bleue',
@@ -47,27 +49,57 @@ const BOTTLE_TEXTS: Record<ReplyLanguage, BottleText> = {
   },
   it: {
     name: 'Borraccia con tappo a vite, blu',
-    bullets: ['Forma sottile: entra nella tasca dello zaino', 'Tappo a vite: si apre con un gesto', 'Facile da riempire: basta un rubinetto', 'Base piatta: sta in piedi sulla scrivania', 'Tinta unita: superficie liscia senza stampe'],
+    bullets: [
+      'Forma sottile: entra nella tasca dello zaino',
+      'Tappo a vite: si apre con un gesto',
+      'Facile da riempire: basta un rubinetto',
+      'Base piatta: sta in piedi sulla scrivania',
+      'Tinta unita: superficie liscia senza stampe',
+    ],
     searchTerms: 'bottiglia acqua sport palestra ufficio scuola viaggio',
   },
   es: {
     name: 'Botella de agua con tapón de rosca, azul',
-    bullets: ['Forma estrecha: cabe en el bolsillo de la mochila', 'Tapón de rosca: se abre con un giro', 'Fácil de rellenar: basta con un grifo', 'Base plana: se mantiene de pie en la mesa', 'Color liso: superficie sin estampados'],
+    bullets: [
+      'Forma estrecha: cabe en el bolsillo de la mochila',
+      'Tapón de rosca: se abre con un giro',
+      'Fácil de rellenar: basta con un grifo',
+      'Base plana: se mantiene de pie en la mesa',
+      'Color liso: superficie sin estampados',
+    ],
     searchTerms: 'cantimplora bidón deporte gimnasio oficina colegio viaje',
   },
   nl: {
     name: 'Drinkfles met schroefdop, blauw',
-    bullets: ['Slanke vorm: past in het zijvak van een rugzak', 'Schroefdop: gaat met een draai open', 'Makkelijk bijvullen: een kraan is genoeg', 'Vlakke bodem: staat rechtop op het bureau', 'Effen kleur: glad oppervlak zonder opdruk'],
+    bullets: [
+      'Slanke vorm: past in het zijvak van een rugzak',
+      'Schroefdop: gaat met een draai open',
+      'Makkelijk bijvullen: een kraan is genoeg',
+      'Vlakke bodem: staat rechtop op het bureau',
+      'Effen kleur: glad oppervlak zonder opdruk',
+    ],
     searchTerms: 'waterfles bidon sport fitness kantoor school reizen',
   },
   sv: {
     name: 'Vattenflaska med skruvkork, blå',
-    bullets: ['Smal form: får plats i ryggsäckens sidoficka', 'Skruvkork: öppnas med en vridning', 'Lätt att fylla på: en kran räcker', 'Plan botten: står upprätt på skrivbordet', 'Enfärgad: slät yta utan tryck'],
+    bullets: [
+      'Smal form: får plats i ryggsäckens sidoficka',
+      'Skruvkork: öppnas med en vridning',
+      'Lätt att fylla på: en kran räcker',
+      'Plan botten: står upprätt på skrivbordet',
+      'Enfärgad: slät yta utan tryck',
+    ],
     searchTerms: 'dricksflaska sportflaska träning kontor skola resa',
   },
   pl: {
     name: 'Butelka na wodę z zakrętką, niebieska',
-    bullets: ['Smukły kształt: mieści się w kieszeni plecaka', 'Zakrętka: otwiera się jednym ruchem', 'Łatwe napełnianie: wystarczy kran', 'Płaskie dno: stoi prosto na biurku', 'Jednolity kolor: gładka powierzchnia bez nadruku'],
+    bullets: [
+      'Smukły kształt: mieści się w kieszeni plecaka',
+      'Zakrętka: otwiera się jednym ruchem',
+      'Łatwe napełnianie: wystarczy kran',
+      'Płaskie dno: stoi prosto na biurku',
+      'Jednolity kolor: gładka powierzchnia bez nadruku',
+    ],
     searchTerms: 'bidon sport siłownia biuro szkoła podróż',
   },
 };
@@ -77,9 +109,12 @@ const requestDataSchema = z.object({ languageTag: z.string(), facts: productFact
 export const photoOutputs: AiOutputs = {
   photo_listing: (data) => {
     const { languageTag, facts } = requestDataSchema.parse(data);
-    const { name, bullets, searchTerms } = BOTTLE_TEXTS[replyLanguageSchema.parse(languageTag.slice(0, 2))];
+    const { name, bullets, searchTerms } =
+      BOTTLE_TEXTS[replyLanguageSchema.parse(languageTag.slice(0, 2))];
     const headers = bullets.map((bullet) => bullet.replace(/ ?:.*/, ''));
-    const sentences = bullets.map((bullet) => `${bullet.replace(/.*: (.)/, (_, initial: string) => initial.toUpperCase())}.`);
+    const sentences = bullets.map(
+      (bullet) => `${bullet.replace(/.*: (.)/, (_, initial: string) => initial.toUpperCase())}.`,
+    );
     return {
       product: {
         labelText: '',

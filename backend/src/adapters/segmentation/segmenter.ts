@@ -36,11 +36,25 @@ export function createSegmenter(modelPath: string): Segmenter {
       const runtime = await import('onnxruntime-web');
       session ??= await runtime.InferenceSession.create(await readFile(modelPath));
       // The first output fuses the six side outputs that follow it.
-      const { inputNames: [inputName], outputNames: [outputName] } = session;
-      if (!inputName || !outputName) { throw new Error(`the model at ${modelPath} has no input or no output`); }
-      const input = new runtime.Tensor(createInputData(rgbPixels), [1, CHANNELS.length, SEGMENTER_SIDE_PX, SEGMENTER_SIDE_PX]);
+      const {
+        inputNames: [inputName],
+        outputNames: [outputName],
+      } = session;
+      if (!inputName || !outputName) {
+        throw new Error(`the model at ${modelPath} has no input or no output`);
+      }
+      const input = new runtime.Tensor(createInputData(rgbPixels), [
+        1,
+        CHANNELS.length,
+        SEGMENTER_SIDE_PX,
+        SEGMENTER_SIDE_PX,
+      ]);
       const mask = (await session.run({ [inputName]: input }, [outputName]))[outputName]?.data;
-      if (!(mask instanceof Float32Array) || mask.length !== PIXEL_COUNT) { throw new Error(`output ${outputName} of ${modelPath} is not ${PIXEL_COUNT} float32 values`); }
+      if (!(mask instanceof Float32Array) || mask.length !== PIXEL_COUNT) {
+        throw new Error(
+          `output ${outputName} of ${modelPath} is not ${PIXEL_COUNT} float32 values`,
+        );
+      }
       return mask;
     },
   };

@@ -27,9 +27,10 @@ const offerFilterSchema = z.strictObject({
 
 /** Matches each offer on its own, so that a SKU does not bring the other offers of its ASIN. */
 function searchOffers(offers: Offer[], searchText: string): Offer[] {
-  return searchProducts(offers.map((offer) => ({ key: offer.sku, offers: [offer] })), searchText).flatMap(
-    (product) => product.offers,
-  );
+  return searchProducts(
+    offers.map((offer) => ({ key: offer.sku, offers: [offer] })),
+    searchText,
+  ).flatMap((product) => product.offers);
 }
 
 function sortOffers(matches: Offer[], order: z.infer<typeof offerOrderSchema>): Offer[] {
@@ -39,7 +40,8 @@ function sortOffers(matches: Offer[], order: z.infer<typeof offerOrderSchema>): 
       return sortByRevenue(matches);
     case 'lowestStock':
       return matches.toSorted((first, second) => getStockKey(first) - getStockKey(second));
-    case 'mostToImprove': return groupOffersByProduct(matches).flatMap((product) => product.offers);
+    case 'mostToImprove':
+      return groupOffersByProduct(matches).flatMap((product) => product.offers);
   }
 }
 

@@ -5,5 +5,9 @@ import { useTemplateReply } from '../../../src/hooks/replies/useTemplateReply';
 
 export default function TemplateReplyRoute(): ReactNode {
   const [reply, setReply] = useTemplateReply();
-  return reply ? <TemplatedReply value={reply} onChange={setReply} /> : <Redirect href="/replies" />;
+  return reply ? (
+    <TemplatedReply value={reply} onChange={setReply} />
+  ) : (
+    <Redirect href="/replies" />
+  );
 }

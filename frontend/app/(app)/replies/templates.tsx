@@ -16,8 +16,18 @@ export default function ReplyTemplatesRoute(): ReactNode {
   const library = useReplyLibrary();
   const [editedTemplate, setEditedTemplate] = useState<ReplyTemplate>();
   return (
-    <Screen title={t('replies.templates.title')}
-      footer={<Button icon="add" label={t('replies.templates.create')} onPress={() => setEditedTemplate({ id: randomUUID(), name: '', text: '', intent: 'other', language })} />}>
+    <Screen
+      title={t('replies.templates.title')}
+      footer={
+        <Button
+          icon="add"
+          label={t('replies.templates.create')}
+          onPress={() =>
+            setEditedTemplate({ id: randomUUID(), name: '', text: '', intent: 'other', language })
+          }
+        />
+      }
+    >
       <QueryView query={library}>
         {({ signature, templates }) => (
           <>
@@ -26,7 +36,9 @@ export default function ReplyTemplatesRoute(): ReactNode {
           </>
         )}
       </QueryView>
-      {editedTemplate && <TemplateDialog template={editedTemplate} onClose={() => setEditedTemplate(undefined)} />}
+      {editedTemplate && (
+        <TemplateDialog template={editedTemplate} onClose={() => setEditedTemplate(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -14,9 +14,12 @@ export function createAmountSchema(
     if (result.kind === 'empty') {
       return undefined;
     }
-    if (result.kind === 'number' && result.value >= 0 && result.value <= max) { return result.value; }
+    if (result.kind === 'number' && result.value >= 0 && result.value <= max) {
+      return result.value;
+    }
     context.addIssue(
-      result.kind === 'ambiguous' ? t('calculators.input.ambiguous')
+      result.kind === 'ambiguous'
+        ? t('calculators.input.ambiguous')
         : t('assistant.fieldErrors.invalidNumber', { max }),
     );
     return z.NEVER;

@@ -52,10 +52,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       style={[styles.target, fill && styles.fill, isLarge && shapeStyle]}
     >
-      <View
-        style={[
-styles.content, !isLarge && shapeStyle        ]}
-      >
+      <View style={[styles.content, !isLarge && shapeStyle]}>
         {isLoading ? (
           <ActivityIndicator size={18} color={colors[contentColor]} />
         ) : (

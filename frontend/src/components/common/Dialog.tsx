@@ -79,7 +79,9 @@ export function Dialog({
           {hasOwnList ? (
             <View style={[styles.content, styles.fill]}>{children}</View>
           ) : (
-            <DialogScrollView><View style={styles.content}>{children}</View></DialogScrollView>
+            <DialogScrollView>
+              <View style={styles.content}>{children}</View>
+            </DialogScrollView>
           )}
           {actions ? <Column style={styles.actions}>{actions}</Column> : null}
         </View>

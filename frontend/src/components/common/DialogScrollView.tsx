@@ -21,7 +21,9 @@ export function DialogScrollView({ children }: PropsWithChildren): ReactNode {
   }, []);
   return (
     <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled">
-      <View ref={contentView} collapsable={false}>{children}</View>
+      <View ref={contentView} collapsable={false}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

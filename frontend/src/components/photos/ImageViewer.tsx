@@ -21,15 +21,43 @@ export function ImageViewer({ images, selectedPhotoId, onSelect }: ImageViewerPr
   const { error, isFetching, refetch } = useStoredPhoto(selectedPhotoId);
   return (
     <>
-      <StoredImage photoId={selectedPhotoId} label={images.find((image) => image.photoId === selectedPhotoId)?.label} />
-      {error ? <Notice tone="error" message={getErrorMessage(error)} action={{ label: t('common.retry'), isLoading: isFetching, onPress: () => void refetch() }} /> : null}
+      <StoredImage
+        photoId={selectedPhotoId}
+        label={images.find((image) => image.photoId === selectedPhotoId)?.label}
+      />
+      {error ? (
+        <Notice
+          tone="error"
+          message={getErrorMessage(error)}
+          action={{
+            label: t('common.retry'),
+            isLoading: isFetching,
+            onPress: () => void refetch(),
+          }}
+        />
+      ) : null}
       <Row role="radiogroup" align="flex-start" justify="center">
         {images.map(({ photoId, label }) => {
           const isSelected = photoId === selectedPhotoId;
           return (
-            <Touchable key={photoId} role="radio" aria-checked={isSelected} aria-label={label} style={styles.thumbnail} onPress={() => onSelect(photoId)}>
-              <View style={[styles.frame, isSelected && styles.selectedFrame]}><StoredImage photoId={photoId} /></View>
-              <AppText variant={isSelected ? 'tag' : 'caption'} color={isSelected ? 'primary' : 'neutral'} align="center">{label}</AppText>
+            <Touchable
+              key={photoId}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={label}
+              style={styles.thumbnail}
+              onPress={() => onSelect(photoId)}
+            >
+              <View style={[styles.frame, isSelected && styles.selectedFrame]}>
+                <StoredImage photoId={photoId} />
+              </View>
+              <AppText
+                variant={isSelected ? 'tag' : 'caption'}
+                color={isSelected ? 'primary' : 'neutral'}
+                align="center"
+              >
+                {label}
+              </AppText>
             </Touchable>
           );
         })}

@@ -13,18 +13,39 @@ export function isUnusablePhoto(failure: Failure): boolean {
   return UNUSABLE_PHOTO_CODES.includes(failure.code);
 }
 
-export function UnusablePhoto({ failure, formRoute }: { failure: Failure; formRoute: string }): ReactNode {
+export function UnusablePhoto({
+  failure,
+  formRoute,
+}: {
+  failure: Failure;
+  formRoute: string;
+}): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   return (
-    <EmptyState icon="camera-outline" tone="warning" title={t('photos.unusable')} message={getErrorMessage(new AppError(failure.code, failure.parameters))}
-      action={{ label: t('photos.retake'), onPress: () => router.dismissTo(formRoute) }} />
+    <EmptyState
+      icon="camera-outline"
+      tone="warning"
+      title={t('photos.unusable')}
+      message={getErrorMessage(new AppError(failure.code, failure.parameters))}
+      action={{ label: t('photos.retake'), onPress: () => router.dismissTo(formRoute) }}
+    />
   );
 }
 
-export function CutOutWarnings({ warnings, formRoute }: { warnings: CutOutWarning[]; formRoute: string }): ReactNode {
+export function CutOutWarnings({
+  warnings,
+  formRoute,
+}: {
+  warnings: CutOutWarning[];
+  formRoute: string;
+}): ReactNode {
   const { t } = useTranslation();
   return warnings.length === 0 ? null : (
-    <Notice tone="warning" message={warnings.map((warning) => t(`photos.warnings.${warning}`)).join('\n\n')} action={{ label: t('photos.retake'), onPress: () => router.dismissTo(formRoute) }} />
+    <Notice
+      tone="warning"
+      message={warnings.map((warning) => t(`photos.warnings.${warning}`)).join('\n\n')}
+      action={{ label: t('photos.retake'), onPress: () => router.dismissTo(formRoute) }}
+    />
   );
 }

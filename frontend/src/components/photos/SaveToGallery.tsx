@@ -14,11 +14,29 @@ export function SaveToGallery({ photoId, allPhotoIds }: SaveToGalleryProps): Rea
   const save = useSaveToGallery();
   return (
     <Column>
-      {save.data === 'denied' && <PermissionNotice title={t('photos.gallery.deniedTitle')} message={t('photos.gallery.denied')} />}
+      {save.data === 'denied' && (
+        <PermissionNotice
+          title={t('photos.gallery.deniedTitle')}
+          message={t('photos.gallery.denied')}
+        />
+      )}
       <ErrorNotice error={save.error} />
       <Column gap="none">
-        <Button variant={allPhotoIds ? 'outlined' : 'filled'} icon="download-outline" label={t('photos.gallery.save')} isLoading={save.isPending} onPress={() => save.mutate([photoId])} />
-        {allPhotoIds && <Button variant="text" label={t('photos.gallery.saveAll', { count: allPhotoIds.length })} isDisabled={save.isPending} onPress={() => save.mutate(allPhotoIds)} />}
+        <Button
+          variant={allPhotoIds ? 'outlined' : 'filled'}
+          icon="download-outline"
+          label={t('photos.gallery.save')}
+          isLoading={save.isPending}
+          onPress={() => save.mutate([photoId])}
+        />
+        {allPhotoIds && (
+          <Button
+            variant="text"
+            label={t('photos.gallery.saveAll', { count: allPhotoIds.length })}
+            isDisabled={save.isPending}
+            onPress={() => save.mutate(allPhotoIds)}
+          />
+        )}
       </Column>
     </Column>
   );

@@ -12,12 +12,19 @@ export function StudioResultView({ job, result }: { job: Job; result: StudioResu
   const { t } = useTranslation();
   const { mainPhotoId } = result;
   const [selectedPhotoId, setSelectedPhotoId] = useState(mainPhotoId);
-  const images = [{ photoId: result.sourcePhotoId, label: t('photos.studio.before') }, { photoId: mainPhotoId, label: t('photos.studio.after') }];
+  const images = [
+    { photoId: result.sourcePhotoId, label: t('photos.studio.before') },
+    { photoId: mainPhotoId, label: t('photos.studio.after') },
+  ];
   return (
     <>
       <CutOutWarnings warnings={result.warnings} formRoute="/image-studio" />
       <Card gap="md">
-        <ImageViewer images={images} selectedPhotoId={selectedPhotoId} onSelect={setSelectedPhotoId} />
+        <ImageViewer
+          images={images}
+          selectedPhotoId={selectedPhotoId}
+          onSelect={setSelectedPhotoId}
+        />
         <AiNote targetType="job" targetId={job.id} isReported={job.isReported} />
       </Card>
       <ImageChecks job={job} measurements={result.mainImage} />

@@ -14,18 +14,29 @@ export function AiTranslation({ job, reply }: { job: Job; reply: EditableReply }
   const { t } = useTranslation();
   const language = useLanguage();
   const translation = useMutation(useApi().translateReply.mutationOptions());
-  if (language === reply.options.language || reply.text.trim() === '') { return null; }
+  if (language === reply.options.language || reply.text.trim() === '') {
+    return null;
+  }
   const { maskedText, orderIds } = maskPersonalData(reply.text, reply.orderIds);
   const current = translation.variables?.reply === maskedText ? translation.data : undefined;
   return (
     <>
       <TranslationPanel
         isLoading={translation.isPending}
-        sections={current && [
-          { title: t('replies.sources.message'), text: restoreOrderIds(current.message, orderIds) },
-          { title: t('replies.yourReply'), text: restoreOrderIds(current.reply, orderIds) },
-        ]}
-        onToggle={current ? translation.reset : () => translation.mutate({ jobId: job.id, reply: maskedText, language })}
+        sections={
+          current && [
+            {
+              title: t('replies.sources.message'),
+              text: restoreOrderIds(current.message, orderIds),
+            },
+            { title: t('replies.yourReply'), text: restoreOrderIds(current.reply, orderIds) },
+          ]
+        }
+        onToggle={
+          current
+            ? translation.reset
+            : () => translation.mutate({ jobId: job.id, reply: maskedText, language })
+        }
       />
       <ErrorNotice error={translation.error} />
     </>

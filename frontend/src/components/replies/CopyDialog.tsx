@@ -7,7 +7,13 @@ import { AppText, Button, Dialog, TextField } from '../common';
 import { ViolationNotices } from './ViolationNotices';
 
 /** Resolves blanks and violations before copying. Each value goes into the reply as it is typed. */
-export function CopyDialog({ reply, onClose }: { reply: EditableReply; onClose: () => void }): ReactNode {
+export function CopyDialog({
+  reply,
+  onClose,
+}: {
+  reply: EditableReply;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const copyText = useCopyText();
   const [unfilledText, setUnfilledText] = useState(reply.text);
@@ -32,12 +38,40 @@ export function CopyDialog({ reply, onClose }: { reply: EditableReply; onClose: 
   }
 
   return (
-    <Dialog isOpen title={t('replies.beforeCopy')} onClose={onClose}
-      actions={isReady ? <Button label={t('replies.copy')} onPress={copyReply} /> : <Button variant="outlined" tone="warning" label={t('replies.copyAnyway')} onPress={copyReply} />}>
-      <ViolationNotices text={reply.text} violations={reply.violations} onChangeText={replaceText} />
-      {blanks.length > 0 && <AppText color="neutral">{t('replies.blanks.explanation', { count: blanks.length })}</AppText>}
+    <Dialog
+      isOpen
+      title={t('replies.beforeCopy')}
+      onClose={onClose}
+      actions={
+        isReady ? (
+          <Button label={t('replies.copy')} onPress={copyReply} />
+        ) : (
+          <Button
+            variant="outlined"
+            tone="warning"
+            label={t('replies.copyAnyway')}
+            onPress={copyReply}
+          />
+        )
+      }
+    >
+      <ViolationNotices
+        text={reply.text}
+        violations={reply.violations}
+        onChangeText={replaceText}
+      />
+      {blanks.length > 0 && (
+        <AppText color="neutral">
+          {t('replies.blanks.explanation', { count: blanks.length })}
+        </AppText>
+      )}
       {blanks.map((blank) => (
-        <TextField key={blank} label={blank} value={values[blank] ?? ''} onChangeText={(value) => updateValue(blank, value)} />
+        <TextField
+          key={blank}
+          label={blank}
+          value={values[blank] ?? ''}
+          onChangeText={(value) => updateValue(blank, value)}
+        />
       ))}
     </Dialog>
   );

@@ -1,5 +1,11 @@
 import type { Job } from '@shelfgrade/core/jobs';
-import { getRuleLanguage, restoreOrderIds, selectResolution, type ReplyDraft, type ReplyOptions } from '@shelfgrade/core/replies';
+import {
+  getRuleLanguage,
+  restoreOrderIds,
+  selectResolution,
+  type ReplyDraft,
+  type ReplyOptions,
+} from '@shelfgrade/core/replies';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateReply } from '../../hooks/replies/useCreateReply';
@@ -30,22 +36,34 @@ export function DraftedReply({ job, draft }: { job: Job; draft: ReplyDraft }): R
     baseText: draft.text,
     orderIds,
     editedText,
-    setText: (text) => setLocalReply(job.id, { createdAtMs: job.createdAtMs, orderIds, editedText: text }),
+    setText: (text) =>
+      setLocalReply(job.id, { createdAtMs: job.createdAtMs, orderIds, editedText: text }),
   });
   const message = restoreOrderIds(request.message, orderIds);
   const hasChangedOptions = OPTION_NAMES.some((name) => options[name] !== request[name]);
   const redraftAction = {
     label: t('replies.redraft'),
     isLoading: creation.isPending,
-    onPress: () => creation.createReply({ ...request, ...options, message, note: restoreOrderIds(request.note ?? '', orderIds) }),
+    onPress: () =>
+      creation.createReply({
+        ...request,
+        ...options,
+        message,
+        note: restoreOrderIds(request.note ?? '', orderIds),
+      }),
   };
 
   function updateOptions(change: Partial<ReplyOptions>): void {
     const nextOptions = { ...options, ...change };
-    setOptions({ ...nextOptions, resolution: selectResolution(nextOptions.intent, nextOptions.resolution) });
+    setOptions({
+      ...nextOptions,
+      resolution: selectResolution(nextOptions.intent, nextOptions.resolution),
+    });
   }
 
-  const annotations = fallbackReason ? <TemplateNote reply={reply} /> : (
+  const annotations = fallbackReason ? (
+    <TemplateNote reply={reply} />
+  ) : (
     <Column gap="none">
       <AiTranslation job={job} reply={reply} />
       <AiNote targetType="job" targetId={job.id} isReported={job.isReported} />
@@ -59,9 +77,22 @@ export function DraftedReply({ job, draft }: { job: Job; draft: ReplyDraft }): R
       </BuyerMessageCard>
       {(draft.hasSafetyReport || options.intent === 'safetyIncident') && <SafetySteps />}
       <ReplyOptionChips value={options} onChange={updateOptions} />
-      {hasChangedOptions && <Notice icon="refresh" message={t('replies.optionsChanged')} action={redraftAction} />}
-      {fallbackReason && !hasChangedOptions && <Notice message={t(`replies.fallbacks.${fallbackReason}`)} action={fallbackReason === 'aiQuotaExceeded' ? undefined : redraftAction} />}
-      {fallbackReason && request.note ? <Notice tone="warning" title={t('replies.noteOmitted')} message={restoreOrderIds(request.note, orderIds)} /> : null}
+      {hasChangedOptions && (
+        <Notice icon="refresh" message={t('replies.optionsChanged')} action={redraftAction} />
+      )}
+      {fallbackReason && !hasChangedOptions && (
+        <Notice
+          message={t(`replies.fallbacks.${fallbackReason}`)}
+          action={fallbackReason === 'aiQuotaExceeded' ? undefined : redraftAction}
+        />
+      )}
+      {fallbackReason && request.note ? (
+        <Notice
+          tone="warning"
+          title={t('replies.noteOmitted')}
+          message={restoreOrderIds(request.note, orderIds)}
+        />
+      ) : null}
       <ErrorNotice error={creation.error} />
     </ReplyScreen>
   );

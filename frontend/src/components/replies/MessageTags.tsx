@@ -1,4 +1,9 @@
-import { BUYER_INTENTS, REPLY_LANGUAGES, type BuyerIntent, type ReplyOptions } from '@shelfgrade/core/replies';
+import {
+  BUYER_INTENTS,
+  REPLY_LANGUAGES,
+  type BuyerIntent,
+  type ReplyOptions,
+} from '@shelfgrade/core/replies';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,12 +30,20 @@ interface TagSelectProps<Value extends string> {
   onSelect: (value: Value) => void;
 }
 
-function TagSelect<Value extends string>({ tone, ...dialogProps }: TagSelectProps<Value>): ReactNode {
+function TagSelect<Value extends string>({
+  tone,
+  ...dialogProps
+}: TagSelectProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const label = dialogProps.options.find((option) => option.value === dialogProps.value)?.label ?? '';
+  const label =
+    dialogProps.options.find((option) => option.value === dialogProps.value)?.label ?? '';
   return (
     <>
-      <Touchable aria-label={`${dialogProps.title}: ${label}`} style={styles.target} onPress={() => setIsOpen(true)}>
+      <Touchable
+        aria-label={`${dialogProps.title}: ${label}`}
+        style={styles.target}
+        onPress={() => setIsOpen(true)}
+      >
         <Tag label={label} tone={tone} icon="chevron-down" />
       </Touchable>
       <OptionDialog isOpen={isOpen} onClose={() => setIsOpen(false)} {...dialogProps} />
@@ -46,16 +59,34 @@ interface MessageTagsProps {
 }
 
 /** Shows a message's intent and language as tags that open their options. */
-export function MessageTags({ value: { intent, language }, onChange }: MessageTagsProps): ReactNode {
+export function MessageTags({
+  value: { intent, language },
+  onChange,
+}: MessageTagsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row wrap style={styles.row}>
-      <TagSelect title={t('replies.topic')} tone={intent === 'safetyIncident' ? 'error' : 'warning'} value={intent}
-        options={BUYER_INTENTS.map((value) => ({ value, label: t(`replies.intents.${value}`), icon: INTENT_ICONS[value] }))}
-        onSelect={(value) => onChange({ intent: value })} />
-      <TagSelect title={t('replies.language')} tone="info" value={language}
-        options={REPLY_LANGUAGES.map((value) => ({ value, label: t(`replies.languages.${value}`) }))}
-        onSelect={(value) => onChange({ language: value })} />
+      <TagSelect
+        title={t('replies.topic')}
+        tone={intent === 'safetyIncident' ? 'error' : 'warning'}
+        value={intent}
+        options={BUYER_INTENTS.map((value) => ({
+          value,
+          label: t(`replies.intents.${value}`),
+          icon: INTENT_ICONS[value],
+        }))}
+        onSelect={(value) => onChange({ intent: value })}
+      />
+      <TagSelect
+        title={t('replies.language')}
+        tone="info"
+        value={language}
+        options={REPLY_LANGUAGES.map((value) => ({
+          value,
+          label: t(`replies.languages.${value}`),
+        }))}
+        onSelect={(value) => onChange({ language: value })}
+      />
     </Row>
   );
 }

@@ -8,16 +8,31 @@ interface ReplyOptionChipsProps {
   onChange: (change: Partial<ReplyOptions>) => void;
 }
 
-export function ReplyOptionChips({ value: { intent, resolution, tone }, onChange }: ReplyOptionChipsProps): ReactNode {
+export function ReplyOptionChips({
+  value: { intent, resolution, tone },
+  onChange,
+}: ReplyOptionChipsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Column>
       <AppText variant="label">{t('replies.resolution')}</AppText>
-      <ChipGroup key={intent} label={t('replies.resolution')} value={resolution} onSelect={(value) => onChange({ resolution: value })}
-        options={RESOLUTIONS_BY_INTENT[intent].map((value) => ({ value, label: t(`replies.resolutions.${value}`) }))} />
+      <ChipGroup
+        key={intent}
+        label={t('replies.resolution')}
+        value={resolution}
+        onSelect={(value) => onChange({ resolution: value })}
+        options={RESOLUTIONS_BY_INTENT[intent].map((value) => ({
+          value,
+          label: t(`replies.resolutions.${value}`),
+        }))}
+      />
       <AppText variant="label">{t('replies.tone')}</AppText>
-      <ChipGroup label={t('replies.tone')} value={tone} onSelect={(value) => onChange({ tone: value })}
-        options={REPLY_TONES.map((value) => ({ value, label: t(`replies.tones.${value}`) }))} />
+      <ChipGroup
+        label={t('replies.tone')}
+        value={tone}
+        onSelect={(value) => onChange({ tone: value })}
+        options={REPLY_TONES.map((value) => ({ value, label: t(`replies.tones.${value}`) }))}
+      />
     </Column>
   );
 }

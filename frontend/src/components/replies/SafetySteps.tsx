@@ -10,11 +10,15 @@ export function SafetySteps(): ReactNode {
     <Card stripeTone="error">
       <Row>
         <Icon name="medkit" color="error" />
-        <AppText role="heading" variant="subheading" color="error" fill>{t('replies.safety.title')}</AppText>
+        <AppText role="heading" variant="subheading" color="error" fill>
+          {t('replies.safety.title')}
+        </AppText>
       </Row>
       {STEPS.map((step, index) => (
         <Row key={step} align="flex-start">
-          <AppText variant="label" color="neutral">{index + 1}.</AppText>
+          <AppText variant="label" color="neutral">
+            {index + 1}.
+          </AppText>
           <AppText fill>{t(`replies.safety.${step}`)}</AppText>
         </Row>
       ))}

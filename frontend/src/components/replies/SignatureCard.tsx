@@ -18,15 +18,36 @@ export function SignatureCard({ signature }: { signature: string }): ReactNode {
   const violations = findReplyViolations(text, useLanguage());
 
   function saveSignature(): void {
-    save.mutate(text, { onSuccess: () => { setText(undefined); showToast(t('replies.signature.saved')); } });
+    save.mutate(text, {
+      onSuccess: () => {
+        setText(undefined);
+        showToast(t('replies.signature.saved'));
+      },
+    });
   }
 
   return (
     <Card>
-      <TextField label={t('replies.signature.label')} hint={t('replies.signature.hint')} placeholder={t('replies.signature.placeholder')} minLines={2} maxLength={MAX_SIGNATURE_LENGTH} value={text} onChangeText={setText} />
+      <TextField
+        label={t('replies.signature.label')}
+        hint={t('replies.signature.hint')}
+        placeholder={t('replies.signature.placeholder')}
+        minLines={2}
+        maxLength={MAX_SIGNATURE_LENGTH}
+        value={text}
+        onChangeText={setText}
+      />
       <ViolationNotices text={text} violations={violations} onChangeText={setText} />
       <ErrorNotice error={save.error} />
-      {text !== signature && <Button variant="outlined" label={t('replies.signature.save')} isDisabled={violations.length > 0} isLoading={save.isPending} onPress={saveSignature} />}
+      {text !== signature && (
+        <Button
+          variant="outlined"
+          label={t('replies.signature.save')}
+          isDisabled={violations.length > 0}
+          isLoading={save.isPending}
+          onPress={saveSignature}
+        />
+      )}
     </Card>
   );
 }

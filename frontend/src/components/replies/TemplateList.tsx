@@ -21,21 +21,43 @@ export function TemplateList({ templates, onEdit }: TemplateListProps): ReactNod
   }
 
   if (templates.length === 0) {
-    return <EmptyState icon="document-text-outline" title={t('replies.templates.emptyTitle')} message={t('replies.templates.emptyMessage')} />;
+    return (
+      <EmptyState
+        icon="document-text-outline"
+        title={t('replies.templates.emptyTitle')}
+        message={t('replies.templates.emptyMessage')}
+      />
+    );
   }
   return (
     <>
       <RowGroup title={t('replies.templates.yours')} icon="document-text-outline">
         {templates.map((template) => (
           <Row key={template.id} gap="none">
-            <Column fill><TemplateRow template={template} onPress={() => onEdit(template)} /></Column>
-            <IconButton icon="trash-outline" color="error" size={20} label={t('replies.templates.delete', { name: template.name })} onPress={() => setTemplateToDelete(template)} />
+            <Column fill>
+              <TemplateRow template={template} onPress={() => onEdit(template)} />
+            </Column>
+            <IconButton
+              icon="trash-outline"
+              color="error"
+              size={20}
+              label={t('replies.templates.delete', { name: template.name })}
+              onPress={() => setTemplateToDelete(template)}
+            />
           </Row>
         ))}
       </RowGroup>
       {templateToDelete && (
-        <ConfirmDialog isOpen title={t('replies.templates.delete', { name: templateToDelete.name })} message={t('replies.templates.deleteMessage')} confirmLabel={t('common.delete')}
-          isLoading={deletion.isPending} error={deletion.error} onClose={closeDialog} onConfirm={() => deletion.mutate(templateToDelete.id, { onSuccess: closeDialog })} />
+        <ConfirmDialog
+          isOpen
+          title={t('replies.templates.delete', { name: templateToDelete.name })}
+          message={t('replies.templates.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          isLoading={deletion.isPending}
+          error={deletion.error}
+          onClose={closeDialog}
+          onConfirm={() => deletion.mutate(templateToDelete.id, { onSuccess: closeDialog })}
+        />
       )}
     </>
   );

@@ -17,15 +17,27 @@ export function TemplateNote({ reply, savedTemplateName }: TemplateNoteProps): R
   const { t } = useTranslation();
   const language = useLanguage();
   const [isTranslated, setIsTranslated] = useState(false);
-  const translation = restoreOrderIds(buildTemplateReply({ ...reply.options, language }, reply.baseText), reply.orderIds);
+  const translation = restoreOrderIds(
+    buildTemplateReply({ ...reply.options, language }, reply.baseText),
+    reply.orderIds,
+  );
   return (
     <>
       {savedTemplateName === undefined && language !== reply.options.language && (
-        <TranslationPanel sections={isTranslated ? [{ title: t('replies.templates.unedited'), text: translation }] : undefined} onToggle={() => setIsTranslated(!isTranslated)} />
+        <TranslationPanel
+          sections={
+            isTranslated
+              ? [{ title: t('replies.templates.unedited'), text: translation }]
+              : undefined
+          }
+          onToggle={() => setIsTranslated(!isTranslated)}
+        />
       )}
       <Row>
         <Tag label={t('replies.templates.label')} icon="document-text" />
-        <AppText variant="caption" color="neutral" fill>{savedTemplateName ?? t('replies.templates.builtInNote')}</AppText>
+        <AppText variant="caption" color="neutral" fill>
+          {savedTemplateName ?? t('replies.templates.builtInNote')}
+        </AppText>
       </Row>
     </>
   );

@@ -9,7 +9,18 @@ interface TemplateRowProps {
   onPress: () => void;
 }
 
-export function TemplateRow({ template: { name, intent, language }, onPress }: TemplateRowProps): ReactNode {
+export function TemplateRow({
+  template: { name, intent, language },
+  onPress,
+}: TemplateRowProps): ReactNode {
   const { t } = useTranslation();
-  return <ListRow icon={INTENT_ICONS[intent]} tone="primary" title={name} description={`${t(`replies.intents.${intent}`)} · ${t(`replies.languages.${language}`)}`} onPress={onPress} />;
+  return (
+    <ListRow
+      icon={INTENT_ICONS[intent]}
+      tone="primary"
+      title={name}
+      description={`${t(`replies.intents.${intent}`)} · ${t(`replies.languages.${language}`)}`}
+      onPress={onPress}
+    />
+  );
 }

@@ -7,9 +7,18 @@ import { ReplyScreen } from './ReplyScreen';
 import { SafetySteps } from './SafetySteps';
 import { TemplateNote } from './TemplateNote';
 
-export function TemplatedReply({ value, onChange }: { value: TemplateReply; onChange: (value: TemplateReply) => void }): ReactNode {
+export function TemplatedReply({
+  value,
+  onChange,
+}: {
+  value: TemplateReply;
+  onChange: (value: TemplateReply) => void;
+}): ReactNode {
   const { request, savedTemplate, editedText } = value;
-  const { maskedText, orderIds } = useMemo(() => maskPersonalData(request.message), [request.message]);
+  const { maskedText, orderIds } = useMemo(
+    () => maskPersonalData(request.message),
+    [request.message],
+  );
   const reply = useEditableReply({
     options: request,
     baseText: savedTemplate?.text ?? buildTemplateReply(request, maskedText),
@@ -18,7 +27,10 @@ export function TemplatedReply({ value, onChange }: { value: TemplateReply; onCh
     setText: (text) => onChange({ ...value, editedText: text }),
   });
   return (
-    <ReplyScreen reply={reply} annotations={<TemplateNote reply={reply} savedTemplateName={savedTemplate?.name} />}>
+    <ReplyScreen
+      reply={reply}
+      annotations={<TemplateNote reply={reply} savedTemplateName={savedTemplate?.name} />}
+    >
       <BuyerMessageCard message={request.message} source={request.source} />
       {request.intent === 'safetyIncident' && <SafetySteps />}
     </ReplyScreen>

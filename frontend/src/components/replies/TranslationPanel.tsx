@@ -9,18 +9,30 @@ interface TranslationPanelProps {
   onToggle: () => void;
 }
 
-export function TranslationPanel({ sections, isLoading, onToggle }: TranslationPanelProps): ReactNode {
+export function TranslationPanel({
+  sections,
+  isLoading,
+  onToggle,
+}: TranslationPanelProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <Row>
-        <Button variant="text" icon="language-outline" label={t(sections ? 'replies.hideTranslation' : 'replies.showTranslation')} isLoading={isLoading} onPress={onToggle} />
+        <Button
+          variant="text"
+          icon="language-outline"
+          label={t(sections ? 'replies.hideTranslation' : 'replies.showTranslation')}
+          isLoading={isLoading}
+          onPress={onToggle}
+        />
       </Row>
       {sections && (
         <Card tone="info" gap="md">
           {sections.map(({ title, text }) => (
             <Column key={title} gap="xs">
-              <AppText variant="label" color="info">{title}</AppText>
+              <AppText variant="label" color="info">
+                {title}
+              </AppText>
               <AppText selectable>{text}</AppText>
             </Column>
           ))}

@@ -12,13 +12,29 @@ interface ViolationNoticesProps {
   onChangeText: (text: string) => void;
 }
 
-export function ViolationNotices({ text, violations, onChangeText }: ViolationNoticesProps): ReactNode {
+export function ViolationNotices({
+  text,
+  violations,
+  onChangeText,
+}: ViolationNoticesProps): ReactNode {
   const { t } = useTranslation();
   return violations.slice(0, MAX_NOTICE_COUNT).map((violation, index) => {
-    const quote = t('replies.quote', { text: text.slice(violation.startIndex, violation.endIndex) });
+    const quote = t('replies.quote', {
+      text: text.slice(violation.startIndex, violation.endIndex),
+    });
     return (
-      <Notice key={index} tone="error" icon="shield" title={quote} message={t(`replies.rules.${violation.ruleId}`)}
-        action={{ label: t('common.remove'), accessibilityLabel: `${t('common.remove')} ${quote}`, onPress: () => onChangeText(removeViolation(text, violation)) }} />
+      <Notice
+        key={index}
+        tone="error"
+        icon="shield"
+        title={quote}
+        message={t(`replies.rules.${violation.ruleId}`)}
+        action={{
+          label: t('common.remove'),
+          accessibilityLabel: `${t('common.remove')} ${quote}`,
+          onPress: () => onChangeText(removeViolation(text, violation)),
+        }}
+      />
     );
   });
 }

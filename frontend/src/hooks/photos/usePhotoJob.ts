@@ -15,7 +15,10 @@ export interface PhotoJobForm {
 }
 
 /** Holds a photo until it is uploaded and its job is created, then opens that job. */
-export function usePhotoJob<Input>(contract: JobContract<Input, unknown>, createInput: (photoId: string) => Input): PhotoJobForm {
+export function usePhotoJob<Input>(
+  contract: JobContract<Input, unknown>,
+  createInput: (photoId: string) => Input,
+): PhotoJobForm {
   const [photo, setPhoto] = useState<LocalPhoto>();
   const upload = useUploadPhoto();
   const creation = useCreateJob(contract, (job) => {
@@ -30,7 +33,9 @@ export function usePhotoJob<Input>(contract: JobContract<Input, unknown>, create
       setPhoto(nextPhoto);
     },
     startJob: () => {
-      if (photo) { upload.mutate(photo, { onSuccess: (photoId) => creation.mutate(createInput(photoId)) }); }
+      if (photo) {
+        upload.mutate(photo, { onSuccess: (photoId) => creation.mutate(createInput(photoId)) });
+      }
     },
     isPending: upload.isPending || creation.isPending,
     error: upload.error ?? creation.error,

@@ -1,5 +1,11 @@
 import { MINUTE_MS } from '@shelfgrade/core/time';
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../context/ApiContext';
 import { useServices } from '../../context/ServicesContext';
@@ -21,11 +27,17 @@ export function useSaveToGallery(): UseMutationResult<'saved' | 'denied', unknow
   const { photos } = useServices();
   return useMutation({
     mutationFn: async (photoIds: string[]) => {
-      const images = await Promise.all(photoIds.map((photoId) => queryClient.fetchQuery(api.getPhoto.queryOptions({ photoId }, CACHE_OPTIONS))));
+      const images = await Promise.all(
+        photoIds.map((photoId) =>
+          queryClient.fetchQuery(api.getPhoto.queryOptions({ photoId }, CACHE_OPTIONS)),
+        ),
+      );
       return photos.saveToGallery(images.map((image) => image.jpegBase64));
     },
     onSuccess: (status, photoIds) => {
-      if (status === 'saved') { showToast(t('photos.gallery.saved', { count: photoIds.length })); }
+      if (status === 'saved') {
+        showToast(t('photos.gallery.saved', { count: photoIds.length }));
+      }
     },
   });
 }

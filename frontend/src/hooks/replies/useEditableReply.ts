@@ -1,4 +1,11 @@
-import { findReplyViolations, getRuleLanguage, listBlanks, restoreOrderIds, type ReplyOptions, type ReplyViolation } from '@shelfgrade/core/replies';
+import {
+  findReplyViolations,
+  getRuleLanguage,
+  listBlanks,
+  restoreOrderIds,
+  type ReplyOptions,
+  type ReplyViolation,
+} from '@shelfgrade/core/replies';
 import { useMemo } from 'react';
 import { useReplyLibrary } from './useReplyLibrary';
 
@@ -23,13 +30,16 @@ export interface EditableReply extends ReplySource {
 export function useEditableReply(source: ReplySource): EditableReply {
   const signature = useReplyLibrary().data?.signature;
   const signatureLines = signature ? `\n${signature}` : '';
-  const text = source.editedText ?? restoreOrderIds(source.baseText, source.orderIds) + signatureLines;
+  const text =
+    source.editedText ?? restoreOrderIds(source.baseText, source.orderIds) + signatureLines;
   const language = getRuleLanguage(source.options.language);
   const violations = useMemo(() => findReplyViolations(text, language), [text, language]);
   return {
     ...source,
     text,
-    unsignedText: text.endsWith(signatureLines) ? text.slice(0, text.length - signatureLines.length) : text,
+    unsignedText: text.endsWith(signatureLines)
+      ? text.slice(0, text.length - signatureLines.length)
+      : text,
     violations,
     blanks: listBlanks(text),
   };

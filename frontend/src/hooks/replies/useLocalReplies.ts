@@ -13,13 +13,18 @@ type LocalReply = z.infer<typeof localReplySchema>;
 const localRepliesSchema = z.record(z.string(), localReplySchema);
 
 /** The parts of reply jobs that never leave the device, by job ID. Each write drops the expired ones. */
-export function useLocalReplies(): [Record<string, LocalReply>, (jobId: string, reply: LocalReply) => void] {
+export function useLocalReplies(): [
+  Record<string, LocalReply>,
+  (jobId: string, reply: LocalReply) => void,
+] {
   const [replies = {}, setReplies] = useDraft('localReplies', localRepliesSchema);
   return [
     replies,
     (jobId, reply) => {
       const earliestMs = Date.now() - REPLY_RETENTION_DAYS * DAY_MS;
-      const currentEntries = Object.entries(replies).filter(([, { createdAtMs }]) => createdAtMs > earliestMs);
+      const currentEntries = Object.entries(replies).filter(
+        ([, { createdAtMs }]) => createdAtMs > earliestMs,
+      );
       setReplies({ ...Object.fromEntries(currentEntries), [jobId]: reply });
     },
   ];

@@ -1,5 +1,11 @@
 import type { ReplyTemplate } from '@shelfgrade/core/replies';
-import { useMutation, useQuery, useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useApi, useApiClient } from '../../context/ApiContext';
 import type { ApiClient, ApiOutputs } from '../../services/apiClient';
 import { PERSISTED_QUERY } from '../../services/queryClient';
@@ -9,7 +15,9 @@ export function useReplyLibrary(): UseQueryResult<ApiOutputs['getReplyLibrary'],
   return useQuery(useApi().getReplyLibrary.queryOptions(undefined, { meta: PERSISTED_QUERY }));
 }
 
-function useLibraryMutation<Input>(sendRequest: (apiClient: ApiClient, input: Input) => Promise<unknown>): UseMutationResult<unknown, unknown, Input> {
+function useLibraryMutation<Input>(
+  sendRequest: (apiClient: ApiClient, input: Input) => Promise<unknown>,
+): UseMutationResult<unknown, unknown, Input> {
   const api = useApi();
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
@@ -24,9 +32,13 @@ export function useSaveReplyTemplate(): UseMutationResult<unknown, unknown, Repl
 }
 
 export function useDeleteReplyTemplate(): UseMutationResult<unknown, unknown, string> {
-  return useLibraryMutation((apiClient, templateId) => apiClient.deleteReplyTemplate.mutate({ templateId }));
+  return useLibraryMutation((apiClient, templateId) =>
+    apiClient.deleteReplyTemplate.mutate({ templateId }),
+  );
 }
 
 export function useSaveReplySignature(): UseMutationResult<unknown, unknown, string> {
-  return useLibraryMutation((apiClient, signature) => apiClient.saveReplySignature.mutate({ signature }));
+  return useLibraryMutation((apiClient, signature) =>
+    apiClient.saveReplySignature.mutate({ signature }),
+  );
 }

@@ -3,7 +3,11 @@ import { z } from 'zod';
 import { useDraft } from '../common/useDraft';
 
 const templateReplySchema = z.object({
-  request: z.object({ ...replyOptionsSchema.shape, message: z.string(), source: replySourceSchema }),
+  request: z.object({
+    ...replyOptionsSchema.shape,
+    message: z.string(),
+    source: replySourceSchema,
+  }),
   /** Undefined for the built-in template. */
   savedTemplate: z.object({ name: z.string(), text: z.string() }).optional(),
   editedText: z.string().optional(),

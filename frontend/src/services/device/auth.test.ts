@@ -8,7 +8,12 @@ it('restores the session from AsyncStorage without a connection', async () => {
   global.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
   await AsyncStorage.setItem(
     'firebase:authUser:api-key:[DEFAULT]',
-    JSON.stringify({ uid: 'user-a', emailVerified: false, isAnonymous: false, stsTokenManager: { refreshToken: 'refresh-token' } }),
+    JSON.stringify({
+      uid: 'user-a',
+      emailVerified: false,
+      isAnonymous: false,
+      stsTokenManager: { refreshToken: 'refresh-token' },
+    }),
   );
 
   const auth = initializeDeviceAuth({ firebaseApiKey: 'api-key', firebaseProjectId: 'project' });

@@ -2,7 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { Appearance, Platform, Share } from 'react-native';
 import { createDeviceServices } from '.';
 
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 jest.mock('@react-native-google-signin/google-signin', () => ({}));
 jest.mock('./photos', () => ({}));
 jest.mock('./push', () => ({}));
@@ -11,10 +13,16 @@ jest.mock('./voice', () => ({}));
 const services = createDeviceServices({ apiUrl: 'https://api.example/api' }, {});
 
 it('signs in with Apple on iOS and with Google on Android', () => {
-  expect(services.authentication.platformProvider).toBe({ ios: 'apple', android: 'google' }[Platform.OS]);
+  expect(services.authentication.platformProvider).toBe(
+    { ios: 'apple', android: 'google' }[Platform.OS],
+  );
 });
 
-it.each([[true, true], [false, false], [null, true]])('maps isConnected %s to isOnline %s', (isConnected, expected) => {
+it.each([
+  [true, true],
+  [false, false],
+  [null, true],
+])('maps isConnected %s to isOnline %s', (isConnected, expected) => {
   const listener = jest.fn();
   NetInfo.addEventListener.mockImplementation((handleState) => handleState({ isConnected }));
 
@@ -23,7 +31,10 @@ it.each([[true, true], [false, false], [null, true]])('maps isConnected %s to is
   expect(listener).toHaveBeenCalledWith(expected);
 });
 
-it.each([['dark', 'dark'], ['system', 'unspecified']])('maps the theme %s to the color scheme %s', (theme, expected) => {
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('maps the theme %s to the color scheme %s', (theme, expected) => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
 
   services.setSystemUiTheme(theme);

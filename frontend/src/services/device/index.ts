@@ -37,7 +37,8 @@ export function createDeviceServices(configuration: Configuration, auth: Auth): 
     // isConnected is null while the state is unknown.
     subscribeToConnectivity: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
-    setSystemUiTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    setSystemUiTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     shareText: async (message) => {
       await Share.share({ message });
     },

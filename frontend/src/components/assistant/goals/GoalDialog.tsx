@@ -66,7 +66,7 @@ export function GoalDialog({ goalId, goal, onClose }: GoalDialogProps): ReactNod
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatDate } = useFormatters();
-const { formatNumberInput } = useInputFormatters();
+  const { formatNumberInput } = useInputFormatters();
   const [usualMarketplace] = useMarketplace();
   const [draft, setDraft] = useDraft(
     `assistant.goal.${goal ? goalId : 'new'}`,
