@@ -25,18 +25,21 @@ export interface DevUser {
   ) => Promise<{ job: Job; output: Output | undefined }>;
 }
 
-const signUpResponseSchema = z.object({ localId: z.string(), idToken: z.string() });
+const sessionSchema = z.object({ localId: z.string(), idToken: z.string() });
 
-async function signUp(email: string): Promise<z.infer<typeof signUpResponseSchema>> {
+async function requestSession(
+  operation: 'signUp' | 'signInWithPassword',
+  email: string,
+): Promise<z.infer<typeof sessionSchema>> {
   const response = await fetch(
-    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=dev`,
+    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:${operation}?key=dev`,
     {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify({ email, password: TEST_PASSWORD, returnSecureToken: true }),
     },
   );
-  return signUpResponseSchema.parse(await response.json());
+  return sessionSchema.parse(await response.json());
 }
 
 export async function createDevUser(
@@ -44,7 +47,9 @@ export async function createDevUser(
   standInUrl: string,
   email = `user-${randomUUID().slice(0, 8)}@shelfgrade.test`,
 ): Promise<DevUser> {
-  const { localId: uid, idToken } = await signUp(email);
+  await requestSession('signUp', email);
+  // The emulator's sign-up reads the clock twice. Across a second boundary its token counts as revoked.
+  const { localId: uid, idToken } = await requestSession('signInWithPassword', email);
   const context = { ...dependencies, uid };
   await getOrCreateUser(context, email);
   const api = appRouter.createCaller({
