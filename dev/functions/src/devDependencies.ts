@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import { createAiClient } from '@shelfgrade/backend/src/adapters/ai/aiClient';
 import { createAmazonClient } from '@shelfgrade/backend/src/adapters/amazon/amazonClient';
-import { createFirestore } from '@shelfgrade/backend/src/adapters/firestore';
 import { createTaskQueue } from '@shelfgrade/backend/src/adapters/taskQueue';
 import type { Dependencies } from '@shelfgrade/backend/src/dependencies';
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { OPERATOR_REFRESH_TOKEN } from '../../seed/testLogins';
 import type { StackUrls } from '../../stack/addresses';
+import { createDevFirestore } from './devFirestore';
 import { createDevPushClient } from './devPushClient';
 import { createDevSegmenter } from './devSegmenter';
 
@@ -24,7 +24,7 @@ export function createDevDependencies(app: App, urls: StackUrls): Dependencies {
       operatorRefreshToken: OPERATOR_REFRESH_TOKEN,
       tokenEncryptionKey: createHash('sha256').update('development key').digest(),
     },
-    firestore: createFirestore(app),
+    firestore: createDevFirestore(app),
     auth: getAuth(app),
     amazon: createAmazonClient({
       apiUrl: `${urls.standIn}/amazon/api`,
